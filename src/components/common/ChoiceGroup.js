@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Metrics } from '../../theme/Metrics';
+import { Palette } from '../../theme/Palette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Single-select chips. `choices` is a list of { value, label, icon? }. */
+export const ChoiceGroup = ({ label, choices, value, onChange }) => (
+  <View role="radiogroup" aria-label={label} style={styles.group}>
+    {choices.map(choice => {
+      const isSelected = choice.value === value;
+      const tone = isSelected ? 'inverse' : 'primary';
+      return (
+        <Touchable
+          key={choice.label}
+          role="radio"
+          aria-checked={isSelected}
+          onPress={() => onChange(choice.value)}
+          style={[styles.chip, isSelected && styles.selected]}
+        >
+          {choice.icon && <Icon icon={choice.icon} size={15} tone={tone} />}
+          <Text variant="labelSmall" tone={tone} style={styles.label}>
+            {choice.label}
+          </Text>
+        </Touchable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: Metrics.radius.control,
+    borderWidth: 1,
+    borderColor: Palette.line.border,
+    backgroundColor: Palette.surface.card,
+  },
+  selected: {
+    borderColor: Palette.accent.base,
+    backgroundColor: Palette.accent.base,
+  },
+  label: { flexShrink: 1 },
+});

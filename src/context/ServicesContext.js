@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+const ServicesContext = createContext(null);
+
+export const ServicesProvider = ({ services, children }) => (
+  <ServicesContext value={services}>{children}</ServicesContext>
+);
+
+export const useServices = () => useContext(ServicesContext);
