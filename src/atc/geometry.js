@@ -2,6 +2,7 @@
 // Headings and bearings are degrees clockwise from north.
 
 export const FEET_PER_NM = 6076;
+export const ORIGIN = { x: 0, y: 0 };
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

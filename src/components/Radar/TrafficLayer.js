@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+import { AircraftSymbol } from './AircraftSymbol';
+import { DataTag, measureTag } from './DataTag';
+import { layOutTags } from './tagLayout';
+
+/**
+ * Symbols and data tags, as direct children of a Scope. A target is
+ * { id, x, y, heading, status, tagLines?, isSelected? }, with x and y in NM.
+ */
+export const TrafficLayer = ({
+  projection,
+  targets,
+  symbolSize = 16,
+  fontSize = 10,
+}) => {
+  const projectedTargets = targets.map(target => ({
+    ...target,
+    ...projection.projectPoint(target),
+    ...(target.tagLines && measureTag(target.tagLines, fontSize)),
+    symbolSize,
+  }));
+  const previousTags = useRef(undefined);
+  const tags = layOutTags(projectedTargets, projection, previousTags.current);
+  useEffect(() => {
+    previousTags.current = tags;
+  });
+  return (
+    <>
+      {projectedTargets
+        .filter(({ id }) => tags.has(id))
+        .map(({ id, x, y, status, tagLines }) => (
+          <DataTag
+            key={id}
+            x={x}
+            y={y}
+            offsetX={tags.get(id).offsetX}
+            offsetY={tags.get(id).offsetY}
+            text={tagLines.join('\n')}
+            status={status}
+            fontSize={fontSize}
+          />
+        ))}
+      {projectedTargets.map(({ id, x, y, heading, status, isSelected }) => (
+        <AircraftSymbol
+          key={id}
+          x={x}
+          y={y}
+          heading={projection.projectHeading(heading)}
+          status={status}
+          size={symbolSize}
+          isSelected={isSelected}
+        />
+      ))}
+    </>
+  );
+};
