@@ -3,6 +3,7 @@ import { GENERAL_PHRASES } from './general';
 import { GROUND_PHRASES } from './ground';
 import { LANDING_PHRASES } from './landing';
 import { PATTERN_PHRASES } from './pattern';
+import { PILOT_PHRASES } from './pilot';
 
 export const TOPICS = {
   ground: { title: 'Ground', phrases: GROUND_PHRASES },
@@ -15,7 +16,10 @@ export const TOPICS = {
 /**
  * The phrase table, by phrase id. A row has:
  *
- *   controller     template of the instruction (syntax in template.js)
+ *   title, usage   the Phrasebook's heading and when-to-use text
+ *   label          name of the row's graded element, in a pilot's own call
+ *   controller     template of the instruction (syntax in template.js), or
+ *                  null for a part of a pilot's own call
  *   pilot          template of the readback, or null where none is given. With
  *                  no <essential> part, "roger" or "wilco" is enough.
  *   requiredSlots  slots in [optional] groups that a drill requires whenever
@@ -26,4 +30,5 @@ export const TOPICS = {
 export const PHRASES = Object.assign(
   {},
   ...Object.values(TOPICS).map(topic => topic.phrases),
+  PILOT_PHRASES,
 );
