@@ -7,11 +7,12 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** An inline notice. `action` is an optional { label, onPress, loading? }. */
+/** An inline notice. Each action is an optional { label, onPress }. */
 export const Banner = ({
   title,
   message,
   action,
+  secondaryAction,
   icon = TriangleAlert,
   tone = 'warning',
   style,
@@ -31,7 +32,18 @@ export const Banner = ({
           {message && <Text variant="caption">{message}</Text>}
         </View>
       </View>
-      {action && <Button variant="ghost" {...action} />}
+      {action && (
+        <View style={styles.content}>
+          <Button variant="ghost" style={styles.action} {...action} />
+          {secondaryAction && (
+            <Button
+              variant="ghost"
+              style={styles.action}
+              {...secondaryAction}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 };
@@ -40,4 +52,5 @@ const styles = StyleSheet.create({
   banner: { gap: 10, padding: 12, borderRadius: Metrics.radius.panel },
   content: { flexDirection: 'row', gap: 10 },
   text: { flex: 1, gap: 2 },
+  action: { flex: 1, paddingHorizontal: 6 },
 });

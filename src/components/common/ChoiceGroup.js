@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Single-select chips. `choices` is a list of { value, label, icon? }. */
+/** Single-select chips. `choices` is a list of { value, label, icon?, disabled? }. */
 export const ChoiceGroup = ({ label, choices, value, onChange }) => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     {choices.map(choice => {
@@ -16,6 +16,7 @@ export const ChoiceGroup = ({ label, choices, value, onChange }) => (
           key={choice.label}
           role="radio"
           aria-checked={isSelected}
+          disabled={choice.disabled}
           onPress={() => onChange(choice.value)}
           style={[styles.chip, isSelected && styles.selected]}
         >
