@@ -14,9 +14,19 @@ export const Palette = {
   },
   line: { border: '#263242', divider: '#1E2938', control: '#64748B' },
   text: { primary: '#F8FAFC', secondary: '#94A3B8', inverse: '#0D1117' },
-  success: { base: '#4ADE80', fill: '#14532D', tint: '#1E393A' },
+  success: {
+    base: '#4ADE80',
+    fill: '#14532D',
+    tint: '#1E393A',
+    border: '#348A5C',
+  },
   warning: { base: '#FBBF24', fill: '#422006', tint: '#33352F' },
-  danger: { base: '#F87171', fill: '#450A0A', tint: '#332B38' },
+  danger: {
+    base: '#F87171',
+    fill: '#450A0A',
+    tint: '#332B38',
+    border: '#934D54',
+  },
   radar: {
     background: '#0D1117',
     grid: '#17382F',
