@@ -1,9 +1,8 @@
 import { normalizeDegrees } from '../geometry';
 import { AIRCRAFT_TYPE_CODES } from '../radio/aircraftTypes';
-import { formatCallsign, generateCallsign } from '../radio/callsigns';
-import { formatCall } from '../radio/formatCall';
+import { generateCallsign } from '../radio/callsigns';
+import { formatCall, formatCallParts } from '../radio/formatCall';
 import { formatSlot } from '../radio/slotFormats';
-import { SLOTS } from '../radio/slots';
 import {
   CLOCK_POSITIONS,
   DEGREES_PER_HOUR,
@@ -65,23 +64,12 @@ const getPrompt = item => {
 
 const getModelAnswer = item => {
   const slots = getAdvisorySlots(item);
-  const call = formatCall({
+  const call = {
     seat: 'controller',
     aircraft: item.aircraft,
     instructions: [{ phrase: 'traffic_advisory', slots }],
-  });
-  const callsignPart = {
-    label: 'Callsign',
-    spoken: formatCallsign(item.aircraft, 'abbreviated').spoken,
   };
-  const slotParts = Object.entries(slots).map(([name, value]) => ({
-    label: SLOTS[name].label,
-    spoken: formatSlot(name, value).spoken,
-  }));
-  return {
-    ...call,
-    parts: [callsignPart, { label: 'Call', spoken: 'traffic' }, ...slotParts],
-  };
+  return { ...formatCall(call), parts: formatCallParts(call) };
 };
 
 const gradeAnswer = (item, transcript, strictness) => {

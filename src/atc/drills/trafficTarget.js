@@ -3,6 +3,7 @@ import {
   getDistance,
   movePoint,
   normalizeDegrees,
+  ORIGIN,
 } from '../geometry';
 import { DIRECTIONS } from '../radio/slots';
 import { DEGREES_PER_OCTANT } from '../radio/trafficPosition';
@@ -13,7 +14,6 @@ import { DEGREES_PER_OCTANT } from '../radio/trafficPosition';
 export const SCOPE_RANGE_NM = 6;
 export const TRACK_DURATION_SECONDS = 90;
 
-const ORIGIN = { x: 0, y: 0 };
 const TRACK_LENGTH_NM = 2;
 const TRACK_SAMPLE_FRACTIONS = [0.25, 0.5, 0.75, 1];
 const START_DISTANCES_NM = [2, 3, 4, 5];

@@ -1,0 +1,64 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Metrics } from '../../theme/Metrics';
+import { StorageBanner } from '../Progress/StorageBanner';
+import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
+import { DRILL_VIEWS } from './drillViews';
+import { ResultCard } from './ResultCard';
+
+// Below this window height, at a font scale of 1, the cards use less space.
+const MIN_REGULAR_HEIGHT = 760;
+
+/** The area between header and controls. `drill` is the value of useDrill. */
+export const DrillContent = ({ drill, mode, learnMode, options }) => {
+  const { height, fontScale } = useWindowDimensions();
+  const { Prompt, Answer, Detail } = DRILL_VIEWS[mode];
+  const { item, result, modelAnswer, isAnswered, pushToTalk } = drill;
+  const isDense = height / fontScale < MIN_REGULAR_HEIGHT;
+  const showsAnswer = learnMode || isAnswered;
+  return (
+    <ScrollView
+      tabIndex={0}
+      testID="drill-content"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, isDense && styles.dense]}
+    >
+      <StorageBanner />
+      <MicrophoneBanner />
+      <Prompt
+        item={item}
+        initialItem={drill.initialItem}
+        options={options}
+        partialText={pushToTalk.partialText}
+        repeatCount={drill.repeatCount}
+        isTalking={pushToTalk.status !== 'idle'}
+        isAnswered={isAnswered}
+        isCompact={showsAnswer || !pushToTalk.isEnabled}
+        showsAnswer={showsAnswer}
+      />
+      {result && (
+        <ResultCard result={result} isDense={isDense}>
+          <Detail
+            item={item}
+            grade={result.grade}
+            modelAnswer={modelAnswer}
+            isDense={isDense}
+          />
+        </ResultCard>
+      )}
+      {!result && showsAnswer && Answer && (
+        <Answer modelAnswer={modelAnswer} isDense={isDense} />
+      )}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: 12,
+    paddingHorizontal: Metrics.gutter,
+    paddingTop: Metrics.gutter,
+    paddingBottom: 4,
+  },
+  dense: { gap: 8, paddingTop: 8, paddingBottom: 0 },
+});

@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eye from 'lucide-react-native/icons/eye';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useMicrophone } from '../../context/MicrophoneContext';
+import { NOTHING_HEARD_NOTICE } from '../../hooks/usePushToTalk';
+import { Metrics } from '../../theme/Metrics';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { ListenButton } from '../Radio/ListenButton';
+import { TalkButton } from '../Radio/TalkButton';
+
+const MAX_PARTIAL_WORD_COUNT = 12;
+
+/** Returns the second line of the talk button, or null. */
+export const getTalkNotice = ({ isTranscriptEmpty, nextAnswer }) => {
+  if (isTranscriptEmpty) {
+    return NOTHING_HEARD_NOTICE;
+  }
+  if (nextAnswer === 'retry') {
+    return 'Misheard? Say it again';
+  }
+  return nextAnswer === 'uncounted' ? 'Repeat it for practice' : null;
+};
+
+const PartialTranscript = ({ text }) => {
+  const words = text.split(' ');
+  const ellipsis = words.length > MAX_PARTIAL_WORD_COUNT ? '… ' : '';
+  return (
+    <Text tone="secondary" centered numberOfLines={2} style={styles.cell}>
+      {ellipsis + words.slice(-MAX_PARTIAL_WORD_COUNT).join(' ')}
+    </Text>
+  );
+};
+
+const DrillActions = ({ drill, learnMode, onSwitchToLearn }) => {
+  const isMicrophoneReady = useMicrophone().status === 'ready';
+  const showsAnswer = learnMode || drill.isAnswered;
+  if (!showsAnswer && !isMicrophoneReady) {
+    return (
+      <Button
+        variant="outline"
+        icon={GraduationCap}
+        label="Use Learn instead"
+        onPress={onSwitchToLearn}
+        style={styles.cell}
+      />
+    );
+  }
+  return (
+    <>
+      {showsAnswer ? (
+        <ListenButton spoken={drill.modelAnswer.spoken} style={styles.cell} />
+      ) : (
+        <Button
+          variant="ghost"
+          icon={Eye}
+          label="Show answer"
+          accessibilityHint="Counts as a miss"
+          onPress={drill.revealAnswer}
+          style={styles.cell}
+        />
+      )}
+      <Button
+        variant="outline"
+        label={drill.isLastItem ? 'Finish' : 'Next'}
+        trailingIcon={ChevronRight}
+        disabled={!showsAnswer}
+        onPress={drill.advanceDrill}
+        style={styles.cell}
+      />
+    </>
+  );
+};
+
+/** The footer of a drill. `drill` is the value of useDrill. */
+export const DrillControls = props => {
+  const { pushToTalk } = props.drill;
+  return (
+    <>
+      <View style={styles.row}>
+        {pushToTalk.status === 'idle' ? (
+          <DrillActions {...props} />
+        ) : (
+          <PartialTranscript text={pushToTalk.partialText} />
+        )}
+      </View>
+      <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(props.drill)} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: Metrics.touchTarget,
+  },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { Metrics } from '../../theme/Metrics';
+import { Palette } from '../../theme/Palette';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+const getTone = ({ correct }) => (correct ? 'success' : 'danger');
+
+const describeElement = ({ label, expected, heard, correct }) =>
+  correct
+    ? `${label}: correct`
+    : `${label}: ${heard ? 'wrong' : 'missing'}, say ${expected}`;
+
+const ElementMark = ({ element }) => (
+  <Icon icon={element.correct ? Check : X} size={15} tone={getTone(element)} />
+);
+
+const TileList = ({ elements, tileStyle, renderContent }) => (
+  <View style={styles.list}>
+    {elements.map((element, index) => (
+      <View
+        key={index}
+        accessible
+        role="img"
+        aria-label={describeElement(element)}
+        style={[styles.tile, styles[getTone(element)], tileStyle]}
+      >
+        {renderContent(element)}
+      </View>
+    ))}
+  </View>
+);
+
+/** One tile for each token of a callsign. */
+export const TokenTiles = ({ elements }) => (
+  <TileList
+    elements={elements}
+    tileStyle={styles.token}
+    renderContent={element => (
+      <>
+        <Text variant="monoLarge" tone={getTone(element)}>
+          {element.label}
+        </Text>
+        <ElementMark element={element} />
+      </>
+    )}
+  />
+);
+
+/** A two-column grid of each element's label and expected words. */
+export const ValueTiles = ({ elements }) => (
+  <TileList
+    elements={elements}
+    tileStyle={styles.value}
+    renderContent={element => (
+      <>
+        <ElementMark element={element} />
+        <View style={styles.valueText}>
+          <Text variant="caption" tone="secondary">
+            {element.label}
+          </Text>
+          <Text variant="button">{element.expected}</Text>
+        </View>
+      </>
+    )}
+  />
+);
+
+/** Each element's label alone, for a layout with little height. */
+export const LabelTiles = ({ elements }) => (
+  <TileList
+    elements={elements}
+    tileStyle={styles.label}
+    renderContent={element => (
+      <>
+        <ElementMark element={element} />
+        <Text variant="badge">
+          {element.correct || element.heard
+            ? element.label
+            : `${element.label}: missing`}
+        </Text>
+      </>
+    )}
+  />
+);
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    borderRadius: Metrics.radius.inset,
+  },
+  success: { backgroundColor: Palette.success.tint },
+  danger: { backgroundColor: Palette.danger.tint },
+  token: { gap: 2, paddingHorizontal: 6, paddingVertical: 8 },
+  value: {
+    flexBasis: '40%',
+    flexDirection: 'row',
+    gap: 8,
+    paddingLeft: 10,
+    paddingRight: 4,
+    paddingVertical: 6,
+  },
+  valueText: { flex: 1 },
+  label: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 3,
+    padding: 4,
+    borderRadius: Metrics.radius.button,
+  },
+});

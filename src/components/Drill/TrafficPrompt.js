@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Text } from '../common/Text';
+import { describeScope, TrafficScope } from './TrafficScope';
+
+const REQUIRED_ELEMENTS = {
+  short: 'Clock, distance, direction, type',
+  full: 'Callsign, clock, distance, direction, type, altitude',
+};
+
+export const TrafficPrompt = ({
+  item,
+  initialItem,
+  isAnswered,
+  showsAnswer,
+}) => {
+  useAnnouncement(describeScope(initialItem));
+  return (
+    <>
+      <TrafficScope item={item} showsClock={showsAnswer} style={styles.scope} />
+      {!isAnswered && !showsAnswer && (
+        <View style={styles.instruction}>
+          <Text variant="kicker" tone="accent" centered>
+            Call the traffic
+          </Text>
+          <Text variant="bodySmall" tone="secondary" centered>
+            {REQUIRED_ELEMENTS[item.callForm]}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  scope: { flex: 1, minHeight: 170 },
+  instruction: { gap: 2, paddingBottom: 4 },
+});

@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { movePoint, ORIGIN } from '../../atc/geometry';
+import { Palette } from '../../theme/Palette';
+import { padNumber } from '../../utils/format';
+import { AircraftSymbol } from '../Radar/AircraftSymbol';
+import { DataTag } from '../Radar/DataTag';
+
+// In the units of the aircraft symbol, whose wingspan is 20.
+const ARROW_PATH = 'M0 -13 V-32 M-4.5 -26.5 L0 -32 L4.5 -26.5';
+const ARROW_VIEW_BOX = '-35 -35 70 70';
+const ARROW_BOX_TO_WINGSPAN = 70 / 20;
+const TAG_MARGIN = 21;
+const MAX_OUTSIDE_TAG_NM = 3.3;
+
+const DirectionArrow = memo(({ size }) => (
+  <Svg width={size} height={size} viewBox={ARROW_VIEW_BOX}>
+    <Path
+      d={ARROW_PATH}
+      stroke={Palette.radar.aircraft.traffic}
+      strokeWidth={1.6}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      fill="none"
+    />
+  </Svg>
+));
+
+// The tag is abeam the target, clear of the arrow. It faces away from the
+// trainee's aircraft unless the track is near the rim.
+const getTagBearing = ({ bearing, distanceNm, heading }) => {
+  const crossTrackNm = movePoint(ORIGIN, bearing - heading, distanceNm).x;
+  // Rounding keeps the side constant on a track through the center.
+  const isRightOfCenter = Math.round(crossTrackNm * 10) >= 0;
+  const facesOutward = Math.abs(crossTrackNm) < MAX_OUTSIDE_TAG_NM;
+  return heading + (isRightOfCenter === facesOutward ? 90 : -90);
+};
+
+/** The symbol, direction arrow and data tag of `target` on a heading-up scope. */
+export const TrafficTarget = ({
+  projection,
+  target,
+  ownHeading,
+  symbolSize,
+}) => {
+  const { x, y } = projection.projectPoint(
+    movePoint(ORIGIN, target.bearing - ownHeading, target.distanceNm),
+  );
+  const screenHeading = target.heading - ownHeading;
+  const tagOffset = movePoint(
+    ORIGIN,
+    getTagBearing(target) - ownHeading,
+    symbolSize / 2 + TAG_MARGIN,
+  );
+  const arrowSize = symbolSize * ARROW_BOX_TO_WINGSPAN;
+  const transform = [
+    { translateX: x - arrowSize / 2 },
+    { translateY: y - arrowSize / 2 },
+    { rotate: `${screenHeading}deg` },
+  ];
+  return (
+    <>
+      <DataTag
+        x={x}
+        y={y}
+        offsetX={tagOffset.x}
+        offsetY={-tagOffset.y}
+        text={`${target.type}\n${padNumber(target.altitudeFt / 100, 3)}`}
+        status="traffic"
+        fontSize={12}
+      />
+      <View style={[styles.arrow, { transform }]}>
+        <DirectionArrow size={arrowSize} />
+      </View>
+      <AircraftSymbol
+        x={x}
+        y={y}
+        heading={screenHeading}
+        status="traffic"
+        size={symbolSize}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  arrow: { position: 'absolute', top: 0, left: 0 },
+});

@@ -1,0 +1,145 @@
+import { useEffect, useMemo, useState } from 'react';
+import { DRILLS } from '../atc/drills';
+import { getVocabularyHints } from '../atc/radio/reader/hints';
+import { prepareReader } from '../atc/radio/reader/prepareReader';
+import { usePreferences } from '../context/PreferencesContext';
+import { useServices } from '../context/ServicesContext';
+import { MOTION_STEP_SECONDS, useDrillItem } from './useDrillItem';
+import { useDrillSession } from './useDrillSession';
+import { usePushToTalk } from './usePushToTalk';
+
+const REVEALED_GRADE = {
+  correct: false,
+  elements: [],
+  feedback: 'You asked for the answer',
+};
+
+// `nextAnswer` says how the next graded transcript is stored: 'first' adds an
+// attempt, 'retry' replaces that attempt, and 'uncounted' stores nothing.
+const UNANSWERED = {
+  nextAnswer: 'first',
+  result: null,
+  isTranscriptEmpty: false,
+  repeatCount: 0,
+};
+
+/**
+ * The loop of every drill: show an item, grade what is said, store it, advance.
+ * `onComplete` receives { summary, misses } after the last item.
+ */
+export const useDrill = ({
+  mode,
+  learnMode,
+  options,
+  items,
+  isPaused,
+  onComplete,
+}) => {
+  const drill = DRILLS[mode];
+  const { timer } = useServices();
+  const { strictness } = usePreferences().preferences;
+  const countsForBest = !learnMode && !items;
+  const session = useDrillSession({ mode, learnMode, countsForBest });
+  const current = useDrillItem({ mode, options, items });
+  const { index, itemCount, displayedItem, stepMotion } = current;
+  const [answerState, setAnswerState] = useState(UNANSWERED);
+  const { nextAnswer, repeatCount } = answerState;
+  const modelAnswer = useMemo(
+    () => drill.getModelAnswer(displayedItem),
+    [drill, displayedItem],
+  );
+
+  const updateAnswerState = changes =>
+    setAnswerState({ ...answerState, isTranscriptEmpty: false, ...changes });
+
+  const createAnswer = (grade, heard) => ({
+    item: current.item,
+    feedback: grade.feedback,
+    attempt: {
+      prompt: drill.getPrompt(displayedItem),
+      expected: modelAnswer.spoken,
+      heard,
+      elementScores: drill.getElementScores(displayedItem, grade),
+      correct: grade.correct,
+    },
+  });
+
+  const applyGrade = (grade, heard) => {
+    if (nextAnswer === 'first') {
+      session.addAnswer(createAnswer(grade, heard));
+    } else if (nextAnswer === 'retry') {
+      session.replaceLastAnswer(createAnswer(grade, heard));
+    }
+    const offersRetry = nextAnswer === 'first' && grade.canRetry;
+    updateAnswerState({
+      nextAnswer: offersRetry ? 'retry' : 'uncounted',
+      result: { grade, isCounted: nextAnswer !== 'uncounted' },
+    });
+  };
+
+  const handleTranscript = transcript => {
+    const grade = drill.gradeAnswer(displayedItem, transcript, strictness);
+    if (grade.status === 'graded') {
+      applyGrade(grade, transcript.text);
+    } else if (grade.status === 'repeat_requested') {
+      updateAnswerState({ repeatCount: repeatCount + 1 });
+    } else {
+      updateAnswerState({ isTranscriptEmpty: true });
+    }
+  };
+
+  const pushToTalk = usePushToTalk({
+    hints: useMemo(() => getVocabularyHints(mode), [mode]),
+    singleWord: mode === 'alphabet',
+    enabled: !isPaused,
+    resetKey: index,
+    onTranscript: handleTranscript,
+  });
+
+  useEffect(() => {
+    prepareReader(mode);
+  }, [mode]);
+
+  // Motion stops at the press, so the graded position is the displayed one.
+  const isAnswered = nextAnswer !== 'first';
+  const isMoving =
+    current.canMove && !isAnswered && pushToTalk.status === 'idle';
+  useEffect(() => {
+    if (isMoving) {
+      return timer.startInterval(stepMotion, MOTION_STEP_SECONDS * 1000);
+    }
+  }, [isMoving, timer, stepMotion]);
+
+  const revealAnswer = () => {
+    session.addAnswer(createAnswer(REVEALED_GRADE, ''));
+    updateAnswerState({ nextAnswer: 'uncounted' });
+  };
+
+  const isLastItem = index === itemCount - 1;
+  const advanceDrill = () => {
+    if (!isLastItem) {
+      current.showNextItem();
+      setAnswerState(UNANSWERED);
+      return;
+    }
+    const outcome = session.completeSession();
+    if (outcome) {
+      onComplete(outcome);
+    }
+  };
+
+  return {
+    ...answerState,
+    item: displayedItem,
+    initialItem: current.item,
+    index,
+    itemCount,
+    isLastItem,
+    isAnswered,
+    modelAnswer,
+    runLength: session.runLength,
+    pushToTalk,
+    revealAnswer,
+    advanceDrill,
+  };
+};
