@@ -1,0 +1,4 @@
+<resources>
+    <color name="page_background">#131922</color>
+    <color name="accent">#00E592</color>
+</resources>
