@@ -1,0 +1,35 @@
+import { createAppStateService } from './appState';
+import { createBillingService } from './billing';
+import { createContentService } from './content';
+import { createHapticsService } from './haptics';
+import { createKeepAwakeService } from './keepAwake';
+import { createPermissionsService } from './permissions';
+import { createPilotVoiceService } from './pilotVoice/pilotVoice';
+import { createRecordsService } from './records/recordsService';
+import { createSpeechService } from './speech/speech';
+import { createTimerService } from './timer';
+
+const SYSTEM_CLOCK = { getNow: () => new Date() };
+
+/**
+ * Builds the `services` prop of App. `libraries` has the shape of
+ * deviceLibraries; `billing`, `clock` and `content` are optional.
+ */
+export const createServices = ({
+  billing,
+  clock = SYSTEM_CLOCK,
+  content,
+  ...libraries
+}) => ({
+  speech: createSpeechService(libraries),
+  pilotVoice: createPilotVoiceService(libraries),
+  haptics: createHapticsService(libraries),
+  permissions: createPermissionsService(libraries),
+  timer: createTimerService(libraries),
+  keepAwake: createKeepAwakeService(libraries),
+  appState: createAppStateService(libraries),
+  records: createRecordsService({ storage: libraries.storage, clock }),
+  billing: createBillingService(billing),
+  content: createContentService(content),
+  clock,
+});

@@ -1,0 +1,6 @@
+import { captureResult } from './result';
+
+export const createHapticsService = ({ haptics }) => ({
+  triggerImpact: () =>
+    captureResult(() => haptics.trigger('impactMedium'), 'haptics_unavailable'),
+});

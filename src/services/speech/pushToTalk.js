@@ -1,0 +1,127 @@
+import { createFailure, createSuccess } from '../result';
+import { joinSegments } from './segments';
+
+export const MIN_HOLD_MS = 300;
+export const MAX_HOLD_MS = 15000;
+export const FINAL_RESULT_TIMEOUT_MS = 1500;
+
+// These errors leave the text received so far intact.
+const HARMLESS_ERRORS = [null, 'no_speech'];
+const RETRYABLE_ERRORS = [...HARMLESS_ERRORS, 'interrupted', 'recognizer_busy'];
+
+/**
+ * The push-to-talk state machine:
+ *
+ *   idle -press-> opening -ready-> listening -release-> finishing -end-> idle
+ *
+ * A session that ends while the button is held returns to `opening`. Each
+ * accepted press calls onPress() once and then onResult() once, with a
+ * transcript or an error code. onClose() follows when the microphone is closed.
+ */
+export const createPushToTalk = (
+  recognizer,
+  { onPress, onChange, onResult, onClose },
+) => {
+  let status = 'idle';
+  let capture = null;
+
+  const isHeld = () => status === 'opening' || status === 'listening';
+
+  const setStatus = nextStatus => {
+    status = nextStatus;
+    const partialText = capture ? joinSegments(capture.segments).text : '';
+    onChange({ status, partialText });
+  };
+
+  const startTimeout = (callback, delayMs) =>
+    capture.timeoutIds.push(setTimeout(callback, delayMs));
+
+  const endCapture = result => {
+    const { timeoutIds, queuedOptions } = capture;
+    timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
+    capture = null;
+    recognizer.closeSession().then(() => status === 'idle' && onClose());
+    setStatus('idle');
+    onResult(result);
+    if (queuedOptions) {
+      press(queuedOptions);
+    }
+  };
+
+  const deliverTranscript = errorCode => {
+    const transcript = joinSegments(capture.segments);
+    const isSilence = !errorCode || errorCode === 'interrupted';
+    endCapture(
+      transcript.text
+        ? createSuccess(transcript)
+        : createFailure(isSilence ? 'no_speech' : errorCode),
+    );
+  };
+
+  const handleText = (candidates, startsSegment) => {
+    if (!startsSegment) {
+      capture.segments.pop();
+    }
+    capture.segments.push(candidates);
+    setStatus(status);
+  };
+
+  const handleSessionEnd = errorCode => {
+    if (status === 'finishing') {
+      deliverTranscript(errorCode);
+    } else if (status === 'listening' && HARMLESS_ERRORS.includes(errorCode)) {
+      openSession();
+    } else if (!capture.hasRetried && RETRYABLE_ERRORS.includes(errorCode)) {
+      capture.hasRetried = true;
+      recognizer.closeSession();
+      openSession();
+    } else {
+      // The speaker was cut off, so the partial text must not be graded.
+      endCapture(createFailure(errorCode));
+    }
+  };
+
+  const openSession = () => {
+    capture.segments.push([]);
+    setStatus('opening');
+    recognizer.openSession(capture.options, {
+      onReady: () => status === 'opening' && setStatus('listening'),
+      onText: handleText,
+      onEnd: handleSessionEnd,
+    });
+  };
+
+  /** A press during `finishing` takes effect when the result has arrived. */
+  const press = options => {
+    if (status === 'finishing') {
+      capture.queuedOptions = options;
+    } else if (status === 'idle') {
+      onPress();
+      capture = { options, segments: [], timeoutIds: [], isTap: true };
+      startTimeout(() => (capture.isTap = false), MIN_HOLD_MS);
+      startTimeout(() => isHeld() && release(), MAX_HOLD_MS);
+      openSession();
+    }
+  };
+
+  const release = () => {
+    if (status === 'finishing') {
+      capture.queuedOptions = null;
+    } else if (isHeld() && capture.isTap) {
+      endCapture(createFailure('too_short'));
+    } else if (isHeld()) {
+      setStatus('finishing');
+      startTimeout(() => deliverTranscript(null), FINAL_RESULT_TIMEOUT_MS);
+      recognizer.requestFinalResult();
+    }
+  };
+
+  const cancel = () => {
+    if (status !== 'idle') {
+      capture.queuedOptions = null;
+      endCapture(createFailure('cancelled'));
+    }
+  };
+
+  return { press, release, cancel };
+};

@@ -1,0 +1,34 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { MIN_HOLD_MS } from '../../src/services/speech/pushToTalk';
+
+// fireGestureHandler always completes a gesture, so it cannot hold the button.
+const emitStateChange = (oldState, state) =>
+  act(async () => {
+    const { handlerTag } = getByGestureTestId('talk-gesture');
+    DeviceEventEmitter.emit('onGestureHandlerStateChange', {
+      handlerTag,
+      oldState,
+      state,
+    });
+  });
+
+export const pressTalkButton = () =>
+  emitStateChange(State.UNDETERMINED, State.BEGAN);
+
+export const releaseTalkButton = () => emitStateChange(State.BEGAN, State.END);
+
+/** Requires Jest's fake timers. */
+export const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Holds the talk button, says `text` through the fake `voice`, and releases. */
+export const speakLine = async (voice, text, alternatives = []) => {
+  await pressTalkButton();
+  await act(async () => voice.emitPartial(text));
+  await advanceTime(MIN_HOLD_MS);
+  await releaseTalkButton();
+  await act(async () => voice.emitFinal(text, ...alternatives));
+};
