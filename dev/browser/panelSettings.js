@@ -1,0 +1,32 @@
+const STORAGE_NAME = 'niner_test_panel';
+
+const DEFAULT_SETTINGS = {
+  // 'microphone' falls back to typed text without an on-device recognizer.
+  speechSource: 'microphone',
+  languagePack: 'unavailable',
+  permission: 'denied',
+  modelStatus: 'ready',
+  simulatorSpeed: '1',
+};
+
+/** The test panel's values. Like a phone's settings, they survive a relaunch. */
+export const createPanelSettings = () => {
+  const listeners = new Set();
+  let values = {
+    ...DEFAULT_SETTINGS,
+    ...JSON.parse(localStorage.getItem(STORAGE_NAME)),
+  };
+
+  return {
+    getValues: () => values,
+    updateValues: changes => {
+      values = { ...values, ...changes };
+      localStorage.setItem(STORAGE_NAME, JSON.stringify(values));
+      listeners.forEach(listener => listener());
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};
