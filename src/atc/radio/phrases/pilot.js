@@ -51,10 +51,14 @@ export const PILOT_PHRASES = {
     'Position inbound',
     '<{distance} [to the] {compassPoint}> [of the (airport|field)] [, [at] {altitude}]',
   ),
-  located_midfield: defineLocation(
-    'Position in the pattern',
-    '[on] <(midfield [{side}] downwind|[{side}] downwind [midfield]|midfield)> [[for] runway {runway}]',
-  ),
+  located_midfield: {
+    ...defineLocation(
+      'Position report',
+      '{callsign}, [on] <(midfield [{side}] downwind|[{side}] downwind [midfield]|midfield)> [, [for] runway {runway}]',
+    ),
+    usage:
+      'Made when you reach the point that the tower told you to report. Midfield is level with the middle of the runway.',
+  },
   request_taxi: defineRequest({
     title: 'Ready to taxi',
     usage:

@@ -1,0 +1,96 @@
+import { padNumber } from '../../../utils/format';
+import { FREQUENCIES, RUNWAY_HEADING, RUNWAYS } from '../../tower/airport';
+import { DEPARTURE_REQUEST } from './ground';
+import {
+  locateBeforeRunway,
+  locateClimbingOut,
+  locateLinedUp,
+  locateOnFinal,
+} from './locations';
+import { createRunwayHazard, offerWind } from './variations';
+
+const INTERSECTION_PROBABILITY = 0.3;
+
+const createDepartureCall = ({ random, runway }) => {
+  const intersection = random.drawBoolean(INTERSECTION_PROBABILITY)
+    ? 'B'
+    : undefined;
+  return {
+    location: { ...locateBeforeRunway(runway, intersection), intersection },
+    isFirstContact: true,
+    request: DEPARTURE_REQUEST,
+  };
+};
+
+export const DEPARTURE_SITUATIONS = {
+  cleared_for_takeoff: scene => {
+    const call = createDepartureCall(scene);
+    const { runway, intersection: taxiway } = call.location;
+    const { wind, windNote } = offerWind(scene);
+    return {
+      ...call,
+      task: `The runway is free. Let it go${
+        taxiway ? ' from that intersection' : ''
+      }.${windNote}`,
+      instructions: { cleared_for_takeoff: { runway, taxiway, wind } },
+    };
+  },
+  line_up_and_wait: scene => {
+    const { random, trafficType, trafficName } = scene;
+    const call = createDepartureCall(scene);
+    const { runway, intersection: taxiway } = call.location;
+    const { position } = locateOnFinal(runway, random.drawInteger(4, 6));
+    const hasArrival = random.drawBoolean();
+    return {
+      ...call,
+      task: `It cannot go yet. Put it on the runway${
+        taxiway ? ' at that intersection' : ''
+      }, ready to roll${
+        hasArrival ? `, and mention the ${trafficName} on a ${position}` : ''
+      }.`,
+      instructions: {
+        line_up_and_wait: {
+          runway,
+          taxiway,
+          ...(hasArrival && { type: trafficType, position }),
+        },
+      },
+    };
+  },
+  cancel_takeoff_clearance: scene => {
+    const { reason, traffic, hazardNote } = createRunwayHazard(scene);
+    return {
+      location: locateLinedUp(scene.runway),
+      traffic,
+      task: `${hazardNote} Take back your permission to go, and say why.`,
+      instructions: { cancel_takeoff_clearance: { reason } },
+    };
+  },
+  contact_departure: ({ runway }) => ({
+    location: locateClimbingOut(runway, 0.6),
+    task: `Pass it to the radar controller for outbound flights, on ${FREQUENCIES.departure}.`,
+    instructions: { contact_departure: { frequency: FREQUENCIES.departure } },
+  }),
+  frequency_change_approved: ({ runway }) => ({
+    location: locateClimbingOut(runway, 2.5),
+    request: 'three miles west, request to leave your frequency',
+    task: 'No traffic is near it, and no other controller needs it. Agree.',
+    pilotNote: 'You have asked to leave the frequency.',
+    instructions: { frequency_change_approved: {} },
+  }),
+  fly_runway_heading: ({ runway }) => ({
+    location: locateLinedUp(runway),
+    task: 'Before you clear it, tell it to keep pointing the way the runway does once it is airborne.',
+    instructions: { fly_runway_heading: {} },
+  }),
+  turn_heading: ({ random, runway, side }) => {
+    // The turn is toward the pattern side, away from the parallel runway.
+    const turnAngle = RUNWAYS[runway].sideSign * random.drawInteger(2, 12) * 10;
+    const heading = padNumber((RUNWAY_HEADING + turnAngle) % 360 || 360, 3);
+    return {
+      location: locateClimbingOut(runway, 0.6),
+      task: `The radar controller wants it pointing ${heading}°. Bring it round to the ${side}.`,
+      instructions: { turn_heading: { side, heading } },
+    };
+  },
+};

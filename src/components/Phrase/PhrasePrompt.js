@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCallsign } from '../../atc/radio/callsigns';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { CueBubble } from './CueBubble';
+import { MiniMap } from './MiniMap';
+
+export const PhrasePrompt = ({
+  item,
+  options,
+  repeatCount,
+  isAnswered,
+  isTalking,
+  isCompact,
+}) => {
+  const { call, context, cue, task, map } = item;
+  const isByEar = call.seat === 'pilot' && options.byEar !== 'off';
+  const textVariant = isCompact ? 'bodySmall' : 'body';
+  return (
+    <Card style={styles.card}>
+      <MiniMap map={map} />
+      <View style={[styles.body, isCompact && styles.compactBody]}>
+        <View style={styles.header}>
+          <Text variant="kicker" tone="accent">
+            {`${task ? 'Speak' : 'Answer'} as the ${call.seat}`}
+          </Text>
+          <Text variant={isCompact ? 'monoSmall' : 'mono'}>
+            {formatCallsign(call.aircraft, 'full').written}
+          </Text>
+        </View>
+        {context && (
+          <Text variant={textVariant} tone="secondary">
+            {context}
+          </Text>
+        )}
+        {cue && (
+          <CueBubble
+            key={cue.written}
+            cue={cue}
+            rate={isByEar ? options.byEar : 'normal'}
+            prefersHidden={isByEar && !isAnswered}
+            repeatCount={repeatCount}
+            isTalking={isTalking}
+            textVariant={textVariant}
+          />
+        )}
+        {task && (
+          <Text variant={isCompact ? 'labelSmall' : 'label'}>{task}</Text>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
+  body: { gap: 8, padding: 14 },
+  compactBody: { gap: 4, paddingHorizontal: 12, paddingVertical: 8 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});
