@@ -71,6 +71,8 @@ const createArrivalSteps = ({ runway, side, exitTaxiway: taxiway }) => [
   {
     phrase: 'located_midfield',
     via: [locateOnDownwind(runway, -1)],
+    // The controller has not abbreviated the callsign yet.
+    callsignForm: 'full',
   },
   { phrase: 'follow_traffic' },
   {

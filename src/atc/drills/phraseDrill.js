@@ -1,48 +1,44 @@
 import { formatCall, formatCallParts } from '../radio/formatCall';
-import { PHRASES, TOPICS } from '../radio/phrases';
+import { TOPICS } from '../radio/phrases';
 import { collectElementScores } from './elementScores';
 import { createFlightItems } from './flights';
 import { gradeCall } from './grading/gradeCall';
-import { createPhraseItem } from './phraseItem';
+import { createPhraseItem, getSpeakingSeats } from './phraseItem';
 import { SITUATIONS } from './situations';
 import { createScene } from './situations/scene';
 import { getWeaknessWeight } from './weights';
 
-const SEATS = ['controller', 'pilot'];
 const MAX_SEED = 2 ** 31 - 1;
 
 const getStatKey = phrase => `phrase:${phrase}`;
 
-const getAvailableSeats = (phrase, options) =>
-  SEATS.filter(
-    seat => PHRASES[phrase][seat] && [seat, 'both'].includes(options.seat),
+const getTopicPhrases = topicId =>
+  (topicId === 'all' ? Object.values(TOPICS) : [TOPICS[topicId]]).flatMap(
+    topic => Object.keys(topic.phrases),
   );
 
-const pickPhrase = ({ random, options, elementStats, previousItem }) => {
-  const topics =
-    options.topic === 'all' ? Object.values(TOPICS) : [TOPICS[options.topic]];
-  const candidates = topics
-    .flatMap(topic => Object.keys(topic.phrases))
-    .filter(
-      phrase =>
-        phrase !== previousItem?.phrase &&
-        getAvailableSeats(phrase, options).length > 0,
-    );
-  return random.pickWeightedItem(candidates, phrase =>
-    getWeaknessWeight(elementStats[getStatKey(phrase)]),
-  );
-};
-
-const createSituationItem = context => {
-  const { random, options } = context;
-  const phrase = pickPhrase(context);
+const createSituationItem = ({
+  random,
+  options,
+  elementStats,
+  previousItem,
+}) => {
   const scene = createScene(random);
-  return createPhraseItem({
-    phrase,
-    scene,
-    situation: SITUATIONS[phrase](scene),
-    seat: random.pickItem(getAvailableSeats(phrase, options)),
-  });
+  const candidates = getTopicPhrases(options.topic)
+    .filter(phrase => phrase !== previousItem?.phrase)
+    .map(phrase => {
+      const situation = SITUATIONS[phrase](scene);
+      const seats = getSpeakingSeats(situation).filter(
+        seat => options.seat === 'both' || options.seat === seat,
+      );
+      return { phrase, situation, seats };
+    })
+    .filter(({ seats }) => seats.length > 0);
+  const { seats, ...selected } = random.pickWeightedItem(
+    candidates,
+    ({ phrase }) => getWeaknessWeight(elementStats[getStatKey(phrase)]),
+  );
+  return createPhraseItem({ ...selected, scene, seat: random.pickItem(seats) });
 };
 
 const createFlightItem = ({ random, options, previousItem }) => {

@@ -1,25 +1,32 @@
 import { formatCallsign } from '../radio/callsigns';
 import { formatCall, formatTemplate } from '../radio/formatCall';
+import { PHRASES } from '../radio/phrases';
 
-const getCallsignForm = ({ isFirstContact }) =>
-  isFirstContact ? 'full' : 'abbreviated';
+const SEATS = ['controller', 'pilot'];
+
+const getCallsignForm = ({ callsignForm, isFirstContact }) =>
+  callsignForm ?? (isFirstContact ? 'full' : 'abbreviated');
 
 const getFacility = ({ facility = 'Tower' }) => facility;
 
+const getInstructions = ({ instructions = {}, reply = instructions }, seat) =>
+  Object.entries(seat === 'pilot' ? reply : instructions)
+    .filter(([phrase]) => PHRASES[phrase][seat])
+    .map(([phrase, slots]) => ({ phrase, slots }));
+
+/** Returns the seats that make a call in `situation`, in speaking order. */
+export const getSpeakingSeats = situation =>
+  SEATS.filter(seat => getInstructions(situation, seat).length > 0);
+
 /** Returns the Call that `seat` makes in `situation`. */
-export const createCall = (scene, situation, seat) => {
-  const { instructions, reply = instructions, isFirstContact } = situation;
-  const isPilot = seat === 'pilot';
-  return {
-    seat,
-    aircraft: scene.aircraft,
-    callsignForm: getCallsignForm(situation),
-    ...(!isPilot && isFirstContact && { facility: getFacility(situation) }),
-    instructions: Object.entries(isPilot ? reply : instructions).map(
-      ([phrase, slots]) => ({ phrase, slots }),
-    ),
-  };
-};
+export const createCall = (scene, situation, seat) => ({
+  seat,
+  aircraft: scene.aircraft,
+  callsignForm: getCallsignForm(situation),
+  ...(seat === 'controller' &&
+    situation.isFirstContact && { facility: getFacility(situation) }),
+  instructions: getInstructions(situation, seat),
+});
 
 const createRequestCue = (scene, situation) => {
   const { request, location, isFirstContact } = situation;

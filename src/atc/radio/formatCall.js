@@ -129,7 +129,10 @@ const getClauseLabel = (clause, seat) => {
   if (slot === 'callsign') {
     return phrase === 'call_facility' ? 'Who you are' : 'Callsign';
   }
-  const slotLabel = clause.length === 1 ? SLOTS[slot]?.label : undefined;
+  const slotLabel =
+    seat === 'controller' && clause.length === 1
+      ? SLOTS[slot]?.label
+      : undefined;
   return (
     label ??
     PHRASES[phrase].label ??

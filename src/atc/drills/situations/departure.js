@@ -11,38 +11,38 @@ import { createRunwayHazard, offerWind } from './variations';
 
 const INTERSECTION_PROBABILITY = 0.3;
 
-const createDepartureCall = ({ random, runway }) => {
-  const intersection = random.drawBoolean(INTERSECTION_PROBABILITY)
-    ? 'B'
-    : undefined;
-  return {
-    location: { ...locateBeforeRunway(runway, intersection), intersection },
-    isFirstContact: true,
-    request: DEPARTURE_REQUEST,
-  };
-};
+const createDepartureCall = ({ random, runway }) =>
+  random.drawBoolean(INTERSECTION_PROBABILITY)
+    ? {
+        intersection: 'B',
+        location: locateBeforeRunway(runway, 'B'),
+        request: 'runway {runway} at {taxiway}, ready for departure',
+      }
+    : { location: locateBeforeRunway(runway), request: DEPARTURE_REQUEST };
 
 export const DEPARTURE_SITUATIONS = {
   cleared_for_takeoff: scene => {
-    const call = createDepartureCall(scene);
-    const { runway, intersection: taxiway } = call.location;
+    const { intersection: taxiway, ...call } = createDepartureCall(scene);
     const { wind, windNote } = offerWind(scene);
     return {
       ...call,
+      isFirstContact: true,
       task: `The runway is free. Let it go${
         taxiway ? ' from that intersection' : ''
       }.${windNote}`,
-      instructions: { cleared_for_takeoff: { runway, taxiway, wind } },
+      instructions: {
+        cleared_for_takeoff: { runway: scene.runway, taxiway, wind },
+      },
     };
   },
   line_up_and_wait: scene => {
-    const { random, trafficType, trafficName } = scene;
-    const call = createDepartureCall(scene);
-    const { runway, intersection: taxiway } = call.location;
+    const { random, runway, trafficType, trafficName } = scene;
+    const { intersection: taxiway, ...call } = createDepartureCall(scene);
     const { position } = locateOnFinal(runway, random.drawInteger(4, 6));
     const hasArrival = random.drawBoolean();
     return {
       ...call,
+      isFirstContact: true,
       task: `It cannot go yet. Put it on the runway${
         taxiway ? ' at that intersection' : ''
       }, ready to roll${

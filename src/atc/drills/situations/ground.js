@@ -14,7 +14,7 @@ import {
 } from './locations';
 
 export const DEPARTURE_REQUEST =
-  'holding short of runway {runway} [at {intersection}], ready for departure';
+  'holding short of runway {runway}, ready for departure';
 
 /** Adds a hold-short instruction when the route meets the inner runway. */
 const protectInnerRunway = (runway, situation) =>

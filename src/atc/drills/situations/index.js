@@ -19,7 +19,8 @@ import { PILOT_SITUATIONS } from './pilot';
  *   pilotNote       what the pilot knows besides the location
  *   broadcast       the ATIS, as { written, spoken }
  *   facility        'Tower' (the default) or 'Ground'
- *   isFirstContact  selects the full callsign and the facility's name
+ *   isFirstContact  adds the facility's name
+ *   callsignForm    defaults to 'full' on first contact, else 'abbreviated'
  */
 export const SITUATIONS = {
   ...GROUND_SITUATIONS,

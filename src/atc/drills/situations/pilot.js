@@ -27,7 +27,7 @@ const createAtisBroadcast = ({ random, atis, wind, altimeter, runway }) => {
     formatNumbers(`Temperature ${temperature}, dew point ${dewPoint}`),
     formatSentence('Altimeter {altimeter}'),
     formatSentence('Runway {runway} in use'),
-    formatSentence('Advise you have information {atis}'),
+    formatSentence('Advise on initial contact you have information {atis}'),
   ];
   const joinSentences = field =>
     sentences.map(sentence => `${sentence[field]}.`).join(' ');
