@@ -1,5 +1,5 @@
 import { TOPICS } from '../atc/radio/phrases';
-import { SCENARIOS } from '../atc/tower/scenarios';
+import { DEFAULT_SCENARIO_ID, SCENARIOS } from '../atc/tower/scenarios';
 
 const createChoices = labelsByValue =>
   Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
@@ -92,7 +92,7 @@ const OPTION_FIELDS = {
 };
 
 export const getDefaultOptions = mode => ({
-  ...(mode === 'tower' && { scenarioId: 'arrivals' }),
+  ...(mode === 'tower' && { scenarioId: DEFAULT_SCENARIO_ID }),
   ...Object.fromEntries(
     OPTION_FIELDS[mode].map(field => [field.key, field.choices[0].value]),
   ),

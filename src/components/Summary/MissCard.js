@@ -13,7 +13,7 @@ export const MissCard = ({ miss: { prompt, expected, heard, feedback } }) => (
       <View style={styles.text}>
         <Text variant="subheading">{prompt}</Text>
         <Text variant="caption" tone="secondary">
-          {feedback ?? 'You asked for the answer'}
+          {feedback}
         </Text>
       </View>
       <ListenButton compact spoken={expected} label={`Listen: ${prompt}`} />

@@ -18,6 +18,7 @@ import { DAILY_TIPS } from '../../constants/dailyTips';
 import { MODE_IDS } from '../../constants/modes';
 import { ROUTES } from '../../constants/routes';
 import { useAccess } from '../../context/AccessContext';
+import { useMicrophone } from '../../context/MicrophoneContext';
 import { useProgress } from '../../context/ProgressContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
@@ -35,6 +36,7 @@ const DashboardScreen = ({ navigation, route }) => {
   const now = useCurrentTime();
   const progress = useProgress();
   const { hasAccess } = useAccess();
+  const isMicrophoneReady = useMicrophone().status === 'ready';
   const { isModeLocked, openMode } = useModeNavigation();
   const hasLargeText =
     useWindowDimensions().fontScale > Metrics.fixedLayoutFontScale;
@@ -73,7 +75,7 @@ const DashboardScreen = ({ navigation, route }) => {
       />
       <StorageBanner />
       <MicrophoneBanner />
-      {route.params?.offersRadioCheck && (
+      {route.params?.offersRadioCheck && isMicrophoneReady && (
         <RadioCheckOffer
           onAccept={handleOfferAccept}
           onDismiss={handleOfferDismiss}

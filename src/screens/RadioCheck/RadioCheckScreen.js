@@ -13,9 +13,8 @@ import { Text } from '../../components/common/Text';
 import { ListenButton } from '../../components/Radio/ListenButton';
 import { MicrophoneBanner } from '../../components/Radio/MicrophoneBanner';
 import { TalkButton } from '../../components/Radio/TalkButton';
-import { useMicrophone } from '../../context/MicrophoneContext';
 import { usePreferences } from '../../context/PreferencesContext';
-import { usePushToTalk } from '../../hooks/usePushToTalk';
+import { NOTHING_HEARD_NOTICE, usePushToTalk } from '../../hooks/usePushToTalk';
 
 const CALLSIGN = { type: null, characters: '479CP' };
 const SPOKEN_CALLSIGN = spellCharacters(`N${CALLSIGN.characters}`);
@@ -44,11 +43,9 @@ const getReport = (transcript, strictness) =>
 
 const RadioCheckScreen = ({ navigation }) => {
   const { strictness } = usePreferences().preferences;
-  const isReady = useMicrophone().status === 'ready';
   const [transcript, setTranscript] = useState(null);
   const pushToTalk = usePushToTalk({
     hints: getVocabularyHints('callsign'),
-    enabled: isReady,
     onPress: () => setTranscript(null),
     onTranscript: setTranscript,
   });
@@ -57,7 +54,7 @@ const RadioCheckScreen = ({ navigation }) => {
   return (
     <Page
       header={<Header title="Radio check" onBack={navigation.goBack} />}
-      footer={<TalkButton pushToTalk={pushToTalk} disabled={!isReady} />}
+      footer={<TalkButton pushToTalk={pushToTalk} />}
     >
       <MicrophoneBanner />
       <Card style={styles.card}>
@@ -75,7 +72,9 @@ const RadioCheckScreen = ({ navigation }) => {
         </Bubble>
       </Card>
       {transcript && <Banner {...getReport(transcript, strictness)} />}
-      {pushToTalk.notice && <Banner {...SILENT_REPORT} />}
+      {pushToTalk.notice === NOTHING_HEARD_NOTICE && (
+        <Banner {...SILENT_REPORT} />
+      )}
     </Page>
   );
 };
