@@ -61,7 +61,10 @@ export const createRecognizer = ({ voice, platform }) => {
   };
 
   const openSession = (options, listener) => {
-    const opened = { listener, detectRestart: createRestartDetector() };
+    // The revision of a single word can be unlike the word ("key", "Kilo").
+    const canRestart = !isAndroid && !options.singleWord;
+    const detectRestart = canRestart ? createRestartDetector() : () => false;
+    const opened = { listener, detectRestart };
     session = opened;
     enqueueCall(() => session === opened && startRecognition(options)).catch(
       error =>
@@ -75,8 +78,7 @@ export const createRecognizer = ({ voice, platform }) => {
       .map(text => text?.trim())
       .filter(Boolean);
     if (candidates.length > 0) {
-      const startsSegment = !isAndroid && session.detectRestart(candidates[0]);
-      session.listener.onText(candidates, startsSegment);
+      session.listener.onText(candidates, session.detectRestart(candidates[0]));
     }
   };
 

@@ -1,20 +1,21 @@
-import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { spellCharacters } from '../../atc/radio/alphabet';
 
 // A segment is the speech between two pauses, as candidate texts, best first.
 
 const MIN_PAUSE_MS = 1000;
-// Fractions of the previous text's sounds that a revision can change and must keep.
-const MAX_REVISED_FRACTION = 0.5;
+const MAX_FIRST_RESULT_WORD_COUNT = 3;
+// Fractions of the previous text that a revision can change and must retain.
+const MAX_REVISED_FRACTION = 1 / 2;
 const MIN_RETAINED_FRACTION = 1 / 3;
 
-const getSoundKey = text =>
-  text
-    .replace(/\d+/g, digits => ` ${spellCharacters(digits)} `)
-    .split(/\W+/)
-    .map(word => doubleMetaphone(word)[0])
-    .join('');
+// "472" and "four seven two" must compare as equal.
+const getSpokenLetters = text =>
+  text.replace(/\d+/g, spellCharacters).replace(/\W/g, '').toLowerCase();
+
+const isRevision = (previous, next) =>
+  distance(previous, next.slice(0, previous.length)) <=
+  previous.length * MAX_REVISED_FRACTION;
 
 /**
  * iOS can discard its text after a pause without any event. The returned
@@ -22,23 +23,22 @@ const getSoundKey = text =>
  * segment, as opposed to revising or extending the previous text.
  */
 export const createRestartDetector = () => {
-  let previousKey = '';
+  let previous = '';
   let changedAtMs = 0;
 
   return text => {
-    const key = getSoundKey(text);
-    if (key === previousKey) {
-      return false;
-    }
-    const { length } = previousKey;
-    const isUnrelated =
-      distance(previousKey, key.slice(0, length)) >
-      length * MAX_REVISED_FRACTION;
+    const next = getSpokenLetters(text);
     const followsPause = Date.now() - changedAtMs >= MIN_PAUSE_MS;
-    const isMuchShorter = key.length < length * MIN_RETAINED_FRACTION;
-    previousKey = key;
-    changedAtMs = Date.now();
-    return isUnrelated && (followsPause || isMuchShorter);
+    const isMuchShorter = next.length < previous.length * MIN_RETAINED_FRACTION;
+    const isRestart =
+      (followsPause || isMuchShorter) &&
+      text.split(' ').length <= MAX_FIRST_RESULT_WORD_COUNT &&
+      !isRevision(previous, next);
+    if (next !== previous) {
+      previous = next;
+      changedAtMs = Date.now();
+    }
+    return isRestart;
   };
 };
 
