@@ -54,7 +54,9 @@ const correctSpelling = (index, word) => {
   ) {
     return word;
   }
-  const vocabulary = [...new Set(index.flatMap(record => record.words))];
+  const vocabulary = index
+    .flatMap(record => record.words)
+    .filter(candidate => candidate[0] === word[0]);
   const findWithin = maxEdits =>
     vocabulary.find(candidate => countEdits(word, candidate) <= maxEdits);
   const maxEdits = word.length > MIN_CORRECTED_LENGTH ? 2 : 1;

@@ -1,4 +1,4 @@
-import { formatCall } from '../../../src/atc/radio/formatCall';
+import { formatCall, formatCallParts } from '../../../src/atc/radio/formatCall';
 
 const formatInstruction = (seat, phrase, slots) =>
   formatCall({
@@ -37,4 +37,29 @@ test('a template can position the callsign', () => {
     distance: 1,
   });
   expect(written).toBe("Traffic alert, Cessna 2CP, 12 o'clock, 1 mile");
+});
+
+const FIRST_REPLY = {
+  seat: 'controller',
+  aircraft: { callsign: 'N472CP', type: 'C172' },
+  callsignForm: 'full',
+  facility: 'Ground',
+  instructions: [
+    { phrase: 'taxi_to_runway', slots: { runway: '27L', route: ['E', 'A'] } },
+  ],
+};
+
+test('the facility follows the callsign on first contact', () => {
+  expect(formatCall(FIRST_REPLY).written).toBe(
+    'Cessna 472CP, Niner Ground, runway 27L, taxi via Echo, Alfa',
+  );
+});
+
+test('a call splits into labeled parts', () => {
+  expect(formatCallParts(FIRST_REPLY)).toEqual([
+    { label: 'Callsign', spoken: 'Cessna four seven two Charlie Papa' },
+    { label: 'Who you are', spoken: 'Niner Ground' },
+    { label: 'Runway', spoken: 'runway two seven left' },
+    { label: 'Instruction', spoken: 'taxi via Echo, Alfa' },
+  ]);
 });

@@ -77,7 +77,7 @@ export const PATTERN_PHRASES = {
   make_circle: {
     title: 'Make a three-sixty',
     usage:
-      'Delays an aircraft with a full circle, a three-sixty. A two seventy is three quarters of a circle, turning the long way round onto the next leg.',
+      'Delays an aircraft with a full circle, a three-sixty (360°). A two seventy (270°) is three quarters of a circle, turning the long way round onto the next leg.',
     controller: 'make [a] {side} {turn}',
     pilot: '[(make|making)] {side} {turn}',
     reference: 'JO 7110.65 3-8-1',
