@@ -11,20 +11,17 @@ const BANNERS = {
     message: 'It listens only while you hold the talk button.',
   },
   permission_blocked: {
-    icon: MicOff,
-    title: 'Microphone access is off',
-    message: 'Allow the microphone and speech recognition to answer by voice.',
+    title: 'Microphone is off',
+    message: 'Allow microphone and speech access to talk.',
   },
   download_required: {
-    icon: Download,
-    title: 'English speech pack needed',
-    message: 'Download it once, and Niner hears you without the internet.',
+    title: 'Speech pack needed',
+    message: 'One download, then Niner hears you offline.',
   },
   download_failed: {
-    icon: Download,
-    title: "The speech pack didn't download",
+    title: 'Download failed',
     message:
-      "Check your connection, or add English (US) in your phone's dictation settings.",
+      "Try again, or add English (US) in your phone's dictation settings.",
   },
   downloading: {
     icon: Download,
@@ -34,7 +31,7 @@ const BANNERS = {
   },
   unsupported: {
     icon: MicOff,
-    title: 'On-device speech recognition is unavailable',
+    title: 'No on-device speech recognition',
     message:
       'Voice practice needs Android 13 or later, or Dictation turned on in iOS. Learn still works.',
   },
@@ -58,8 +55,9 @@ export const MicrophoneBanner = ({ style }) => {
       action: { label: 'Allow microphone', onPress: requestPermission },
       secondaryAction: settingsAction,
     },
-    permission_blocked: { action: settingsAction },
+    permission_blocked: { action: settingsAction, compact: true },
     download_required: {
+      compact: true,
       action: {
         label: 'Download',
         loading: downloadStatus === 'pending',

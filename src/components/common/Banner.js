@@ -7,7 +7,10 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** An inline notice. Each action is an optional { label, onPress }. */
+/**
+ * An inline notice. Each action is an optional { label, onPress }. `compact`
+ * puts `action` beside the text, and omits the icon.
+ */
 export const Banner = ({
   title,
   message,
@@ -15,6 +18,7 @@ export const Banner = ({
   secondaryAction,
   icon = TriangleAlert,
   tone = 'warning',
+  compact = false,
   style,
 }) => {
   useAnnouncement(title);
@@ -24,15 +28,18 @@ export const Banner = ({
       style={[styles.banner, { backgroundColor: Tones[tone].fill }, style]}
     >
       <View style={styles.content}>
-        <Icon icon={icon} tone={tone} />
+        {!compact && <Icon icon={icon} tone={tone} />}
         <View style={styles.text}>
           <Text variant="subheading" tone={tone}>
             {title}
           </Text>
           {message && <Text variant="caption">{message}</Text>}
         </View>
+        {compact && (
+          <Button variant="ghost" style={styles.inlineAction} {...action} />
+        )}
       </View>
-      {action && (
+      {action && !compact && (
         <View style={styles.content}>
           <Button variant="ghost" style={styles.action} {...action} />
           {secondaryAction && (
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
   banner: { gap: 10, padding: 12, borderRadius: Metrics.radius.panel },
   content: { flexDirection: 'row', gap: 10 },
   text: { flex: 1, gap: 2 },
+  inlineAction: { alignSelf: 'center', maxWidth: '45%' },
   action: { flex: 1, paddingHorizontal: 6 },
 });
