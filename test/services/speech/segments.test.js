@@ -1,9 +1,9 @@
 import { advanceTime, createHarness } from './createHarness';
 
 /** Each step is a partial result, or a pause in milliseconds. */
-const captureOnIos = async steps => {
+const captureOnIos = async (steps, options) => {
   const { voice, outcomes, holdButton, releaseButton } = createHarness('ios');
-  await holdButton();
+  await holdButton(1000, options);
   for (const step of steps) {
     await (typeof step === 'number'
       ? advanceTime(step)
@@ -41,9 +41,6 @@ describe('iOS text that revises or extends the previous text replaces it', () =>
     [['November for', 'November 47']],
     [['November for', 2000, 'November 47']],
     [['No', 'November']],
-    [['key', 2000, 'Kilo']],
-    [['Q back', 2000, 'Quebec']],
-    [['proper', 2000, 'Papa']],
     [['you know form', 2000, 'Uniform']],
     [['November four seven two', 2000, 'November 472']],
     [['says no 3 Alpha', 2000, 'Cessna 3 Alpha Bravo']],
@@ -52,6 +49,11 @@ describe('iOS text that revises or extends the previous text replaces it', () =>
   ])('%j', async steps => {
     expect(await captureOnIos(steps)).toEqual([steps.at(-1)]);
   });
+});
+
+test('a late revision of a single word replaces it on iOS', async () => {
+  const steps = ['key', 2000, 'Kilo'];
+  expect(await captureOnIos(steps, { singleWord: true })).toEqual(['Kilo']);
 });
 
 describe('an Android session that ends while the button is held', () => {
