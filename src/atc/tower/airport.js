@@ -9,6 +9,14 @@ export const FREQUENCIES = {
   departure: '125.35',
 };
 
+export const MAP_BOUNDS = { minX: -2.6, maxX: 7.3, minY: -2.9, maxY: 2.9 };
+
+export const isInsideMap = ({ x, y }, marginNm = 0) =>
+  x >= MAP_BOUNDS.minX + marginNm &&
+  x <= MAP_BOUNDS.maxX - marginNm &&
+  y >= MAP_BOUNDS.minY + marginNm &&
+  y <= MAP_BOUNDS.maxY - marginNm;
+
 export const RUNWAY_HEADING = 270;
 export const THRESHOLD_X = 0.5;
 export const RUNWAY_END_X = -0.5;
@@ -82,6 +90,8 @@ export const TAXIWAYS = {
   C: defineConnector('C', -0.08),
   D: defineConnector('D', -0.4),
 };
+
+export const DEPARTURE_TAXIWAY = 'A';
 
 export const PARALLEL_TAXIWAY = {
   id: 'E',

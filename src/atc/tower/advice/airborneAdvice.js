@@ -1,0 +1,163 @@
+import { AIRCRAFT_TYPES } from '../../radio/aircraftTypes';
+import { getPatternRunway, isOnRunway } from '../aircraft';
+import { BASE_X, RUNWAYS } from '../airport';
+import { getPosition } from '../positions';
+import { LANDING_SEPARATION_NM } from '../separation';
+import {
+  FINAL_LENGTH_NM,
+  estimateArrival,
+  getCommittedArrivals,
+  getEarliestBaseX,
+  planSequence,
+} from '../sequence';
+import { PRIORITIES, createAdvice } from './advice';
+
+// With a smaller gap, the mile is lost while the leader slows on the runway.
+const MIN_LANDING_GAP_SECONDS = 55;
+const SEPARATION_MARGIN_NM = 0.08;
+const OCCUPIED_RUNWAY_SECONDS = 20;
+const SEQUENCING_START_X = -0.3;
+const HANDOFF_ALTITUDE_FT = 400;
+
+const ENTRY_PHRASES = {
+  downwind: 'enter_downwind',
+  base: 'enter_base',
+  final: 'make_straight_in',
+};
+
+const adviseGoAround = (shift, aircraft) => {
+  const own = estimateArrival(aircraft);
+  const isTooClose = getCommittedArrivals(shift.aircraft, aircraft.runway).some(
+    other =>
+      other.distanceNm < own.distanceNm &&
+      (own.seconds - other.seconds < MIN_LANDING_GAP_SECONDS ||
+        own.distanceNm - other.distanceNm <
+          LANDING_SEPARATION_NM + SEPARATION_MARGIN_NM),
+  );
+  if (isTooClose) {
+    return createAdvice(PRIORITIES.safety, 'Too close to the one ahead', {
+      go_around: {},
+    });
+  }
+  const isOccupied =
+    own.seconds < OCCUPIED_RUNWAY_SECONDS &&
+    shift.aircraft.some(other => isOnRunway(other, aircraft.runway));
+  return isOccupied
+    ? createAdvice(PRIORITIES.safety, 'The runway is not clear', {
+        go_around: { reason: 'traffic on the runway' },
+      })
+    : null;
+};
+
+const adviseClearance = (shift, aircraft) => {
+  const { runway, intent, state } = aircraft;
+  if (
+    aircraft.clearance ||
+    (estimateArrival(aircraft).distanceNm > FINAL_LENGTH_NM &&
+      !aircraft.pendingCall)
+  ) {
+    return null;
+  }
+  // JO 7110.65 3-9-4: no landing clearance while an aircraft is lined up.
+  if (
+    shift.aircraft.some(
+      other => other.state === 'line_up' && other.runway === runway,
+    )
+  ) {
+    return (
+      aircraft.pendingCall &&
+      createAdvice(PRIORITIES.reply, 'A departure is on its runway', {
+        continue_traffic_holding: { runway },
+      })
+    );
+  }
+  const priority =
+    state === 'final' ? PRIORITIES.landing : PRIORITIES.clearance;
+  return intent === 'touch_and_go'
+    ? createAdvice(priority, 'It wants a touch-and-go', {
+        closed_traffic_approved: { side: RUNWAYS[runway].patternSide },
+        cleared_touch_and_go: { runway },
+      })
+    : createAdvice(priority, 'It needs a landing clearance', {
+        cleared_to_land: { runway },
+      });
+};
+
+const adviseDownwind = (shift, aircraft) => {
+  const sequence = planSequence(shift.aircraft, aircraft.runway);
+  const index = sequence.findIndex(
+    slot => slot.aircraft.callsign === aircraft.callsign,
+  );
+  const { leader } = sequence[index];
+  if (aircraft.isExtended) {
+    return !leader && getEarliestBaseX(aircraft) > BASE_X
+      ? createAdvice(PRIORITIES.sequence, 'There is room on final now', {
+          turn_base: {},
+        })
+      : null;
+  }
+  if (
+    !leader ||
+    aircraft.leaderCallsign ||
+    (aircraft.x < SEQUENCING_START_X && !aircraft.pendingCall)
+  ) {
+    return null;
+  }
+  return createAdvice(
+    PRIORITIES.sequence,
+    `It would be too close to the ${AIRCRAFT_TYPES[leader.type].name}`,
+    shift.isFullTower
+      ? {
+          follow_traffic: {
+            sequence: String(index + 1),
+            type: leader.type,
+            position: getPosition(leader),
+          },
+        }
+      : { extend_downwind: {} },
+  );
+};
+
+const adviseReply = aircraft => {
+  if (!aircraft.pendingCall) {
+    return null;
+  }
+  if (aircraft.state === 'inbound_vfr') {
+    const side = getPatternRunway(aircraft).patternSide;
+    return createAdvice(
+      PRIORITIES.clearance,
+      'Tell it how to join the pattern',
+      {
+        [ENTRY_PHRASES[aircraft.entryLeg]]: { side, runway: aircraft.runway },
+      },
+    );
+  }
+  return createAdvice(PRIORITIES.reply, 'Answer the call', { continue: {} });
+};
+
+export const getAirborneAdvice = (shift, aircraft) => {
+  switch (aircraft.state) {
+    case 'final':
+    case 'cleared_land':
+      return (
+        adviseGoAround(shift, aircraft) ?? adviseClearance(shift, aircraft)
+      );
+    case 'base':
+      return shift.isFullTower
+        ? adviseClearance(shift, aircraft)
+        : adviseReply(aircraft);
+    case 'pattern_downwind':
+      return adviseDownwind(shift, aircraft) ?? adviseReply(aircraft);
+    case 'inbound_ils':
+    case 'inbound_vfr':
+      return adviseReply(aircraft);
+    case 'departing':
+      return aircraft.altitudeFt > HANDOFF_ALTITUDE_FT
+        ? createAdvice(PRIORITIES.handoff, 'It is airborne and climbing', {
+            contact_departure: {},
+          })
+        : null;
+    default:
+      return null;
+  }
+};

@@ -1,0 +1,140 @@
+import { isOnRunway, needsCrossing } from '../aircraft';
+import { FREQUENCIES, INNER_RUNWAY } from '../airport';
+import { getParkingRoute } from '../commands/ground';
+import { getPosition } from '../positions';
+import { isCommitted } from '../sequence';
+import { PRIORITIES, createAdvice } from './advice';
+import { getRunwayUse } from './runwayUse';
+
+// The time that each use of the runway takes, plus time to say it.
+const CROSSING_GAP_SECONDS = 55;
+const TAKEOFF_GAP_SECONDS = 75;
+const LINED_UP_TAKEOFF_GAP_SECONDS = 50;
+
+const RUNWAY = { runway: INNER_RUNWAY };
+const CONTACT_GROUND = { contact_ground: { frequency: FREQUENCIES.ground } };
+
+const adviseHold = (aircraft, { users, nextArrival }) => {
+  if (!aircraft.pendingCall || aircraft.state !== 'holding_short') {
+    return null;
+  }
+  const traffic = users.length === 0 &&
+    nextArrival && {
+      type: nextArrival.type,
+      position: getPosition(nextArrival),
+    };
+  return createAdvice(PRIORITIES.reply, `${INNER_RUNWAY} is not free yet`, {
+    hold_short: { ...RUNWAY, ...traffic },
+  });
+};
+
+const adviseCrossing = (shift, aircraft) => {
+  const use = getRunwayUse(shift, aircraft);
+  const isFree =
+    use.users.length === 0 && use.arrivalSeconds > CROSSING_GAP_SECONDS;
+  if (!isFree && aircraft.state !== 'crossing') {
+    return adviseHold(aircraft, use);
+  }
+  return createAdvice(
+    PRIORITIES.runway,
+    `There is time to cross ${INNER_RUNWAY}`,
+    {
+      cross_runway: { ...RUNWAY, taxiway: aircraft.taxiway },
+      ...CONTACT_GROUND,
+    },
+  );
+};
+
+const adviseDeparture = (shift, aircraft) => {
+  const use = getRunwayUse(shift, aircraft);
+  const isLinedUp = aircraft.state === 'line_up';
+  // A departure that is queued behind this one does not block it.
+  const users = use.users.filter(
+    other =>
+      !(
+        isLinedUp &&
+        other.intent === 'departure' &&
+        other.x >= aircraft.x &&
+        other.y <= aircraft.y
+      ),
+  );
+  const gapSeconds =
+    aircraft.leg === 'line_up'
+      ? LINED_UP_TAKEOFF_GAP_SECONDS
+      : TAKEOFF_GAP_SECONDS;
+  if (
+    users.length === 0 &&
+    !use.isDepartureClose &&
+    use.arrivalSeconds > gapSeconds
+  ) {
+    return createAdvice(
+      PRIORITIES.runway,
+      'The runway is free for a departure',
+      {
+        cleared_for_takeoff: RUNWAY,
+      },
+    );
+  }
+  const canLineUp =
+    !isLinedUp &&
+    users.every(({ leg }) => ['rollout', 'exit', 'takeoff'].includes(leg)) &&
+    !(use.nextArrival && isCommitted(use.nextArrival)) &&
+    !use.nextArrival?.clearance;
+  return canLineUp
+    ? createAdvice(PRIORITIES.runway, 'The runway will be free shortly', {
+        line_up_and_wait: RUNWAY,
+      })
+    : adviseHold(aircraft, use);
+};
+
+const adviseTaxi = aircraft => {
+  const taxi = {
+    taxi_to_parking: {
+      destination: 'parking',
+      route: getParkingRoute(aircraft),
+    },
+  };
+  return needsCrossing(aircraft)
+    ? createAdvice(
+        PRIORITIES.handoff,
+        `Its way to the ramp crosses ${INNER_RUNWAY}`,
+        { ...taxi, hold_short: RUNWAY },
+      )
+    : createAdvice(PRIORITIES.handoff, 'It is clear of the runway', {
+        ...taxi,
+        ...CONTACT_GROUND,
+      });
+};
+
+export const getGroundAdvice = (shift, aircraft) => {
+  const { state, intent, isHoldingPosition } = aircraft;
+  if (intent === 'departure') {
+    if (state === 'taxi_out' && isHoldingPosition) {
+      return createAdvice(PRIORITIES.handoff, 'It can move up to the runway', {
+        hold_short: RUNWAY,
+      });
+    }
+    return state === 'holding_short' || state === 'line_up'
+      ? adviseDeparture(shift, aircraft)
+      : null;
+  }
+  if (
+    state === 'holding_short' ||
+    (state === 'crossing' && isHoldingPosition)
+  ) {
+    return adviseCrossing(shift, aircraft);
+  }
+  if (
+    isHoldingPosition ||
+    (state === 'landed' && !isOnRunway(aircraft, aircraft.runway))
+  ) {
+    return adviseTaxi(aircraft);
+  }
+  return state === 'taxi' && !needsCrossing(aircraft)
+    ? createAdvice(
+        PRIORITIES.handoff,
+        'It has no runway left to cross',
+        CONTACT_GROUND,
+      )
+    : null;
+};

@@ -1,0 +1,119 @@
+import { getDistance } from '../../geometry';
+import { isOnRunway } from '../aircraft';
+import { RUNWAYS, RUNWAY_HEADING } from '../airport';
+import { EXITS } from '../motion/groundLegs';
+import { getHandoffDetails, getTaxiwayHint } from './ground';
+import {
+  acceptCommand,
+  matchesRunway,
+  queryCommand,
+  queryRunway,
+  refuseCommand,
+} from './results';
+
+const MAX_ABORT_SPEED_KT = 50;
+
+const WAITING_STATES = [
+  'taxi_out',
+  'holding_short',
+  'line_up',
+  'cleared_takeoff',
+];
+
+/** Returns a departure that waits between `aircraft` and the runway. */
+const findDepartureAhead = (aircraft, traffic) => {
+  const { threshold } = RUNWAYS[aircraft.runway];
+  return traffic.find(
+    other =>
+      (other.state === 'holding_short' || other.state === 'taxi_out') &&
+      other.intent === 'departure' &&
+      !isOnRunway(other, other.runway) &&
+      getDistance(other, threshold) < getDistance(aircraft, threshold),
+  );
+};
+
+const defineRunwayEntry = state => ({
+  fullTowerStates: WAITING_STATES,
+  hint: 'That is for a departure waiting at the runway.',
+  execute: (aircraft, slots, shift) => {
+    const { callsign, intent, leg, runway } = aircraft;
+    if (intent !== 'departure') {
+      return refuseCommand('It has landed, and is waiting to cross.');
+    }
+    if (!matchesRunway(slots.runway, runway)) {
+      return queryRunway(runway, `${callsign} is departing from ${runway}.`);
+    }
+    if (['rollout', 'exit', 'to_parallel'].includes(leg)) {
+      return refuseCommand('It has to taxi back to the runway first.');
+    }
+    if (leg === 'takeoff' && state === 'line_up') {
+      return refuseCommand('It is rolling. Say “cancel takeoff clearance”.');
+    }
+    const ahead = findDepartureAhead(aircraft, shift.aircraft);
+    if (ahead) {
+      return refuseCommand(`${ahead.callsign} is ahead of it on the taxiway.`);
+    }
+    return acceptCommand(
+      { state, isHoldingPosition: false, readbackError: null },
+      {
+        slots: { runway, taxiway: slots.taxiway && aircraft.taxiway },
+        hint: getTaxiwayHint(aircraft, slots.taxiway),
+      },
+    );
+  },
+});
+
+const cancelTakeoff = aircraft => {
+  if (aircraft.leg !== 'takeoff') {
+    const hasEntered = ['runway_entry', 'line_up'].includes(aircraft.leg);
+    return acceptCommand({ state: hasEntered ? 'line_up' : 'taxi_out' });
+  }
+  return aircraft.speedKt > MAX_ABORT_SPEED_KT
+    ? refuseCommand('It is too fast to stop safely.')
+    : acceptCommand({
+        state: 'taxi_out',
+        leg: 'rollout',
+        taxiway: EXITS[0],
+        reportedCallIds: [],
+      });
+};
+
+const HANDOFF = {
+  fullTowerStates: ['departing', 'handed_departure'],
+  hint: 'Hand a departure off once it is airborne.',
+  execute: (aircraft, { frequency }) =>
+    acceptCommand(
+      { state: 'handed_departure' },
+      getHandoffDetails('departure', frequency),
+    ),
+};
+
+export const DEPARTURE_COMMANDS = {
+  cleared_for_takeoff: defineRunwayEntry('cleared_takeoff'),
+  line_up_and_wait: defineRunwayEntry('line_up'),
+  cancel_takeoff_clearance: {
+    fullTowerStates: ['cleared_takeoff'],
+    hint: 'It has no takeoff clearance to cancel.',
+    stateHints: { departing: 'It is already airborne.' },
+    execute: cancelTakeoff,
+  },
+  contact_departure: HANDOFF,
+  frequency_change_approved: HANDOFF,
+  fly_runway_heading: {
+    fullTowerStates: [...WAITING_STATES, 'departing'],
+    hint: 'Headings are for departures.',
+    execute: () => acceptCommand({ assignedHeading: RUNWAY_HEADING }),
+  },
+  turn_heading: {
+    fullTowerStates: [...WAITING_STATES, 'departing'],
+    hint: 'Headings are for departures.',
+    execute: (aircraft, { side, heading }) =>
+      side && Number(heading) <= 360
+        ? acceptCommand({ assignedHeading: Number(heading) })
+        : queryCommand(
+            'say again the heading for {callsign}',
+            {},
+            'Give the side and a heading from 001 to 360.',
+          ),
+  },
+};

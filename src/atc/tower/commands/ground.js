@@ -1,0 +1,208 @@
+import { spellCharacters } from '../../radio/alphabet';
+import { isOnRunway, needsCrossing } from '../aircraft';
+import {
+  FREQUENCIES,
+  INNER_RUNWAY,
+  PARALLEL_TAXIWAY,
+  RAMP,
+  TAXIWAYS,
+} from '../airport';
+import { getBrakingSpeed } from '../motion/ground';
+import { EXITS } from '../motion/groundLegs';
+import { TAXI_SPEED_KT } from '../performance';
+import {
+  acceptCommand,
+  matchesRunway,
+  queryRunway,
+  refuseCommand,
+} from './results';
+
+const TAXIING_STATES = [
+  'landed',
+  'taxi',
+  'holding_short',
+  'crossing',
+  'taxi_out',
+  'line_up',
+  'cleared_takeoff',
+];
+
+export const getParkingRoute = ({ taxiway }) =>
+  TAXIWAYS[taxiway].to === RAMP ? [taxiway] : [taxiway, PARALLEL_TAXIWAY.id];
+
+/** Returns a hint if `spokenTaxiway` is not the one that the aircraft is on. */
+export const getTaxiwayHint = (
+  { callsign, taxiway },
+  spokenTaxiway = taxiway,
+) =>
+  spokenTaxiway === taxiway
+    ? undefined
+    : `${callsign} is using ${spellCharacters(taxiway)}.`;
+
+/** Returns the details of a handoff, whose readback has the true frequency. */
+export const getHandoffDetails = (facility, spokenFrequency) => {
+  const frequency = FREQUENCIES[facility];
+  const isWrong = spokenFrequency && !frequency.endsWith(spokenFrequency);
+  return {
+    slots: { frequency },
+    hint: isWrong ? `The ${facility} frequency is ${frequency}.` : undefined,
+  };
+};
+
+// Withdraws any clearance onto the runway that has not been used yet.
+const getHoldChanges = ({ intent, leg, state }) => {
+  if (intent === 'departure') {
+    return {
+      leg: leg === 'runway_entry' ? 'to_runway' : leg,
+      state: state === 'holding_short' ? state : 'taxi_out',
+      readbackError: null,
+    };
+  }
+  return {
+    leg: leg === 'crossing' ? 'to_crossing' : leg,
+    state: state === 'crossing' ? 'holding_short' : state,
+    isCrossingCleared: false,
+    isHandoffPending: false,
+    readbackError: null,
+  };
+};
+
+const holdShort = (aircraft, slots) => {
+  if (aircraft.intent !== 'departure' && aircraft.runway === INNER_RUNWAY) {
+    return refuseCommand('It has no runway to cross on the way to the ramp.');
+  }
+  if (isOnRunway(aircraft, INNER_RUNWAY)) {
+    return refuseCommand('It is already past the hold line.');
+  }
+  if (aircraft.intent !== 'departure' && !needsCrossing(aircraft)) {
+    return refuseCommand('It has already crossed.');
+  }
+  return matchesRunway(slots.runway, INNER_RUNWAY)
+    ? acceptCommand(
+        { ...getHoldChanges(aircraft), isHoldingPosition: false },
+        { slots: { runway: INNER_RUNWAY } },
+      )
+    : queryRunway(INNER_RUNWAY, `The runway ahead of it is ${INNER_RUNWAY}.`);
+};
+
+const HOLD_SHORT = {
+  states: TAXIING_STATES,
+  hint: 'Only a taxiing aircraft can hold short.',
+  execute: holdShort,
+};
+
+const crossRunway = (aircraft, slots) => {
+  const { state, taxiway } = aircraft;
+  if (state !== 'crossing' && !needsCrossing(aircraft)) {
+    return refuseCommand('It has no runway to cross.');
+  }
+  if (!matchesRunway(slots.runway, INNER_RUNWAY)) {
+    return queryRunway(INNER_RUNWAY, `The runway to cross is ${INNER_RUNWAY}.`);
+  }
+  return acceptCommand(
+    {
+      state: state === 'landed' || state === 'taxi' ? 'taxi' : 'crossing',
+      isCrossingCleared: true,
+      isHoldingPosition: false,
+      readbackError: null,
+    },
+    {
+      slots: { runway: INNER_RUNWAY, taxiway },
+      hint: getTaxiwayHint(aircraft, slots.taxiway),
+    },
+  );
+};
+
+const contactGround = (aircraft, { frequency }) => {
+  const details = getHandoffDetails('ground', frequency);
+  if (aircraft.intent === 'departure') {
+    return refuseCommand('It is a departure, waiting for the runway.');
+  }
+  if (aircraft.isCrossingCleared) {
+    return acceptCommand({ isHandoffPending: true }, details);
+  }
+  return needsCrossing(aircraft)
+    ? refuseCommand(
+        `Keep it on your frequency until it may cross ${INNER_RUNWAY}.`,
+      )
+    : acceptCommand(
+        { state: 'handed_ground', isHoldingPosition: false },
+        details,
+      );
+};
+
+const canReachExit = ({ leg, x, speedKt }, taxiway) =>
+  leg === 'rollout' &&
+  EXITS.includes(taxiway) &&
+  x > TAXIWAYS[taxiway].x &&
+  speedKt <= getBrakingSpeed(x - TAXIWAYS[taxiway].x, TAXI_SPEED_KT);
+
+export const GROUND_COMMANDS = {
+  taxi_to_parking: {
+    states: ['landed', 'taxi', 'crossing'],
+    hint: 'Give taxi instructions once it has landed.',
+    stateHints: {
+      holding_short: `It is holding short of ${INNER_RUNWAY}, and needs your word to enter it.`,
+    },
+    execute: (aircraft, { destination = 'parking', route }) =>
+      acceptCommand(
+        {
+          state: aircraft.state === 'landed' ? 'taxi' : aircraft.state,
+          isHoldingPosition: false,
+        },
+        {
+          slots: { destination, route: getParkingRoute(aircraft) },
+          hint:
+            route?.[0] === PARALLEL_TAXIWAY.id
+              ? undefined
+              : getTaxiwayHint(aircraft, route?.[0]),
+        },
+      ),
+  },
+  cross_runway: {
+    states: ['holding_short', 'crossing'],
+    fullTowerStates: ['landed', 'taxi'],
+    hint: 'Only an aircraft holding short can cross.',
+    arrivalsHint: `Here, an aircraft crosses only once it is holding short of ${INNER_RUNWAY}. The FAA allows it sooner.`,
+    execute: crossRunway,
+  },
+  contact_ground: {
+    states: ['taxi', 'holding_short', 'crossing', 'handed_ground'],
+    fullTowerStates: ['landed'],
+    hint: 'Hand it to ground once it has landed and is taxiing in.',
+    arrivalsHint:
+      'Here, say “taxi to parking” first. The FAA allows the handoff without it.',
+    execute: contactGround,
+  },
+  hold_short: HOLD_SHORT,
+  read_back_hold_instructions: HOLD_SHORT,
+  hold_position: {
+    states: TAXIING_STATES,
+    hint: 'Only a taxiing aircraft can hold position.',
+    execute: aircraft => {
+      if (aircraft.leg === 'rollout' || aircraft.leg === 'takeoff') {
+        return refuseCommand('It is rolling too fast to hold position.');
+      }
+      const state =
+        aircraft.state === 'cleared_takeoff' ? 'line_up' : aircraft.state;
+      return acceptCommand({
+        ...(isOnRunway(aircraft, INNER_RUNWAY)
+          ? { state }
+          : getHoldChanges(aircraft)),
+        isHoldingPosition: state !== 'holding_short',
+      });
+    },
+  },
+  exit_runway: {
+    states: ['landed', 'taxi'],
+    hint: 'Name the exit once it has landed.',
+    execute: (aircraft, { side = 'left', taxiway = aircraft.taxiway }) => {
+      if (side !== 'left') {
+        return refuseCommand('The exits are on the left, toward the ramp.');
+      }
+      return taxiway === aircraft.taxiway || canReachExit(aircraft, taxiway)
+        ? acceptCommand({ taxiway }, { slots: { side, taxiway } })
+        : refuseCommand(getTaxiwayHint(aircraft, taxiway));
+    },
+  },
+};

@@ -1,0 +1,100 @@
+import { isHandedOff } from '../aircraft';
+import { SCENARIOS } from '../scenarios';
+import { DEPARTURE_COMMANDS } from './departure';
+import { ACKNOWLEDGED_PHRASES, GENERAL_COMMANDS } from './general';
+import { GROUND_COMMANDS } from './ground';
+import { LANDING_COMMANDS } from './landing';
+import { PATTERN_COMMANDS } from './pattern';
+import { acceptCommand, refuseCommand } from './results';
+
+/**
+ * The commands, by phrase id. A row has:
+ *
+ *   states           the states that accept it in every scenario
+ *   fullTowerStates  further states that accept it in Full tower
+ *   hint             why any other state refuses it; `stateHints` overrides it
+ *   arrivalsHint     why `fullTowerStates` refuse it outside Full tower
+ *   execute          (aircraft, slots, shift) => a result of results.js
+ */
+const COMMANDS = {
+  ...LANDING_COMMANDS,
+  ...GROUND_COMMANDS,
+  ...PATTERN_COMMANDS,
+  ...DEPARTURE_COMMANDS,
+  ...GENERAL_COMMANDS,
+};
+
+const FULL_TOWER_HINT =
+  'The FAA allows that, but here it is part of Full tower.';
+
+/** Returns the ids of the phrases that pilots obey in a scenario. */
+export const getCommandIds = scenarioId =>
+  Object.keys(COMMANDS).filter(
+    id =>
+      SCENARIOS[scenarioId].isFullTower ||
+      COMMANDS[id].states ||
+      !COMMANDS[id].fullTowerStates,
+  );
+
+const findRefusal = (command, aircraft, isFullTower) => {
+  const { states, fullTowerStates, stateHints, arrivalsHint, hint } = command;
+  const { callsign, state } = aircraft;
+  if (states?.includes(state)) {
+    return null;
+  }
+  if (fullTowerStates?.includes(state)) {
+    return isFullTower ? null : arrivalsHint ?? FULL_TOWER_HINT;
+  }
+  if (isHandedOff(aircraft)) {
+    return `You have already handed ${callsign} off.`;
+  }
+  return stateHints?.[state] ?? hint ?? null;
+};
+
+const executeInstruction = (shift, aircraft, { phrase, slots }) => {
+  const command = COMMANDS[phrase];
+  if (!command) {
+    return ACKNOWLEDGED_PHRASES.includes(phrase)
+      ? acceptCommand()
+      : refuseCommand('That instruction is not used at this tower.');
+  }
+  const refusal = findRefusal(command, aircraft, shift.isFullTower);
+  if (refusal) {
+    return refuseCommand(refusal);
+  }
+  return command.execute?.(aircraft, slots, shift) ?? acceptCommand();
+};
+
+/**
+ * Executes `instructions` in order, each on the result of the one before.
+ * Returns the combined `changes`, the first `failure`, and the `accepted`
+ * results, each with its `instruction` as said and as `completed` by the pilot.
+ * A query cancels the whole call.
+ */
+export const executeInstructions = (shift, aircraft, instructions) => {
+  let changes = {};
+  let failure = null;
+  const accepted = [];
+  for (const instruction of instructions) {
+    const result = executeInstruction(
+      shift,
+      { ...aircraft, ...changes },
+      instruction,
+    );
+    if (result.reply === 'query') {
+      return { changes: {}, accepted: [], failure: result };
+    }
+    if (result.reply === 'readback') {
+      changes = { ...changes, ...result.changes };
+      const slots = { ...instruction.slots, ...result.slots };
+      accepted.push({
+        ...result,
+        instruction,
+        completed: { ...instruction, slots },
+      });
+    } else {
+      failure ??= result;
+    }
+  }
+  return { changes, accepted, failure };
+};

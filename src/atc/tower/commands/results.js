@@ -1,0 +1,28 @@
+// A command's `execute` returns one of these results.
+
+/**
+ * The pilot obeys. `changes` are applied to the aircraft. In `details`, `slots`
+ * complete the instruction, `readbackPhrase` replaces its readback, and `hint`
+ * goes to the log.
+ */
+export const acceptCommand = (changes = {}, details = {}) => ({
+  reply: 'readback',
+  changes,
+  ...details,
+});
+
+export const refuseCommand = hint => ({ reply: 'unable', hint });
+
+/** The pilot asks `template`, and the whole transmission changes nothing. */
+export const queryCommand = (template, slots, hint) => ({
+  reply: 'query',
+  question: { template, slots },
+  hint,
+});
+
+/** True if `spokenRunway` is `runway`, lacks only its side, or was not said. */
+export const matchesRunway = (spokenRunway, runway) =>
+  runway.startsWith(spokenRunway ?? '');
+
+export const queryRunway = (runway, hint) =>
+  queryCommand('confirm runway {runway} for {callsign}?', { runway }, hint);

@@ -1,0 +1,105 @@
+import { capitalizeFirst } from '../../utils/format';
+import { ABBREVIATED_LENGTH, formatCallsign } from '../radio/callsigns';
+import { formatCall, formatTemplate } from '../radio/formatCall';
+import { PHRASES } from '../radio/phrases';
+import { parseTemplate } from '../radio/template';
+
+/** True if the abbreviations of two callsigns differ in at most one character. */
+export const areCallsignsSimilar = (first, second) =>
+  [...first.slice(-ABBREVIATED_LENGTH)].filter(
+    (character, index) =>
+      character !== second.slice(-ABBREVIATED_LENGTH)[index],
+  ).length <= 1;
+
+export const hasSimilarCallsign = (shift, { callsign }) =>
+  shift.aircraft.some(
+    other =>
+      other.callsign !== callsign &&
+      areCallsignsSimilar(callsign, other.callsign),
+  );
+
+// JO 7110.65 2-4-15: similar callsigns are never abbreviated.
+const getCallsignForm = (shift, aircraft, mayAbbreviate) =>
+  mayAbbreviate && !hasSimilarCallsign(shift, aircraft)
+    ? 'abbreviated'
+    : 'full';
+
+const hasRequiredSlots = (nodes, slots) =>
+  nodes.every(node =>
+    node.type === 'essential'
+      ? hasRequiredSlots(node.nodes, slots)
+      : node.type !== 'slot' ||
+        node.name === 'callsign' ||
+        slots[node.name] !== undefined,
+  );
+
+/** True if `seat` has a template for the instruction, and its slots fill it. */
+export const canFormat = (seat, { phrase, slots }) => {
+  const template = PHRASES[phrase][seat];
+  return template !== null && hasRequiredSlots(parseTemplate(template), slots);
+};
+
+/** Returns the model wording of `instructions` as { written, spoken }. */
+export const formatControllerCall = (shift, aircraft, instructions) =>
+  formatCall({
+    seat: 'controller',
+    aircraft,
+    callsignForm: getCallsignForm(shift, aircraft, aircraft.isContacted),
+    facility: aircraft.isContacted ? undefined : 'Tower',
+    instructions,
+  });
+
+export const formatReadback = (shift, aircraft, instructions) =>
+  formatCall({
+    seat: 'pilot',
+    aircraft,
+    callsignForm: getCallsignForm(shift, aircraft, aircraft.isAbbreviated),
+    instructions,
+  });
+
+/** Formats a pilot's `template`, which positions {callsign} itself. */
+export const formatPilotCall = (shift, aircraft, template, slots) => {
+  const form = getCallsignForm(shift, aircraft, aircraft.isAbbreviated);
+  const { written, spoken } = formatTemplate(template, {
+    ...slots,
+    callsign: formatCallsign(aircraft, form),
+  });
+  return { written: capitalizeFirst(written), spoken: capitalizeFirst(spoken) };
+};
+
+export const appendLogEntry = (shift, entry) => ({
+  ...shift,
+  log: [
+    ...shift.log,
+    { id: shift.log.length, atSeconds: shift.elapsedSeconds, ...entry },
+  ],
+});
+
+const SECONDS_PER_WORD = 0.3;
+const REPLY_WINDOW_SECONDS = 4;
+
+/**
+ * Logs a pilot's transmission and keeps routine calls off the frequency until
+ * the controller has had time to reply. `aircraft` is null if unidentified.
+ */
+export const logPilotCall = (shift, aircraft, { written, spoken }) => ({
+  ...appendLogEntry(shift, {
+    speaker: 'pilot',
+    callsign: aircraft?.callsign ?? null,
+    voiceIndex: aircraft?.voiceIndex ?? 0,
+    written,
+    spoken,
+  }),
+  frequencyFreeSeconds:
+    shift.elapsedSeconds +
+    spoken.split(' ').length * SECONDS_PER_WORD +
+    REPLY_WINDOW_SECONDS,
+});
+
+export const logHint = (shift, callsign, written) =>
+  appendLogEntry(shift, { speaker: 'hint', callsign, written });
+
+export const findLastLogEntry = (shift, speaker, callsign) =>
+  shift.log.findLast(
+    entry => entry.speaker === speaker && entry.callsign === callsign,
+  );

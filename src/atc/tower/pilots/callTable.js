@@ -1,0 +1,120 @@
+import { isOnRunway } from '../aircraft';
+import { getPosition, isOnShortFinal } from '../positions';
+
+const BASE_REQUEST_X = 4.5;
+const FREQUENCY_CHANGE_ALTITUDE_FT = 700;
+
+const isOnFinal = ({ state }) => state === 'final';
+
+/**
+ * The calls that pilots start, most urgent first. A call is made once in a
+ * circuit, when `isDue`. With `isRequest` it is repeated while it stays due;
+ * otherwise only a first call is repeated, until the controller replies.
+ * `isUrgent` calls do not wait for a quiet frequency, and `isReminder` calls
+ * wait as a repeat does. `statesIntent` appends the kind of landing.
+ */
+export const PILOT_CALLS = [
+  {
+    id: 'short_final',
+    isDue: aircraft => isOnFinal(aircraft) && isOnShortFinal(aircraft),
+    template: 'short final runway {runway}, are we cleared to land?',
+    isUrgent: true,
+  },
+  {
+    id: 'final',
+    isDue: aircraft => isOnFinal(aircraft) && !isOnShortFinal(aircraft),
+    template: '{position} runway {runway}',
+    statesIntent: true,
+  },
+  {
+    id: 'base',
+    isDue: ({ state, clearance }) => state === 'base' && !clearance,
+    template: '{position} runway {runway}',
+    statesIntent: true,
+  },
+  {
+    id: 'extended',
+    isDue: ({ isExtended, x }) => isExtended && x > BASE_REQUEST_X,
+    template: 'still on the extended downwind, request base',
+    isRequest: true,
+  },
+  {
+    id: 'downwind',
+    isDue: ({ state, isExtended, leaderCallsign, clearance }) =>
+      state === 'pattern_downwind' &&
+      !isExtended &&
+      !leaderCallsign &&
+      !clearance,
+    template: '{position} runway {runway}',
+    statesIntent: true,
+  },
+  {
+    id: 'ils',
+    isDue: ({ state, isContacted }) => state === 'inbound_ils' && !isContacted,
+    template: '{position}, practice ILS runway {runway}',
+    statesIntent: true,
+  },
+  {
+    id: 'inbound',
+    isDue: ({ state, isContacted }) => state === 'inbound_vfr' && !isContacted,
+    template: '{distance} {compassPoint}, inbound',
+    statesIntent: true,
+  },
+  {
+    id: 'requested_report',
+    isDue: aircraft =>
+      aircraft.requestedReport !== null &&
+      aircraft.entryLeg === null &&
+      getPosition(aircraft).includes(aircraft.requestedReport),
+    template: '{position} runway {runway}',
+  },
+  {
+    id: 'in_position',
+    isDue: ({ state, speedKt }) => state === 'line_up' && speedKt === 0,
+    template: 'holding in position runway {runway}',
+    isRequest: true,
+    isReminder: true,
+  },
+  {
+    id: 'holding_position',
+    isDue: ({ isHoldingPosition }) => isHoldingPosition,
+    template: 'still holding position',
+    isRequest: true,
+    isReminder: true,
+  },
+  {
+    id: 'ready',
+    isDue: ({ state, intent }) =>
+      state === 'holding_short' && intent === 'departure',
+    template: 'holding short of runway {runway}, ready for departure',
+    isRequest: true,
+  },
+  {
+    id: 'holding_short',
+    isDue: ({ state, intent }) =>
+      state === 'holding_short' && intent !== 'departure',
+    template: 'holding short of runway {runway} at {taxiway}',
+    isRequest: true,
+  },
+  {
+    id: 'clear_of_runway',
+    isDue: aircraft =>
+      aircraft.state === 'landed' && !isOnRunway(aircraft, aircraft.runway),
+    template: 'clear of runway {runway} at {taxiway}, for parking',
+    isRequest: true,
+  },
+  {
+    id: 'taxiing',
+    isDue: ({ state, leg }) => state === 'taxi' && leg === 'to_ramp',
+    template: 'taxiing to parking, request ground',
+    isRequest: true,
+    isReminder: true,
+  },
+  {
+    id: 'departing',
+    isDue: ({ state, altitudeFt }) =>
+      state === 'departing' && altitudeFt > FREQUENCY_CHANGE_ALTITUDE_FT,
+    template: 'request frequency change',
+    isRequest: true,
+  },
+];

@@ -1,0 +1,152 @@
+import { restoreRandom } from '../../random';
+import { isOnRunway, updateAircraft } from '../aircraft';
+import { INNER_RUNWAY, getParallelRunway } from '../airport';
+import { raiseConflict } from '../conflicts';
+import { recordEvent } from '../debrief';
+import { findLastLogEntry, formatControllerCall } from '../log';
+import { getScenario } from '../scenarios';
+import { getDistanceToGo, isCommitted } from '../sequence';
+
+const READBACK_REFERENCE = 'JO 7110.65 2-4-3';
+
+// The time from a wrong readback until the pilot acts on it.
+const CORRECTION_WINDOW_SECONDS = 20;
+
+// Leaves room to change runway after the correction window.
+const MIN_WRONG_RUNWAY_DISTANCE_NM = 1.4;
+
+const findWrongRunway = (aircraft, instructions) => {
+  const clearance = instructions.find(({ phrase }) =>
+    phrase.startsWith('cleared_'),
+  );
+  if (
+    !clearance ||
+    !isCommitted(aircraft) ||
+    getDistanceToGo(aircraft) < MIN_WRONG_RUNWAY_DISTANCE_NM
+  ) {
+    return null;
+  }
+  const runway = getParallelRunway(aircraft.runway);
+  return {
+    kind: 'wrong_runway',
+    correction: [{ ...clearance, slots: { runway: aircraft.runway } }],
+    readback: [{ ...clearance, slots: { runway } }],
+  };
+};
+
+const findOmittedHold = (aircraft, instructions) => {
+  const readback = instructions.filter(({ phrase }) => phrase !== 'hold_short');
+  if (readback.length === instructions.length || aircraft.state === 'landed') {
+    return null;
+  }
+  return {
+    kind: 'omitted_hold',
+    correction: [{ phrase: 'read_back_hold_instructions', slots: {} }],
+    readback,
+  };
+};
+
+/**
+ * Returns { shift, readback }, where `readback` is `instructions` or, at the
+ * scenario's error rate, a wrong version. A pilot errs at most once.
+ */
+export const drawReadback = (shift, aircraft, instructions) => {
+  const error =
+    !aircraft.hasMisread &&
+    (findWrongRunway(aircraft, instructions) ??
+      findOmittedHold(aircraft, instructions));
+  if (!error) {
+    return { shift, readback: instructions };
+  }
+  const random = restoreRandom(shift.randomState);
+  const isMisread = random.drawBoolean(getScenario(shift).readbackErrorRate);
+  const drawn = { ...shift, randomState: random.getState() };
+  if (!isMisread) {
+    return { shift: drawn, readback: instructions };
+  }
+  const readbackError = {
+    kind: error.kind,
+    correction: error.correction,
+    assignedRunway: aircraft.runway,
+    said: findLastLogEntry(shift, 'controller', aircraft.callsign).written,
+    atSeconds: shift.elapsedSeconds,
+    isActedOn: false,
+  };
+  return {
+    shift: updateAircraft(drawn, aircraft.callsign, {
+      readbackError,
+      hasMisread: true,
+    }),
+    readback: error.readback,
+  };
+};
+
+const getErrorChanges = ({ readbackError, runway, intent }) => {
+  if (readbackError.kind === 'wrong_runway') {
+    return { runway: getParallelRunway(runway) };
+  }
+  return intent === 'departure'
+    ? { state: 'line_up' }
+    : { isCrossingCleared: true };
+};
+
+const ERROR_TITLES = {
+  wrong_runway: 'read back the wrong runway',
+  omitted_hold: 'did not read back “hold short”',
+};
+
+const describeError = (shift, aircraft, title) => ({
+  callsign: aircraft.callsign,
+  title: `${aircraft.callsign} ${title}`,
+  said: aircraft.readbackError.said,
+  shouldSay: formatControllerCall(
+    shift,
+    aircraft,
+    aircraft.readbackError.correction,
+  ).written,
+  reference: READBACK_REFERENCE,
+});
+
+const actOnError = (shift, aircraft) => {
+  const { callsign, readbackError } = aircraft;
+  const { kind, atSeconds, isActedOn } = readbackError;
+  if (
+    kind === 'omitted_hold' &&
+    isActedOn &&
+    isOnRunway(aircraft, INNER_RUNWAY)
+  ) {
+    return raiseConflict(
+      updateAircraft(shift, callsign, { readbackError: null }),
+      [callsign],
+      describeError(
+        shift,
+        aircraft,
+        `entered ${INNER_RUNWAY} with no clearance`,
+      ),
+      atSeconds,
+    );
+  }
+  if (
+    isActedOn ||
+    shift.elapsedSeconds < atSeconds + CORRECTION_WINDOW_SECONDS
+  ) {
+    return shift;
+  }
+  return recordEvent(
+    updateAircraft(shift, callsign, {
+      ...getErrorChanges(aircraft),
+      readbackError: { ...readbackError, isActedOn: true },
+    }),
+    {
+      kind: 'missed_readback',
+      ...describeError(shift, aircraft, ERROR_TITLES[kind]),
+    },
+    atSeconds,
+  );
+};
+
+/** Makes each pilot whose wrong readback stands do what was read back. */
+export const actOnReadbackErrors = shift =>
+  shift.aircraft
+    .filter(aircraft => aircraft.readbackError)
+    .reduce(actOnError, shift);

@@ -1,0 +1,116 @@
+import { FEET_PER_NM, getDistance } from '../geometry';
+import { isOnGround, isOnRunway } from './aircraft';
+import { INNER_RUNWAY, RUNWAYS, THRESHOLD_X } from './airport';
+
+export const LANDING_SEPARATION_NM = 1;
+
+// JO 7110.65 3-9-6 and 3-10-3, between Category I aircraft.
+const SAME_RUNWAY_SEPARATION_NM = 3000 / FEET_PER_NM;
+
+const NEAR_MISS = { distanceNm: 0.2, altitudeFt: 200 };
+const PROXIMITY = { distanceNm: 1, altitudeFt: 500 };
+const ROLL_START_SPEED_KT = 25;
+
+const areAirborneWithin = (first, second, { distanceNm, altitudeFt }) =>
+  !isOnGround(first) &&
+  !isOnGround(second) &&
+  Math.abs(first.altitudeFt - second.altitudeFt) < altitudeFt &&
+  getDistance(first, second) < distanceNm;
+
+/** True for a pair that shows red without a conflict being raised. */
+export const areInProximity = (first, second) =>
+  first.runway === second.runway && areAirborneWithin(first, second, PROXIMITY);
+
+const isRollingOut = ({ leg, state }) =>
+  leg === 'rollout' && state !== 'taxi_out';
+
+const isLanding = aircraft =>
+  aircraft.leg === 'final' || isRollingOut(aircraft);
+
+const isOverThreshold = ({ leg, x }) => leg === 'final' && x <= THRESHOLD_X;
+
+const isTakingOff = ({ leg }) => leg === 'takeoff' || leg === 'ground_roll';
+
+const isStartingRoll = ({ leg, state, speedKt }) =>
+  leg === 'takeoff' &&
+  state === 'cleared_takeoff' &&
+  speedKt < ROLL_START_SPEED_KT;
+
+const isClimbingOut = ({ leg, state }) =>
+  leg === 'departure' || state === 'pattern_upwind';
+
+/** True if `other` is on `runway`, or airborne from it within 3,000 ft of `x`. */
+export const isBlockingRunway = (other, runway, x) =>
+  isOnRunway(other, runway) ||
+  (other.runway === runway &&
+    isClimbingOut(other) &&
+    getDistance(other, { x, y: RUNWAYS[runway].y }) <
+      SAME_RUNWAY_SEPARATION_NM);
+
+const GO_AROUND = [{ phrase: 'go_around', slots: {} }];
+const HOLD_SHORT = [{ phrase: 'hold_short', slots: { runway: INNER_RUNWAY } }];
+
+/**
+ * The rules that raise a conflict. `isViolated(aircraft, other)` is tested for
+ * each ordered pair; `remedy` is what `aircraft` should have been told, at
+ * least `leadSeconds` earlier.
+ */
+export const SEPARATION_RULES = [
+  {
+    isViolated: (aircraft, other) =>
+      aircraft.runway === other.runway &&
+      isLanding(aircraft) &&
+      isLanding(other) &&
+      aircraft.x >= other.x &&
+      getDistance(aircraft, other) < LANDING_SEPARATION_NM,
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} came within a mile of ${other.callsign}`,
+    remedy: GO_AROUND,
+    leadSeconds: 60,
+    reference: 'JO 7110.65 3-10-3',
+  },
+  {
+    isViolated: (aircraft, other) =>
+      aircraft.leg === 'crossing' &&
+      isOnRunway(aircraft, other.runway) &&
+      (isOverThreshold(other) ||
+        other.leg === 'rollout' ||
+        (isTakingOff(other) && other.x > aircraft.x)),
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} crossed while ${other.callsign} was using the runway`,
+    remedy: HOLD_SHORT,
+    leadSeconds: 25,
+    reference: 'JO 7110.65 3-7-2',
+  },
+  {
+    isViolated: (aircraft, other) =>
+      isOverThreshold(aircraft) &&
+      other.x < aircraft.x &&
+      isBlockingRunway(other, aircraft.runway, THRESHOLD_X),
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} landed before ${other.callsign} was clear`,
+    remedy: GO_AROUND,
+    leadSeconds: 50,
+    reference: 'JO 7110.65 3-10-3',
+  },
+  {
+    isViolated: (aircraft, other) =>
+      isStartingRoll(aircraft) &&
+      other.x < aircraft.x &&
+      isBlockingRunway(other, aircraft.runway, aircraft.x),
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} began its takeoff before ${other.callsign} was clear`,
+    remedy: HOLD_SHORT,
+    leadSeconds: 20,
+    reference: 'JO 7110.65 3-9-6',
+  },
+  {
+    isViolated: (aircraft, other) =>
+      areAirborneWithin(aircraft, other, NEAR_MISS),
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} nearly collided with ${other.callsign}`,
+    remedy: null,
+    leadSeconds: 60,
+    reference: 'JO 7110.65 2-1-6',
+  },
+];

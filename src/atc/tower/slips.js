@@ -1,0 +1,82 @@
+import { PHRASES } from '../radio/phrases';
+import { RUNWAY_IDS } from './airport';
+import { recordEvent } from './debrief';
+import { hasSimilarCallsign, logHint } from './log';
+
+const lacksRunway = ({ instruction, slots }) =>
+  slots?.runway !== undefined &&
+  !RUNWAY_IDS.includes(instruction.slots.runway) &&
+  !['read_back_hold_instructions', 'make_right_traffic'].includes(
+    instruction.phrase,
+  );
+
+const isLandingWithLineUp = ({ shift, aircraft, changes }) =>
+  shift.aircraft.some(
+    other =>
+      other.runway === (changes.runway ?? aircraft.runway) &&
+      (changes.state === 'line_up'
+        ? other.clearance && other.altitudeFt > 0
+        : changes.clearance && other.state === 'line_up'),
+  );
+
+// The slips that depend on the traffic, and so are not found by the reader.
+const SITUATIONAL_SLIPS = [
+  {
+    isPresent: ({ call }) => call.addressee.status === 'omitted',
+    message: 'Start with the callsign, so the right pilot answers.',
+    reference: 'JO 7110.65 2-4-8',
+  },
+  {
+    isPresent: ({ shift, aircraft, call }) =>
+      call.addressee.isAbbreviated && hasSimilarCallsign(shift, aircraft),
+    message: 'Two callsigns sound alike: say each in full.',
+    reference: 'JO 7110.65 2-4-15',
+  },
+  {
+    isPresent: ({ call, accepted }) =>
+      call.wordingErrors.length === 0 && accepted.some(lacksRunway),
+    message: 'Name the runway, with left or right.',
+    reference: 'JO 7110.65 2-4-17',
+  },
+  {
+    isPresent: isLandingWithLineUp,
+    message:
+      'No landing clearance while another aircraft is told to line up and wait.',
+    reference: 'JO 7110.65 3-9-4',
+  },
+];
+
+const logOmissionTips = (shift, { aircraft, accepted }) =>
+  accepted
+    .flatMap(({ instruction: { phrase, slots } }) =>
+      Object.entries(PHRASES[phrase].omissionTips ?? {})
+        .filter(([slot]) => slots[slot] === undefined)
+        .map(([, tip]) => tip),
+    )
+    .filter(tip => !shift.log.some(entry => entry.written === tip))
+    .reduce((result, tip) => logHint(result, aircraft.callsign, tip), shift);
+
+/**
+ * Logs each wording slip of an `exchange` and records it for the debrief. An
+ * accepted short form only gets its tip, once in a shift.
+ */
+export const recordSlips = (shift, exchange) => {
+  const { aircraft, call, heard, modelCall } = exchange;
+  const { callsign } = aircraft;
+  const slips = [
+    ...call.wordingErrors,
+    ...SITUATIONAL_SLIPS.filter(({ isPresent }) => isPresent(exchange)),
+  ];
+  return slips.reduce(
+    (result, { message, correction, reference }) =>
+      recordEvent(logHint(result, callsign, message), {
+        kind: 'wording',
+        callsign,
+        title: message,
+        said: heard,
+        shouldSay: modelCall ?? correction ?? callsign,
+        reference,
+      }),
+    logOmissionTips(shift, exchange),
+  );
+};

@@ -1,0 +1,41 @@
+import { PHRASES } from '../../radio/phrases';
+import { isHandedOff, isOnRunway } from '../aircraft';
+import { INNER_RUNWAY, isInsideMap } from '../airport';
+import { recordEvent } from '../debrief';
+import { formatControllerCall, logHint } from '../log';
+
+const REMOVAL_DELAY_SECONDS = 6;
+
+// More than any aircraft flies between two checks.
+const EDGE_MARGIN_NM = 0.05;
+
+const hasLeft = (shift, aircraft) =>
+  (aircraft.leg === 'departure' && !isInsideMap(aircraft, EDGE_MARGIN_NM)) ||
+  (isHandedOff(aircraft) &&
+    !isOnRunway(aircraft, INNER_RUNWAY) &&
+    shift.elapsedSeconds - aircraft.handoffSeconds >= REMOVAL_DELAY_SECONDS);
+
+const removeAircraft = (shift, aircraft) => {
+  const { callsign } = aircraft;
+  const result = {
+    ...shift,
+    aircraft: shift.aircraft.filter(other => other !== aircraft),
+  };
+  if (isHandedOff(aircraft)) {
+    return result;
+  }
+  const title = `${callsign} left your airspace with no handoff`;
+  const handoff = [{ phrase: 'contact_departure', slots: {} }];
+  return recordEvent(logHint(result, callsign, `${title}.`), {
+    kind: 'late_clearance',
+    callsign,
+    title,
+    shouldSay: formatControllerCall(shift, aircraft, handoff).written,
+    reference: PHRASES.contact_departure.reference,
+  });
+};
+
+export const removeDepartedAircraft = shift =>
+  shift.aircraft
+    .filter(aircraft => hasLeft(shift, aircraft))
+    .reduce(removeAircraft, shift);

@@ -1,0 +1,189 @@
+import { readTowerCall } from '../radio/reader/readTowerCall';
+import { getAdvice } from './advice/suggestedCall';
+import { findAircraft, isHandedOff, updateAircraft } from './aircraft';
+import { executeInstructions } from './commands';
+import { describeAircraft } from './display';
+import {
+  appendLogEntry,
+  canFormat,
+  formatControllerCall,
+  logHint,
+  logPilotCall,
+} from './log';
+import { replyToController } from './pilots/replies';
+import { recordSlips } from './slips';
+import { recordStateChange } from './stateChanges';
+
+const MAX_LOGGED_CHARACTERS = 300;
+
+const UNIDENTIFIED_HINTS = {
+  ambiguous: 'That fits two callsigns. Say it in full.',
+  unknown: 'No aircraft on frequency has that callsign.',
+  omitted: 'Start with the callsign, so the right pilot answers.',
+};
+
+/** Returns the aircraft that answers a call with no callsign, if any. */
+const findDefaultAddressee = (shift, selectedCallsign) => {
+  const listening = shift.aircraft.filter(aircraft => !isHandedOff(aircraft));
+  const findListener = callsign =>
+    listening.find(aircraft => aircraft.callsign === callsign);
+  const lastCall = shift.log.findLast(
+    ({ speaker, callsign }) => speaker === 'pilot' && findListener(callsign),
+  );
+  return listening.length === 1
+    ? listening[0]
+    : findListener(selectedCallsign) ?? findListener(lastCall?.callsign);
+};
+
+const logController = (shift, callsign, written) =>
+  appendLogEntry(shift, { speaker: 'controller', callsign, written });
+
+const askToRepeat = (shift, heard, written) =>
+  logPilotCall(logController(shift, null, heard), null, {
+    written,
+    spoken: written,
+  });
+
+const rejectUnreadable = (shift, call, heard) => ({
+  shift:
+    call.status === 'empty'
+      ? logHint(shift, null, 'Didn’t catch that.')
+      : askToRepeat(shift, heard, 'Say again'),
+  outcome: { addressed: null, reply: 'say again', moved: null, attempt: null },
+});
+
+const rejectUnidentified = (shift, call, heard) => ({
+  shift: logHint(
+    askToRepeat(shift, heard, 'Say again callsign'),
+    null,
+    UNIDENTIFIED_HINTS[call.addressee.status],
+  ),
+  outcome: {
+    addressed: null,
+    reply: 'say again callsign',
+    moved: null,
+    attempt: {
+      prompt: 'Tower',
+      expected: 'The callsign of an aircraft on frequency',
+      heard,
+      elementScores: { callsign: false },
+      correct: false,
+    },
+  },
+});
+
+/** Gathers all that is known about one transmission to one aircraft. */
+const createExchange = (shift, aircraft, call, heard) => {
+  const execution = executeInstructions(shift, aircraft, call.instructions);
+  const obeyed = execution.accepted
+    .map(({ completed }) => completed)
+    .filter(instruction => canFormat('controller', instruction));
+  const model =
+    obeyed.length > 0 ? obeyed : getAdvice(shift, aircraft)?.instructions;
+  const defaultReply = execution.accepted.length > 0 ? 'readback' : 'say again';
+  return {
+    ...execution,
+    shift,
+    aircraft,
+    call,
+    heard,
+    reply: execution.failure?.reply ?? defaultReply,
+    modelCall: model && formatControllerCall(shift, aircraft, model).written,
+  };
+};
+
+const getPhrases = ({ accepted }) =>
+  accepted.map(({ completed }) => completed.phrase);
+
+const isRepeat = exchange => {
+  const { aircraft, changes, reply } = exchange;
+  return (
+    reply === 'readback' &&
+    Object.keys(changes).every(field => changes[field] === aircraft[field]) &&
+    getPhrases(exchange).every(phrase =>
+      aircraft.obeyedPhrases.includes(phrase),
+    )
+  );
+};
+
+const createAttempt = ({ aircraft, call, heard, modelCall, reply }) => {
+  const elementScores = {
+    callsign: call.addressee.status === 'matched',
+    instruction: reply === 'readback',
+  };
+  return {
+    prompt: `${aircraft.callsign}: ${describeAircraft(aircraft)}`,
+    expected: modelCall ?? 'No call needed',
+    heard,
+    elementScores,
+    correct: elementScores.callsign && elementScores.instruction,
+  };
+};
+
+const completeExchange = exchange => {
+  const { shift, aircraft, call, changes, heard, reply } = exchange;
+  const { callsign } = aircraft;
+  const { state = aircraft.state } = changes;
+  const obeyed = updateAircraft(
+    logController(shift, callsign, heard),
+    callsign,
+    {
+      isContacted: true,
+      isAbbreviated:
+        aircraft.isAbbreviated || Boolean(call.addressee.isAbbreviated),
+      ...changes,
+      obeyedPhrases: [
+        ...new Set([
+          ...(changes.obeyedPhrases ?? aircraft.obeyedPhrases),
+          ...getPhrases(exchange),
+        ]),
+      ],
+    },
+  );
+  const replied = recordSlips(replyToController(obeyed, exchange), exchange);
+  const moved = state === aircraft.state ? null : { callsign, state };
+  return {
+    shift: moved ? recordStateChange(replied, moved) : replied,
+    outcome: {
+      addressed: callsign,
+      reply,
+      moved,
+      attempt: isRepeat(exchange) ? null : createAttempt(exchange),
+    },
+  };
+};
+
+/**
+ * Applies one controller transmission and returns { shift, outcome }. The
+ * outcome is { addressed, reply, moved, attempt }; `attempt` is null for a
+ * transmission that is not graded.
+ */
+export const applyTransmission = (
+  previous,
+  { transcript, selectedCallsign = null },
+) => {
+  const transmission = {
+    atSeconds: previous.elapsedSeconds,
+    transcript,
+    selectedCallsign,
+  };
+  const shift = {
+    ...previous,
+    transmissions: [...previous.transmissions, transmission],
+  };
+  const call = readTowerCall(transcript, {
+    aircraft: shift.aircraft,
+    strictness: shift.config.strictness,
+  });
+  const heard = transcript.text.slice(0, MAX_LOGGED_CHARACTERS);
+  if (call.status !== 'read') {
+    return rejectUnreadable(shift, call, heard);
+  }
+  const aircraft =
+    call.addressee.status === 'omitted'
+      ? findDefaultAddressee(shift, selectedCallsign)
+      : findAircraft(shift, call.addressee.callsign);
+  return aircraft
+    ? completeExchange(createExchange(shift, aircraft, call, heard))
+    : rejectUnidentified(shift, call, heard);
+};
