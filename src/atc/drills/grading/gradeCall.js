@@ -1,0 +1,161 @@
+import { formatCall } from '../../radio/formatCall';
+import { PHRASES } from '../../radio/phrases';
+import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
+import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
+import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
+import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
+import { isSameClause } from '../../radio/reader/instructions';
+import { listSteps, quoteSteps } from '../../radio/reader/readText';
+import { isInstruction } from '../../radio/reader/revisions';
+import { WORDINGS } from '../../radio/reader/wordings';
+import { checkCallsign } from './checkCallsign';
+import { checkInstruction } from './checkInstruction';
+import { applyWordingErrors } from './checks';
+import { gradeTranscript } from './gradeTranscript';
+
+const FULL_CALLSIGN_TIP = 'Use the full callsign on first contact.';
+
+const isAcknowledgment = ({ word }) => word === 'roger' || word === 'wilco';
+
+/**
+ * Pairs each clause of `phrase` with the segments heard for it. A readback needs
+ * its essential clauses; if it has none, "roger" or "wilco" can replace it.
+ */
+const matchParts = (reading, phrase, seat) => {
+  const clauses = getPhraseClauses(phrase, seat);
+  const needsEssentialsOnly =
+    seat === 'pilot' &&
+    (clauses.some(clause => clause.isEssential) ||
+      listSteps(reading.segments).some(isAcknowledgment));
+  return clauses.map(clause => ({
+    clause,
+    isRequired:
+      needsEssentialsOnly && !reading.hasNegation
+        ? clause.isEssential
+        : !clause.isOptional,
+    segments: reading.segments.filter(
+      segment =>
+        isSameClause(segment.clause, clause) ||
+        (clause.isHead && segment.clause.phrase === phrase),
+    ),
+  }));
+};
+
+/** Finds a clearly heard instruction that the call should not contain. */
+const findExtraInstruction = (reading, parts) =>
+  reading.segments.find(
+    segment =>
+      isInstruction(segment) &&
+      PHRASES[segment.clause.phrase].controller &&
+      segment.steps.every(step => step.cost === 0 && !isAcknowledgment(step)) &&
+      segment.steps.some(step => !step.slotName) &&
+      !parts.some(part => part.segments.includes(segment)),
+  );
+
+/** Fails the first instruction check that is missing, or else the first one. */
+const reportExtraInstruction = (reading, checks, { steps }) => {
+  const instructionChecks = checks.filter(({ key }) => key === 'instruction');
+  const missing = instructionChecks.find(check => !check.correct);
+  const heard = quoteSteps(reading, steps);
+  const failure = { steps, correct: false, isGarbled: false };
+  if (!missing) {
+    const feedback = `“${heard}” does not belong in this call.`;
+    return [
+      ...checks,
+      {
+        key: 'instruction',
+        label: 'Extra',
+        expected: 'nothing more',
+        feedback,
+        ...failure,
+      },
+    ];
+  }
+  const feedback = `Say “${missing.expected}”, not “${heard}”.`;
+  return checks.map(check =>
+    check === missing ? { ...check, ...failure, feedback } : check,
+  );
+};
+
+/** Explains the missing elements of a call in which "roger" took their place. */
+const reportAcknowledgment = (checks, { seat, instructions }) => {
+  const isApproval = instructions.some(({ phrase }) =>
+    phrase.endsWith('approved'),
+  );
+  if (seat === 'controller' && !isApproval) {
+    return checks;
+  }
+  const { message } =
+    seat === 'pilot' ? WORDINGS.roger_for_readback : WORDINGS.roger_for_yes;
+  return checks.map(check =>
+    check.steps.length > 0
+      ? check
+      : { ...check, feedback: message, isGarbled: false },
+  );
+};
+
+const checkInstructions = (reading, call) => {
+  const partsByInstruction = call.instructions.map(({ phrase }) =>
+    matchParts(reading, phrase, call.seat),
+  );
+  const results = call.instructions.map((instruction, index) =>
+    checkInstruction(
+      reading,
+      instruction,
+      partsByInstruction[index],
+      call.seat,
+    ),
+  );
+  const parts = partsByInstruction.flat();
+  let checks = results.flatMap(result => result.checks);
+  const tips = results.flatMap(result => result.tips);
+  const extraInstruction = findExtraInstruction(reading, parts);
+  if (extraInstruction) {
+    checks = reportExtraInstruction(reading, checks, extraInstruction);
+  } else if (listSteps(reading.segments).some(isAcknowledgment)) {
+    checks = reportAcknowledgment(checks, call);
+  }
+  if (
+    parts.some(({ clause, segments }) => clause.isHead && segments.length === 0)
+  ) {
+    tips.push(`The full readback is “${formatCall(call).spoken}”.`);
+  }
+  return { checks, tips: checks.every(check => check.correct) ? tips : [] };
+};
+
+const checkCall = (reading, call) => {
+  const { checks, tips } = checkInstructions(reading, call);
+  const callsignCheck = checkCallsign(
+    reading,
+    call.aircraft,
+    call.callsignForm,
+  );
+  if (call.instructions[0].phrase === 'call_facility') {
+    checks.splice(1, 0, { ...callsignCheck, label: 'Who you are' });
+    tips.push(...(callsignCheck.isAbbreviated ? [FULL_CALLSIGN_TIP] : []));
+  } else {
+    checks.splice(call.seat === 'pilot' ? checks.length : 0, 0, callsignCheck);
+  }
+  return applyWordingErrors(reading, checks, tips);
+};
+
+/** Grades a transmission from either seat against `call` (see formatCall). */
+export const gradeCall = (call, transcript, strictness) => {
+  const grammar = extendGrammar(getGrammar(call.seat), [
+    createAircraftClause(call.aircraft),
+    ...call.instructions.flatMap(({ phrase, slots }) =>
+      getPhraseClauses(phrase, call.seat).map(clause =>
+        attachFavoredPattern(
+          clause.isHead ? { ...clause, phrase } : clause,
+          slots,
+        ),
+      ),
+    ),
+  ]);
+  const knownCallsigns = [call.aircraft.callsign];
+  return gradeTranscript(
+    transcript,
+    { grammar, strictness, knownCallsigns },
+    reading => checkCall(reading, call),
+  );
+};

@@ -1,0 +1,48 @@
+import { LETTERS } from '../../radio/alphabet';
+import { CLAUSE_COSTS } from '../../radio/reader/grammar/clauseCosts';
+import {
+  createCharacterClause,
+  extendGrammar,
+  getGrammar,
+} from '../../radio/reader/grammar/grammars';
+import { favorPattern, matchWord } from '../../radio/reader/grammar/patterns';
+import { isNearMiss, listSteps } from '../../radio/reader/readText';
+import { getCharacterWord } from '../../radio/reader/text/words';
+import { findGarbledSteps, isSubstitute } from './checks';
+import { gradeTranscript } from './gradeTranscript';
+
+const checkLetter = (reading, letter) => {
+  const steps = listSteps(reading.segments);
+  const garbledSteps = findGarbledSteps(reading);
+  const isAnswer = step =>
+    step.word === getCharacterWord(letter) && !isSubstitute(step);
+  // "Q, Quebec" and "Q for Quebec" hold one guess.
+  const isOtherGuess = step =>
+    step.word !== getCharacterWord(letter) &&
+    (step.firstToken.isProtected || isSubstitute(step));
+  return {
+    key: `letter:${letter}`,
+    label: letter,
+    expected: LETTERS[letter].word,
+    steps: steps.length > 0 ? steps : garbledSteps,
+    correct: steps.some(isAnswer) && !steps.some(isOtherGuess),
+    feedback: steps.some(isAnswer)
+      ? `Give one answer. ${letter} is ${LETTERS[letter].word}.`
+      : `${letter} is ${LETTERS[letter].word}.`,
+    isGarbled:
+      steps.length > 0 ? steps.every(isNearMiss) : garbledSteps.length > 0,
+  };
+};
+
+export const gradeLetter = ({ letter }, transcript, strictness) => {
+  const grammar = extendGrammar(getGrammar('alphabet'), [
+    createCharacterClause(
+      CLAUSE_COSTS.favored,
+      favorPattern(matchWord(getCharacterWord(letter))),
+    ),
+  ]);
+  return gradeTranscript(transcript, { grammar, strictness }, reading => ({
+    checks: [checkLetter(reading, letter)],
+    tips: [],
+  }));
+};

@@ -1,0 +1,54 @@
+import { getTurnAngle } from '../../geometry';
+import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
+import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
+import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
+import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
+import { DEGREES_PER_HOUR } from '../../radio/trafficPosition';
+import { checkCallsign } from './checkCallsign';
+import { applyWordingErrors, checkSlot } from './checks';
+import { gradeTranscript } from './gradeTranscript';
+
+const CLOCK_TOLERANCE_HOURS = 1;
+const DISTANCE_TOLERANCE_NM = 1;
+
+const createTolerances = ({ clock, distanceNm }) => ({
+  clock: hour =>
+    Math.abs(getTurnAngle(hour * DEGREES_PER_HOUR, clock * DEGREES_PER_HOUR)) <=
+    CLOCK_TOLERANCE_HOURS * DEGREES_PER_HOUR,
+  distance: miles => Math.abs(miles - distanceNm) <= DISTANCE_TOLERANCE_NM,
+});
+
+/**
+ * Grades an advisory. `expected` is { clock, distanceNm, direction, type,
+ * callForm }; the 'full' form also needs `altitudeFt` and the addressed `aircraft`.
+ */
+export const gradeTrafficCall = (expected, transcript, strictness) => {
+  const { clock, distanceNm, direction, type, altitudeFt, callForm } = expected;
+  const addressees = callForm === 'full' ? [expected.aircraft] : [];
+  const slots = {
+    clock,
+    distance: Math.max(1, Math.round(distanceNm)),
+    direction,
+    type,
+    ...(callForm === 'full' && { altitude: altitudeFt }),
+  };
+  const grammar = extendGrammar(getGrammar('traffic'), [
+    ...addressees.map(createAircraftClause),
+    ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
+      attachFavoredPattern(clause, slots),
+    ),
+  ]);
+  const knownCallsigns = addressees.map(({ callsign }) => callsign);
+  const tolerances = createTolerances(expected);
+  return gradeTranscript(
+    transcript,
+    { grammar, strictness, knownCallsigns },
+    reading =>
+      applyWordingErrors(reading, [
+        ...addressees.map(aircraft => checkCallsign(reading, aircraft)),
+        ...Object.entries(slots).map(([name, value]) =>
+          checkSlot(reading, reading.segments, name, value, tolerances[name]),
+        ),
+      ]),
+  );
+};

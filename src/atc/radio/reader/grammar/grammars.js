@@ -1,0 +1,171 @@
+import { memoize } from '../memoize';
+import { createSoundIndex } from '../sound/soundSearch';
+import { NEGATION_WORDS } from '../text/words';
+import { WORDINGS } from '../wordings';
+import { createCallsignClause } from './callsignClauses';
+import { CLAUSE_COSTS } from './clauseCosts';
+import {
+  addCost,
+  collectArcs,
+  compileClauses,
+  matchAny,
+  matchText,
+} from './patterns';
+import {
+  getPhraseClauses,
+  listSeatClauses,
+  splitTemplate,
+} from './phraseClauses';
+import { DIGIT, LETTER } from './slotPatterns';
+import { attachFavoredPattern, attachPattern } from './templatePatterns';
+
+const REVISION_TEXTS = {
+  correction: ['correction', 'I mean', 'sorry', 'make that'],
+  withdrawal: ['disregard', 'never mind', 'scratch that', 'cancel that'],
+};
+
+const COURTESY_TEXTS = [
+  'good day',
+  'good morning',
+  'good afternoon',
+  'good evening',
+  'hello',
+  'thanks',
+  'thank you',
+  'see you',
+  'negative',
+];
+
+// JO 7110.65 2-1-21: valid in an advisory, and not graded.
+const ADVISORY_TEXTS = [
+  'altitude indicates',
+  'altitude unknown',
+  'opposite direction',
+  'same direction',
+  'crossing left to right',
+  'crossing right to left',
+  'converging',
+  'closing',
+];
+
+/** The instructions that make up most of a tower controller's speech. */
+const FREQUENT_PHRASES = [
+  'cleared_to_land',
+  'go_around',
+  'cross_runway',
+  'hold_short',
+  'taxi_to_parking',
+  'contact_ground',
+];
+
+// Above the cost of a type and an altitude, so "Cirrus 3000" is not a callsign.
+const ADVISORY_CALLSIGN_COST = 12;
+
+const createTextClause = (kind, texts) => ({
+  id: kind,
+  kind,
+  pattern: addCost(CLAUSE_COSTS.standard, matchText(...texts)),
+});
+
+export const createCharacterClause = (cost, pattern) => ({
+  id: 'character',
+  kind: 'character',
+  isHead: true,
+  pattern: addCost(cost, pattern),
+});
+
+const listWordingClauses = () =>
+  Object.entries(WORDINGS)
+    .filter(([, { template }]) => template)
+    .map(([wording, { template, phrase }]) =>
+      attachPattern({
+        ...splitTemplate(template)[0],
+        wording,
+        phrase,
+        isHead: Boolean(phrase),
+      }),
+    );
+
+const listCallClauses = (seat, favoredPhrases = []) => [
+  createCallsignClause(),
+  createTextClause('acknowledgment', ['roger', 'wilco']),
+  ...listSeatClauses(seat).map(clause =>
+    favoredPhrases.includes(clause.phrase)
+      ? attachFavoredPattern(clause)
+      : attachPattern(clause),
+  ),
+  ...listWordingClauses(),
+  createTextClause('negation', NEGATION_WORDS),
+  createTextClause('cleared', ['cleared to', 'cleared for']),
+  createTextClause('courtesy', [
+    ...COURTESY_TEXTS,
+    ...(seat === 'controller' ? ['Niner Tower', 'Niner Ground', 'tower'] : []),
+  ]),
+];
+
+const CLAUSE_FACTORIES = {
+  alphabet: () => [
+    createCharacterClause(CLAUSE_COSTS.favored, matchAny(LETTER, DIGIT)),
+  ],
+  callsign: () => [createCallsignClause()],
+  traffic: () => [
+    createCallsignClause(ADVISORY_CALLSIGN_COST),
+    ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
+      attachFavoredPattern(clause),
+    ),
+    createTextClause('courtesy', ADVISORY_TEXTS),
+  ],
+  controller: () => listCallClauses('controller'),
+  pilot: () => listCallClauses('pilot'),
+  repeatRequest: () => [
+    createTextClause('courtesy', ['I say again', 'I repeat']),
+    createTextClause('repeat_request', [
+      'say again',
+      'say that again',
+      'repeat',
+    ]),
+  ],
+  tower: () => listCallClauses('controller', FREQUENT_PHRASES),
+};
+
+const listFavoredWords = arcs =>
+  arcs.filter(arc => arc.context.isFavored).map(arc => arc.word);
+
+/** Returns everything that can be said in a situation, by CLAUSE_FACTORIES key. */
+export const getGrammar = memoize(name => {
+  const startArcs = compileClauses([
+    ...CLAUSE_FACTORIES[name](),
+    ...Object.entries(REVISION_TEXTS).map(([kind, texts]) =>
+      createTextClause(kind, texts),
+    ),
+  ]);
+  const arcs = collectArcs(startArcs);
+  // A revision or a wording error changes the verdict, so it is never inferred by sound.
+  const searchedWords = arcs
+    .filter(
+      ({ context: { clause } }) =>
+        !clause.wording && !/negation|withdrawal|correction/.test(clause.kind),
+    )
+    .map(arc => arc.word);
+  return {
+    startStates: [{ arcs: startArcs }],
+    vocabulary: new Set(arcs.map(arc => arc.word)),
+    favoredWords: new Set(listFavoredWords(arcs)),
+    soundIndex: createSoundIndex([
+      ...new Set([...searchedWords, 'correction', 'disregard']),
+    ]),
+  };
+});
+
+/** Returns `grammar` with favored `clauses`, whose words it already contains. */
+export const extendGrammar = (grammar, clauses) => {
+  const startArcs = compileClauses(clauses);
+  return {
+    ...grammar,
+    startStates: [{ arcs: startArcs }, ...grammar.startStates],
+    favoredWords: new Set([
+      ...grammar.favoredWords,
+      ...listFavoredWords(collectArcs(startArcs)),
+    ]),
+  };
+};

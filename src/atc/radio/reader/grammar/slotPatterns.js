@@ -1,0 +1,159 @@
+import { RUNWAYS } from '../../../tower/airport';
+import { AIRCRAFT_TYPES } from '../../aircraftTypes';
+import { formatSlot } from '../../slotFormats';
+import { SLOTS } from '../../slots';
+import { memoize } from '../memoize';
+import { ZERO_MINUTES } from '../text/numbers';
+import { DIGIT_WORDS, LETTER_WORDS } from '../text/words';
+import {
+  addCost,
+  captureSlot,
+  favorPattern,
+  matchAny,
+  matchOneOf,
+  matchOptional,
+  matchRepeated,
+  matchSequence,
+  matchText,
+  matchWord,
+} from './patterns';
+
+const INCOMPLETE_VALUE_COST = 6;
+
+// Makes "2.5 miles" cheaper than the 25 miles that skipping its point gives.
+const SECOND_DIGIT_COST = 1;
+
+export const DIGIT = matchOneOf(DIGIT_WORDS);
+export const LETTER = matchOneOf(LETTER_WORDS);
+export const DIGIT_STRING = matchRepeated(
+  matchOneOf([...DIGIT_WORDS, ZERO_MINUTES]),
+);
+
+const SMALL_NUMBER = matchSequence(
+  DIGIT,
+  matchOptional(addCost(SECOND_DIGIT_COST, DIGIT)),
+);
+
+const matchOptionalText = (...texts) => matchOptional(matchText(...texts));
+
+const matchValue = (slotName, value) =>
+  favorPattern(matchText(formatSlot(slotName, value).spoken));
+
+const matchAircraftType = ({ name, aliases, designators }) =>
+  matchAny(
+    matchText(...designators),
+    matchSequence(
+      matchText(name, ...aliases),
+      matchOptionalText(name, ...aliases, ...designators),
+    ),
+  );
+
+const PATTERN_FACTORIES = {
+  runway: () =>
+    matchAny(
+      ...Object.keys(RUNWAYS).map(runway => matchValue('runway', runway)),
+      matchSequence(
+        DIGIT,
+        matchOptional(DIGIT, INCOMPLETE_VALUE_COST),
+        matchOptional(
+          matchText('left', 'right', 'center'),
+          INCOMPLETE_VALUE_COST,
+        ),
+      ),
+    ),
+  letter: () => LETTER,
+  letters: () =>
+    matchSequence(
+      LETTER,
+      matchOptional(
+        matchRepeated(matchSequence(matchOptionalText('and', 'then'), LETTER)),
+      ),
+    ),
+  wind: () =>
+    matchAny(
+      matchWord('calm'),
+      matchSequence(
+        DIGIT,
+        matchAny(matchSequence(DIGIT, DIGIT), matchWord(ZERO_MINUTES)),
+        matchOptionalText('degrees'),
+        matchWord('at'),
+        SMALL_NUMBER,
+        matchOptional(
+          matchSequence(matchText('gusts', 'gust', 'gusting'), SMALL_NUMBER),
+        ),
+        matchOptionalText('knots'),
+      ),
+    ),
+  frequency: () =>
+    matchSequence(
+      matchAny(
+        matchSequence(matchOptionalText('zero'), matchWord('point')),
+        matchSequence(
+          matchWord('one'),
+          DIGIT,
+          DIGIT,
+          matchOptional(matchWord('point'), INCOMPLETE_VALUE_COST),
+        ),
+      ),
+      SMALL_NUMBER,
+    ),
+  digits: ({ digitCount }) =>
+    digitCount === 1
+      ? DIGIT
+      : matchSequence(
+          DIGIT_STRING,
+          matchOptional(matchSequence(matchWord('point'), DIGIT_STRING)),
+          matchOptionalText('degrees', 'hundred'),
+        ),
+  clock: () =>
+    matchSequence(
+      matchAny(matchOneOf(DIGIT_WORDS.slice(1)), matchText('10', '11', '12')),
+      matchOneOf(['oclock', ZERO_MINUTES]),
+    ),
+  distance: () =>
+    matchSequence(
+      matchAny(
+        matchSequence(
+          SMALL_NUMBER,
+          matchOptionalText('and a half', 'and one half', 'point five'),
+        ),
+        matchText('less than one', 'less than a', 'half', 'half a', 'one half'),
+      ),
+      matchOptionalText('nautical'),
+      matchText('miles', 'mile'),
+    ),
+  altitude: () =>
+    matchSequence(
+      matchAny(
+        matchSequence(SMALL_NUMBER, matchText('hundred', '00')),
+        matchSequence(
+          SMALL_NUMBER,
+          matchWord('thousand'),
+          matchOptional(matchSequence(DIGIT, matchText('hundred', '00'))),
+        ),
+      ),
+      matchOptionalText('feet'),
+    ),
+  aircraftType: () =>
+    matchAny(...Object.values(AIRCRAFT_TYPES).map(matchAircraftType)),
+  choice: ({ values }) =>
+    matchText(
+      ...new Set(values.flatMap(value => [value, value.replace(/\bthe /, '')])),
+    ),
+};
+
+const getValuePattern = memoize(slotName =>
+  PATTERN_FACTORIES[SLOTS[slotName].type](SLOTS[slotName]),
+);
+
+/** Matches any value of a slot, and favors `expectedValue` if there is one. */
+export const matchSlot = (slotName, expectedValue) =>
+  captureSlot(
+    slotName,
+    expectedValue === undefined
+      ? getValuePattern(slotName)
+      : matchAny(
+          matchValue(slotName, expectedValue),
+          getValuePattern(slotName),
+        ),
+  );

@@ -1,0 +1,67 @@
+import { getPhraseClauses } from './grammar/phraseClauses';
+import { decodeSlot } from './slotValues';
+
+// How far from its head, in segments, a clause of the same phrase may be.
+const MAX_CLAUSE_DISTANCE = 6;
+
+/** Tells whether the heard `clause` can stand for the template's `expected` one. */
+export const isSameClause = (clause, expected) =>
+  clause.id === expected.id ||
+  (!clause.isHead &&
+    !expected.isHead &&
+    !clause.wording &&
+    expected.slotNames.length > 0 &&
+    String(clause.slotNames) === String(expected.slotNames));
+
+const findNearest = (segments, headIndex, expected) => {
+  for (let distance = 1; distance <= MAX_CLAUSE_DISTANCE; distance += 1) {
+    const segment = [
+      segments[headIndex - distance],
+      segments[headIndex + distance],
+    ].find(neighbor => neighbor && isSameClause(neighbor.clause, expected));
+    if (segment) {
+      return [segment];
+    }
+  }
+  return [];
+};
+
+const decodeSlots = segments =>
+  Object.fromEntries(
+    segments
+      .flatMap(segment =>
+        segment.clause.slotNames.map(name => [name, decodeSlot(segment, name)]),
+      )
+      .filter(([, value]) => value !== undefined),
+  );
+
+/**
+ * Returns a controller's instructions, [{ phrase, slots }], in spoken order and
+ * without repeats. Each head clause collects the nearest other clauses of its
+ * phrase.
+ */
+export const assembleInstructions = segments => {
+  const groups = segments.flatMap((head, index) => {
+    const { phrase } = head.clause;
+    if (!phrase) {
+      return [];
+    }
+    const details = getPhraseClauses(phrase, 'controller')
+      .filter(clause => !clause.isHead)
+      .flatMap(clause => findNearest(segments, index, clause));
+    return { phrase, head, details };
+  });
+  // The wind is an instruction by itself, but a detail of a landing clearance.
+  const details = new Set(groups.flatMap(group => group.details));
+  const instructions = groups
+    .filter(({ head }) => !details.has(head))
+    .map(group => ({
+      phrase: group.phrase,
+      slots: decodeSlots([...group.details, group.head]),
+    }));
+  return [
+    ...new Map(
+      instructions.map(entry => [JSON.stringify(entry), entry]),
+    ).values(),
+  ];
+};

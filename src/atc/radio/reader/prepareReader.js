@@ -1,0 +1,17 @@
+import { getGrammar } from './grammar/grammars';
+import { readText } from './readText';
+
+const PHRASE_GRAMMARS = ['controller', 'pilot', 'repeatRequest'];
+
+// Uses every letter's spelling rules and the search by sound.
+const WARM_UP_TEXT = 'the quick brown fox jumps over a lazy dog';
+
+/** Builds the tables that `mode` needs, so that its first verdict is fast too. */
+export const prepareReader = mode => {
+  for (const name of mode === 'phrase' ? PHRASE_GRAMMARS : [mode]) {
+    readText(WARM_UP_TEXT, {
+      grammar: getGrammar(name),
+      strictness: 'lenient',
+    });
+  }
+};

@@ -1,0 +1,110 @@
+import { memoize } from '../memoize';
+
+// Phonemes have ARPAbet names. AH is any unstressed vowel, and RR is the r after
+// a vowel, which many accents omit. Unrelated consonants cost 10 to substitute.
+
+/** [height, backness] at the start of the vowel, then at its end. */
+const VOWELS = {
+  IY: [3, 0, 3, 0],
+  IH: [2.4, 0.4, 2.4, 0.4],
+  EY: [1.8, 0, 2.6, 0],
+  EH: [1.3, 0.3, 1.3, 0.3],
+  AE: [0.4, 0.5, 0.4, 0.5],
+  AH: [1.3, 1.2, 1.3, 1.2],
+  AA: [0.3, 1.6, 0.3, 1.6],
+  AO: [1, 2.2, 1, 2.2],
+  OW: [1.5, 2, 2.4, 2.2],
+  UW: [3, 1.8, 3, 2],
+  AY: [0.2, 1, 2.2, 0.3],
+  AW: [0.2, 1, 2, 2],
+};
+
+/** [manner, place from the lips backwards, voicing]. */
+const CONSONANTS = {
+  P: ['stop', 0, 0],
+  B: ['stop', 0, 1],
+  T: ['stop', 2, 0],
+  D: ['stop', 2, 1],
+  K: ['stop', 4, 0],
+  G: ['stop', 4, 1],
+  F: ['fricative', 0, 0],
+  V: ['fricative', 0, 1],
+  TH: ['fricative', 1, 0],
+  DH: ['fricative', 1, 1],
+  HH: ['fricative', 4, 0],
+  S: ['sibilant', 2, 0],
+  Z: ['sibilant', 2, 1],
+  SH: ['sibilant', 3, 0],
+  CH: ['sibilant', 3, 0],
+  JH: ['sibilant', 3, 1],
+  M: ['nasal', 0, 1],
+  N: ['nasal', 2, 1],
+  NG: ['nasal', 3, 1],
+  W: ['approximant', 0, 1],
+  L: ['approximant', 2, 1],
+  R: ['approximant', 1, 1],
+  RR: ['approximant', 1, 1],
+  Y: ['approximant', 3, 1],
+};
+
+const OBSTRUENTS = ['stop', 'fricative', 'sibilant'];
+const SEMIVOWEL_PAIRS = ['IY Y', 'IH Y', 'UW W', 'OW W', 'OW L', 'AH RR'];
+const SEMIVOWEL_COST = 4;
+const VOWEL_FOR_CONSONANT_COST = 12;
+
+/** The cost of inserting or deleting a phoneme, where it is not the default. */
+const WEAK_PHONEME_COSTS = {
+  RR: 1,
+  AH: 3,
+  HH: 3,
+  Y: 3,
+  W: 4,
+  DH: 4,
+  T: 4,
+  D: 4,
+};
+const DEFAULT_GAP_COST = 5;
+
+export const PHONEMES = [...Object.keys(VOWELS), ...Object.keys(CONSONANTS)];
+
+/** The insertion and deletion cost, by index in PHONEMES. */
+export const GAP_COSTS = PHONEMES.map(
+  name => WEAK_PHONEME_COSTS[name] ?? DEFAULT_GAP_COST,
+);
+
+export const sumGapCosts = phonemes =>
+  phonemes.reduce((sum, phoneme) => sum + GAP_COSTS[phoneme], 0);
+
+const compareVowels = (first, second) => {
+  const offsets = first.map((value, index) => value - second[index]);
+  return Math.min(6, Math.round(1.4 * Math.hypot(...offsets)));
+};
+
+const compareConsonants = (first, second) => {
+  const isSameClass =
+    OBSTRUENTS.includes(first[0]) === OBSTRUENTS.includes(second[0]);
+  const mannerCost = isSameClass ? 3 : 6;
+  const cost =
+    (first[0] === second[0] ? 0 : mannerCost) +
+    Math.min(3, 2 * Math.abs(first[1] - second[1])) +
+    2 * Math.abs(first[2] - second[2]);
+  return Math.min(10, cost);
+};
+
+const comparePhonemes = (first, second) => {
+  if (VOWELS[first] && VOWELS[second]) {
+    return compareVowels(VOWELS[first], VOWELS[second]);
+  }
+  if (CONSONANTS[first] && CONSONANTS[second]) {
+    return compareConsonants(CONSONANTS[first], CONSONANTS[second]);
+  }
+  const pair = VOWELS[first] ? `${first} ${second}` : `${second} ${first}`;
+  return SEMIVOWEL_PAIRS.includes(pair)
+    ? SEMIVOWEL_COST
+    : VOWEL_FOR_CONSONANT_COST;
+};
+
+/** Returns the matrix of substitution costs, by index in PHONEMES. */
+export const getSubstitutionCosts = memoize(() =>
+  PHONEMES.map(first => PHONEMES.map(second => comparePhonemes(first, second))),
+);

@@ -1,0 +1,56 @@
+import { memoize } from '../memoize';
+import { PHONEMES } from './phonemes';
+import { IRREGULAR_WORDS, SPELLING_RULES } from './spellingRules';
+
+const PATTERN_MACROS = {
+  V: '[aeiouy]',
+  C: '[^aeiouy]',
+  E: '[^aeiouywx](?:e[sdr]?|ers|ing)$',
+};
+
+// Bounds the cost of the rules' lookbehinds, which is quadratic in word length.
+const MAX_WORD_LENGTH = 24;
+
+const parseEntries = table =>
+  table.split(',').map(entry => {
+    const [, key, names] = /^(.*)=([A-Z ]*)$/.exec(entry.trim());
+    const phonemes = names.split(' ').filter(Boolean);
+    return [key, phonemes.map(name => PHONEMES.indexOf(name))];
+  });
+
+const getIrregularWords = memoize(() => new Map(parseEntries(IRREGULAR_WORDS)));
+
+const getRules = memoize(letter =>
+  parseEntries(SPELLING_RULES[letter]).map(([source, phonemes]) => ({
+    pattern: new RegExp(
+      source.replace(/[VCE]/g, macro => PATTERN_MACROS[macro]),
+      'y',
+    ),
+    phonemes,
+  })),
+);
+
+const findRule = (word, offset) =>
+  getRules(word[offset]).find(({ pattern }) => {
+    pattern.lastIndex = offset;
+    return pattern.test(word);
+  });
+
+const applySpellingRules = word => {
+  const phonemes = [];
+  let offset = 0;
+  while (offset < word.length) {
+    const rule = findRule(word, offset);
+    phonemes.push(...rule.phonemes);
+    offset = rule.pattern.lastIndex;
+  }
+  return phonemes.length > 0 ? phonemes : [PHONEMES.indexOf('HH')];
+};
+
+/** Returns the phonemes of a token's word, as one or more indexes in PHONEMES. */
+export const pronounceWord = word =>
+  getIrregularWords().get(word) ??
+  applySpellingRules(word.slice(0, MAX_WORD_LENGTH));
+
+/** The cached pronounceWord, for words of the grammar only. */
+export const pronounceRadioWord = memoize(pronounceWord);

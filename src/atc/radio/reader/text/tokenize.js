@@ -1,0 +1,106 @@
+import { expandNumberWords, getDigitWords, ZERO_MINUTES } from './numbers';
+
+const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
+const LEXEME_PATTERN = new RegExp(
+  [
+    '\\b1/2\\b|½',
+    ':00(?!\\d)',
+    '\\.(?=\\d)',
+    '9-?[Ee][Rr]\\b',
+    // An uppercase ordinal suffix is part of a callsign, as in N21ST.
+    '\\d(?:(?:st|nd|rd|th)\\b)?',
+    '&',
+    `[${LETTER}][${LETTER}\\u0300-\\u036f'’]*`,
+  ].join('|'),
+  'g',
+);
+
+const COMPASS_PATTERN = /^(north|south)?(east|west)?(bound)?$/;
+const FILLER_PATTERN = /^(u+[hm]+|erm|a+h+|h+m+|mm+|ok|okay|alright|please)$/;
+const TWO_LETTER_WORD_PATTERN =
+  /^(a[hmnst]|b[ey]|[dgnst]o|er|[hmw]e|i[finstvx]|m[iy]|o[fhknr]|u[hmps]|vi|ft|nm)$/;
+
+const CANONICAL_SPELLINGS = new Map(
+  Object.entries({
+    '1/2': ['and', 'a', 'half'],
+    '½': ['and', 'a', 'half'],
+    '&': ['and'],
+    '.': ['point'],
+    [ZERO_MINUTES]: [ZERO_MINUTES],
+    alpha: ['alfa'],
+    juliet: ['juliett'],
+    tree: ['three'],
+    fower: ['four'],
+    fife: ['five'],
+    lineup: ['line', 'up'],
+    readback: ['read', 'back'],
+    standby: ['stand', 'by'],
+  }),
+);
+
+// The longest transmission whose repetition is detected.
+const MAX_PERIOD_TOKENS = 40;
+
+/** Tells "CP" in "472 CP" from a word; `precedingText` ends at the lexeme. */
+const isLetterPair = (word, precedingText) =>
+  word.length === 2 &&
+  (/\d$/.test(precedingText) ||
+    (!TWO_LETTER_WORD_PATTERN.test(word) &&
+      (/\d\W$/.test(precedingText) || !/[aeiouy]|^[hm]m/.test(word))));
+
+const normalizeLexeme = (lexeme, precedingText) => {
+  if (CANONICAL_SPELLINGS.has(lexeme)) {
+    return CANONICAL_SPELLINGS.get(lexeme);
+  }
+  if (lexeme[0] <= '9') {
+    return getDigitWords(lexeme[0]);
+  }
+  const word = lexeme
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
+  if (isLetterPair(word, precedingText)) {
+    return word.split('');
+  }
+  if (FILLER_PATTERN.test(word)) {
+    return [];
+  }
+  const compassWords = COMPASS_PATTERN.exec(word)?.slice(1).filter(Boolean);
+  return compassWords ?? CANONICAL_SPELLINGS.get(word) ?? [word];
+};
+
+/**
+ * Splits `text` into lowercase words, with one word for each digit and without
+ * fillers. Each token is { word, textStart, textEnd }. A token has `isOptional`
+ * when the text does not prove that it was spoken, like the point of "6.5".
+ */
+export const tokenizeText = text => {
+  const tokens = [];
+  for (const { 0: lexeme, index } of text.matchAll(LEXEME_PATTERN)) {
+    const precedingText = text.slice(Math.max(0, index - 2), index);
+    for (const word of normalizeLexeme(lexeme, precedingText)) {
+      tokens.push({
+        word,
+        textStart: index,
+        textEnd: index + lexeme.length,
+        isOptional: lexeme === '.',
+      });
+    }
+  }
+  return expandNumberWords(tokens);
+};
+
+export const splitWords = text => tokenizeText(text).map(({ word }) => word);
+
+/** Reduces a line that the recognizer wrote several times to one copy. */
+export const removeRepetition = tokens => {
+  const maxPeriod = Math.min(MAX_PERIOD_TOKENS, tokens.length / 2);
+  for (let period = 1; period <= maxPeriod; period += 1) {
+    if (
+      tokens.every(({ word }, index) => word === tokens[index % period].word)
+    ) {
+      return tokens.slice(0, period);
+    }
+  }
+  return tokens;
+};

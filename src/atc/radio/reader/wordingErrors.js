@@ -1,0 +1,105 @@
+import { isNearMiss, listSteps, quoteSteps } from './readText';
+import { isInstruction } from './revisions';
+import { decodeSlot, getSlotSteps } from './slotValues';
+import { DIGIT_WORDS } from './text/words';
+import { WORDINGS } from './wordings';
+
+const DIGIT_BY_DIGIT_SLOTS = new Set([
+  'characters',
+  'runway',
+  'wind',
+  'frequency',
+  'heading',
+  'altimeter',
+  'code',
+]);
+
+const RUNWAY_ENTRY_PATTERN =
+  /^(cross_runway|line_up_and_wait|cleared_for_takeoff)$/;
+
+const selectPhrases = (segments, pattern) =>
+  segments.filter(({ clause }) => clause.phrase && pattern.test(clause.phrase));
+
+const selectWording = (segments, id) =>
+  listSteps(segments.filter(({ clause }) => clause.wording === id));
+
+const findSlotSteps = (segments, slotName, predicate) =>
+  segments
+    .map(segment => getSlotSteps(segment, slotName))
+    .find(steps => steps.length > 0 && predicate(steps)) ?? [];
+
+/** Finds an unexplained "cleared" just before an instruction that matches `pattern`. */
+const findMisplacedCleared = ({ segments }, pattern) =>
+  selectPhrases(segments, pattern).flatMap(segment => {
+    const previous = segments[segments.indexOf(segment) - 1];
+    return previous?.clause.kind === 'cleared'
+      ? [...previous.steps, segment.steps[0]]
+      : [];
+  });
+
+const findMultipleCrossings = ({ segments }) => {
+  const crossings = segments.filter(
+    (segment, index) =>
+      segment.clause.phrase === 'cross_runway' ||
+      (segments[index - 1]?.clause.phrase === 'cross_runway' &&
+        !segment.clause.isHead &&
+        !segments.slice(index, index + 3).some(isInstruction)),
+  );
+  const runways = crossings.flatMap(
+    segment => decodeSlot(segment, 'runway') ?? [],
+  );
+  return new Set(runways).size > 1 ? listSteps(crossings) : [];
+};
+
+/** Each detector returns the offending steps of (reading, all of its steps). */
+const DETECTORS = {
+  cleared_to_taxi: reading => findMisplacedCleared(reading, /^taxi_/),
+  cleared_to_cross: reading => findMisplacedCleared(reading, /^cross_/),
+  conditional_instruction: ({ segments }) =>
+    selectPhrases(segments, RUNWAY_ENTRY_PATTERN).length > 0
+      ? selectWording(segments, 'conditional_instruction')
+      : [],
+  multiple_crossings: findMultipleCrossings,
+  go_ahead: ({ segments }) =>
+    segments.some(isInstruction) ? selectWording(segments, 'go_ahead') : [],
+  missing_side: ({ segments }) =>
+    findSlotSteps(segments, 'runway', steps =>
+      DIGIT_WORDS.includes(steps.at(-1).word),
+    ),
+  group_form: (reading, steps) =>
+    steps.filter(
+      step =>
+        step.firstToken.isGroupForm &&
+        DIGIT_BY_DIGIT_SLOTS.has(step.slotName) &&
+        !isNearMiss(step),
+    ),
+  altitude_in_hundreds: ({ segments }) =>
+    findSlotSteps(segments, 'altitude', steps => steps[2]?.word === 'hundred'),
+  altimeter_point: (reading, steps) =>
+    steps.filter(
+      step => step.slotName === 'altimeter' && step.word === 'point',
+    ),
+  degrees: (reading, steps) =>
+    steps.filter(step => step.word === 'degrees' && !isNearMiss(step)),
+};
+
+/** Returns the WORDINGS rows that `reading` contains, with `id`, `heard` and `steps`. */
+export const findWordingErrors = reading => {
+  const allSteps = listSteps(reading.segments);
+  const ids = new Set([
+    ...reading.segments.map(({ clause }) => clause.wording),
+    ...Object.keys(DETECTORS),
+    ...allSteps.map(({ kind }) => kind),
+  ]);
+  return [...ids]
+    .filter(id => WORDINGS[id])
+    .flatMap(id => {
+      const steps = DETECTORS[id]?.(reading, allSteps) ?? [
+        ...selectWording(reading.segments, id),
+        ...allSteps.filter(({ kind }) => kind === id),
+      ];
+      return steps.length > 0
+        ? { id, ...WORDINGS[id], steps, heard: quoteSteps(reading, steps) }
+        : [];
+    });
+};
