@@ -1,7 +1,17 @@
 import { useEffect, useRef } from 'react';
+import { clampValue } from '../../atc/geometry';
 import { AircraftSymbol } from './AircraftSymbol';
 import { DataTag, measureTag } from './DataTag';
 import { layOutTags } from './tagLayout';
+
+// A target beyond the visible area is drawn at its edge.
+const projectTarget = ({ projectPoint, width, height }, target, inset) => {
+  const { x, y } = projectPoint(target);
+  return {
+    x: clampValue(x, inset, width - inset),
+    y: clampValue(y, inset, height - inset),
+  };
+};
 
 /**
  * Symbols and data tags, as direct children of a Scope. A target is
@@ -15,7 +25,7 @@ export const TrafficLayer = ({
 }) => {
   const projectedTargets = targets.map(target => ({
     ...target,
-    ...projection.projectPoint(target),
+    ...projectTarget(projection, target, symbolSize / 2),
     ...(target.tagLines && measureTag(target.tagLines, fontSize)),
     symbolSize,
   }));
@@ -33,8 +43,7 @@ export const TrafficLayer = ({
             key={id}
             x={x}
             y={y}
-            offsetX={tags.get(id).offsetX}
-            offsetY={tags.get(id).offsetY}
+            {...tags.get(id).slot}
             text={tagLines.join('\n')}
             status={status}
             fontSize={fontSize}

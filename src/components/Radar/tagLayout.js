@@ -1,18 +1,14 @@
 // A box is { x, y, width, height } in pixels, where x and y are its center.
+// A slot is the offset from a symbol to the center of its tag.
 
 const LEADER_LENGTH = 5;
 // A tag moves only to a slot with this clearance, but stays until it has none.
 // The difference keeps it from alternating between two slots.
 const ENTRY_CLEARANCE = 4;
-const MAX_COLUMN = 5;
-const MAX_ROW = 5;
+const GRID_STEP = { x: 16, y: 6 };
 
-const createRange = limit =>
-  Array.from({ length: 2 * limit + 1 }, (_, index) => index - limit);
-
-// Slots are cells of a tag-sized grid around the symbol. The diagonals come
-// first because they stay off the east-west legs that most aircraft fly.
-const ADJACENT_SLOTS = [
+// The diagonals come first because they stay off the east-west legs.
+const ADJACENT_DIRECTIONS = [
   [1, -1],
   [1, 1],
   [-1, -1],
@@ -23,36 +19,33 @@ const ADJACENT_SLOTS = [
   [-1, 0],
 ];
 
-const getSlotDistance = ([column, row]) => Math.hypot(2 * column, row);
+const getAdjacentSlots = ({ width, height, symbolSize }) =>
+  ADJACENT_DIRECTIONS.map(([signX, signY]) => ({
+    offsetX: signX * ((symbolSize + width) / 2 + LEADER_LENGTH),
+    offsetY: signY * ((symbolSize + height) / 2 + LEADER_LENGTH),
+    isAdjacent: true,
+  }));
 
-const ALL_SLOTS = [
-  ...ADJACENT_SLOTS,
-  ...createRange(MAX_COLUMN)
-    .flatMap(column => createRange(MAX_ROW).map(row => [column, row]))
-    .filter(slot => slot.some(index => Math.abs(index) > 1))
-    .sort((first, second) => getSlotDistance(first) - getSlotDistance(second)),
-];
+const getSlotDistance = ({ offsetX, offsetY }) => Math.hypot(offsetX, offsetY);
 
-const getAxisOffset = (index, tagSize, symbolSize) =>
-  Math.sign(index) *
-  (symbolSize / 2 +
-    LEADER_LENGTH +
-    tagSize / 2 +
-    (Math.abs(index) - 1) * (tagSize + LEADER_LENGTH));
-
-const createTag = ({ x, y, width, height, symbolSize }, slot) => {
-  const offsetX = getAxisOffset(slot[0], width, symbolSize);
-  const offsetY = getAxisOffset(slot[1], height, symbolSize);
-  return {
-    slot,
-    offsetX,
-    offsetY,
-    x: x + offsetX,
-    y: y + offsetY,
-    width,
-    height,
-  };
+/** Returns slots across the whole area, nearest first. */
+const getGridSlots = (target, area) => {
+  const slots = [];
+  for (let x = target.width / 2; x < area.width; x += GRID_STEP.x) {
+    for (let y = target.height / 2; y < area.height; y += GRID_STEP.y) {
+      slots.push({ offsetX: x - target.x, offsetY: y - target.y });
+    }
+  }
+  return slots.sort((a, b) => getSlotDistance(a) - getSlotDistance(b));
 };
+
+const createTag = ({ x, y, width, height }, slot) => ({
+  slot,
+  x: x + slot.offsetX,
+  y: y + slot.offsetY,
+  width,
+  height,
+});
 
 /** Returns the distance between two boxes, negative when they overlap. */
 const getGap = (first, second) =>
@@ -61,19 +54,18 @@ const getGap = (first, second) =>
     Math.abs(first.y - second.y) - (first.height + second.height) / 2,
   );
 
-const getClearance = (tag, obstacles, { width, height }) =>
+const getEdgeGap = (box, area) =>
   Math.min(
-    Math.min(tag.x, width - tag.x) - tag.width / 2,
-    Math.min(tag.y, height - tag.y) - tag.height / 2,
-    ...obstacles.map(obstacle => getGap(tag, obstacle)),
+    Math.min(box.x, area.width - box.x) - box.width / 2,
+    Math.min(box.y, area.height - box.y) - box.height / 2,
   );
 
 /**
  * Positions a tag for each target so that it covers no other tag or symbol and
  * stays inside `area` ({ width, height }). A target is { id, x, y, symbolSize }
- * plus, if it has a tag, its `width` and `height`. Returns a Map from id to the tag's box,
- * slot and offset from the symbol; pass it back as `previousTags`. A target
- * with no free slot has no entry.
+ * plus, if it has a tag, the tag's `width` and `height`. Returns a Map from id
+ * to the tag's box and slot; pass it back as `previousTags`. A tag that fits
+ * nowhere is omitted.
  */
 export const layOutTags = (targets, area, previousTags = new Map()) => {
   const tags = new Map();
@@ -84,15 +76,14 @@ export const layOutTags = (targets, area, previousTags = new Map()) => {
     height: symbolSize,
   }));
 
-  const assignSlot = (target, slots, minClearance) => {
-    const currentTag = tags.get(target.id);
+  const assignFirstFreeSlot = (target, slots, clearance) => {
     const obstacles = [...symbols, ...tags.values()].filter(
-      box => box !== currentTag,
+      box => box !== tags.get(target.id),
     );
-    const freeSlot = slots.find(
-      slot =>
-        getClearance(createTag(target, slot), obstacles, area) >= minClearance,
-    );
+    const isFree = tag =>
+      getEdgeGap(tag, area) >= clearance &&
+      obstacles.every(obstacle => getGap(tag, obstacle) >= clearance);
+    const freeSlot = slots.find(slot => isFree(createTag(target, slot)));
     if (freeSlot) {
       tags.set(target.id, createTag(target, freeSlot));
     }
@@ -100,17 +91,16 @@ export const layOutTags = (targets, area, previousTags = new Map()) => {
 
   const taggedTargets = targets.filter(({ width }) => width > 0);
   for (const target of taggedTargets.filter(({ id }) => previousTags.has(id))) {
-    assignSlot(target, [previousTags.get(target.id).slot], 0);
+    assignFirstFreeSlot(target, [previousTags.get(target.id).slot], 0);
   }
   for (const target of taggedTargets) {
-    if (!ADJACENT_SLOTS.includes(tags.get(target.id)?.slot)) {
-      assignSlot(target, ADJACENT_SLOTS, ENTRY_CLEARANCE);
+    if (!tags.get(target.id)?.slot.isAdjacent) {
+      assignFirstFreeSlot(target, getAdjacentSlots(target), ENTRY_CLEARANCE);
     }
-    if (!tags.has(target.id)) {
-      assignSlot(target, ALL_SLOTS, ENTRY_CLEARANCE);
-    }
-    if (!tags.has(target.id)) {
-      assignSlot(target, ALL_SLOTS, 0);
+    for (const clearance of [ENTRY_CLEARANCE, 0]) {
+      if (!tags.has(target.id)) {
+        assignFirstFreeSlot(target, getGridSlots(target, area), clearance);
+      }
     }
   }
   return tags;
