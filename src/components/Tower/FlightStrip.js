@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Metrics } from '../../theme/Metrics';
+import { Palette } from '../../theme/Palette';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+export const FlightStrip = memo(
+  ({
+    callsign,
+    type,
+    runway,
+    status,
+    warning,
+    description,
+    isSelected,
+    onSelect,
+  }) => (
+    <Card
+      aria-label={[
+        callsign,
+        warning,
+        type,
+        `runway ${runway}`,
+        description,
+        isSelected && 'selected',
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      selected={isSelected}
+      onPress={() => onSelect(callsign)}
+      style={[styles.strip, warning && styles.warning]}
+    >
+      <View style={styles.row}>
+        <Text
+          variant="mono"
+          style={[styles.callsign, { color: Palette.radar.aircraft[status] }]}
+        >
+          {callsign}
+        </Text>
+        <Text
+          variant="monoSmall"
+          tone="secondary"
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
+          {type}
+        </Text>
+        <Text variant="monoSmall">{runway}</Text>
+      </View>
+      <View style={styles.row}>
+        {warning && <Icon icon={TriangleAlert} size={12} tone="danger" />}
+        <Text
+          variant="caption"
+          tone={isSelected || warning ? 'primary' : 'secondary'}
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
+          {warning ? `${warning} · ${description}` : description}
+        </Text>
+      </View>
+    </Card>
+  ),
+);
+
+const styles = StyleSheet.create({
+  strip: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 0,
+    borderRadius: Metrics.radius.inset,
+  },
+  warning: { backgroundColor: Palette.danger.fill },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  callsign: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
+});

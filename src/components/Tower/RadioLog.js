@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { LogLine } from './LogLine';
+
+const OPENING_HINT = {
+  id: 'opening',
+  speaker: 'hint',
+  written: 'Start each call with the callsign. Tap ? for what to say.',
+};
+
+const renderEntry = ({ item }) => <LogLine {...item} />;
+const getEntryKey = entry => String(entry.id);
+
+const LogList = memo(({ log }) => (
+  // Inverted, so that the newest entry stays in view as the list is resized.
+  <FlashList
+    inverted
+    role="log"
+    aria-label="Radio log"
+    tabIndex={0}
+    data={[OPENING_HINT, ...log].reverse()}
+    maintainVisibleContentPosition={{ disabled: true }}
+    keyExtractor={getEntryKey}
+    renderItem={renderEntry}
+  />
+));
+
+/** The transmissions so far, then `partialText` while the trainee speaks. */
+export const RadioLog = memo(({ log, partialText }) => (
+  <View style={styles.log}>
+    <LogList log={log} />
+    {partialText ? (
+      <LogLine isPartial speaker="controller" written={`${partialText}…`} />
+    ) : null}
+  </View>
+));
+
+const styles = StyleSheet.create({
+  log: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    marginTop: 2,
+    overflow: 'hidden',
+  },
+});
