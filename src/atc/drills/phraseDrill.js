@@ -1,5 +1,6 @@
 import { formatCall, formatCallParts } from '../radio/formatCall';
 import { TOPICS } from '../radio/phrases';
+import { isRepeatRequest } from '../radio/reader/isRepeatRequest';
 import { collectElementScores } from './elementScores';
 import { createFlightItems } from './flights';
 import { gradeCall } from './grading/gradeCall';
@@ -80,7 +81,9 @@ export const phraseDrill = {
     parts: formatCallParts(call),
   }),
   gradeAnswer: ({ call }, transcript, strictness) =>
-    gradeCall(call, transcript, strictness),
+    call.seat === 'pilot' && isRepeatRequest(transcript)
+      ? { status: 'repeat_requested' }
+      : gradeCall(call, transcript, strictness),
   getElementScores: (item, grade) => ({
     ...collectElementScores(grade),
     [getStatKey(item.phrase)]: grade.correct,

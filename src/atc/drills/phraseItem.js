@@ -26,6 +26,11 @@ export const createCall = (scene, situation, seat) => ({
   ...(seat === 'controller' &&
     situation.isFirstContact && { facility: getFacility(situation) }),
   instructions: getInstructions(situation, seat),
+  // A pilot may repeat any instruction, even one that the reply omits.
+  allowedPhrases:
+    seat === 'pilot'
+      ? Object.keys(situation.instructions ?? {})
+      : situation.allowedPhrases ?? [],
 });
 
 const createRequestCue = (scene, situation) => {

@@ -1,5 +1,6 @@
 import { formatCallsign } from '../radio/callsigns';
 import { formatTemplate } from '../radio/formatCall';
+import { WORDINGS } from '../radio/reader/wordings';
 import { EXAMPLE_AIRCRAFT } from './phraseArticle';
 
 const NUMBERS_REFERENCE = 'JO 7110.65 2-4-17';
@@ -139,3 +140,13 @@ export const createReplyArticles = () => [
     reference: GLOSSARY_REFERENCE,
   },
 ];
+
+export const createSlipArticles = () =>
+  Object.values(WORDINGS).map(
+    ({ example, correction, message, reference }) => ({
+      title: `Not “${example}”`,
+      usage: message,
+      examples: [{ label: 'Say', written: correction, spoken: correction }],
+      reference,
+    }),
+  );

@@ -7,6 +7,8 @@ const splitWords = text =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/['’\u0300-\u036f]/g, '')
+    // The FAA spells "Alpha" as "Alfa".
+    .replace(/ph/g, 'f')
     .match(/[a-z0-9]+/g) ?? [];
 
 // Joined pairs let "lineup" find "line up".

@@ -7,6 +7,7 @@ import {
   createCallsignArticles,
   createNumberArticles,
   createReplyArticles,
+  createSlipArticles,
 } from './ruleArticles';
 
 export const FREE_SECTION_ID = 'alphabet';
@@ -51,4 +52,5 @@ export const createSections = () => [
     title,
     entries: createPhraseArticles(phrases),
   })),
+  { id: 'slips', title: 'Common slips', entries: createSlipArticles() },
 ];

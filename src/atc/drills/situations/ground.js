@@ -89,6 +89,7 @@ export const GROUND_SITUATIONS = {
       location: locateRollingOut(runway, exitTaxiway),
       task: `Have it leave by taxiway ${exitTaxiway}, which is on its left.`,
       instructions: { exit_runway: { side: 'left', taxiway: exitTaxiway } },
+      allowedPhrases: runway === INNER_RUNWAY ? ['contact_ground'] : [],
     }),
   contact_ground: ({ exitTaxiway }) => ({
     location: locateClearOfRunways(exitTaxiway),

@@ -14,6 +14,7 @@ import { PILOT_SITUATIONS } from './pilot';
  *                   spoken order; absent when the pilot starts the exchange
  *   reply           the pilot's call in the same form, unless it is the
  *                   readback of `instructions`
+ *   allowedPhrases  phrases that the controller may add without failing
  *   task            what the speaker must achieve, without the wording
  *   request         template of the pilot's call that the controller answers
  *   pilotNote       what the pilot knows besides the location

@@ -49,6 +49,7 @@ export const LANDING_SITUATIONS = {
       request: FULL_STOP_REQUEST,
       task: `You cannot clear it yet. Have it keep coming, and call you again on a ${position}.`,
       instructions: { continue: {}, report_position: { position } },
+      reply: { continue: {} },
     };
   },
   continue_traffic_holding: ({ random, runway, trafficName }) => ({
@@ -94,6 +95,11 @@ export const LANDING_SITUATIONS = {
       traffic,
       task: `${hazardNote} Call off the landing.`,
       instructions: { go_around: { reason } },
+      allowedPhrases: [
+        'fly_runway_heading',
+        'report_position',
+        ...(scene.side === 'right' ? ['make_right_traffic'] : []),
+      ],
     };
   },
 };

@@ -18,6 +18,7 @@ export const createInboundCall = (random, compassPoint) => ({
   isFirstContact: true,
   request:
     '{distance} {compassPoint}, inbound for landing, with information {atis}',
+  allowedPhrases: ['report_position', 'wind', 'altimeter'],
 });
 
 export const PATTERN_SITUATIONS = {
@@ -113,6 +114,7 @@ export const PATTERN_SITUATIONS = {
     task: `It wants to fly lap after lap on ${runway}, with turns to the ${side}. Agree.`,
     pilotNote: 'You have asked to stay in the pattern.',
     instructions: { closed_traffic_approved: { side } },
+    allowedPhrases: ['report_position'],
   }),
   report_position: ({ random, runway }) => {
     const [location, { position }] = random.pickItem([

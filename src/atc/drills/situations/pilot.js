@@ -101,7 +101,7 @@ export const PILOT_SITUATIONS = {
   request_parking: ({ exitTaxiway: taxiway, destination }) => ({
     location: locateClearOfRunways(taxiway),
     isFirstContact: true,
-    task: `Call Niner Ground: who you are, where you are, and that you want to go to ${destination}.`,
+    task: `Call Niner Ground: who you are, which taxiway you are on, and that you want to go to ${destination}.`,
     reply: {
       call_facility: { facility: 'Ground' },
       located_clear_of_runway: { runway: INNER_RUNWAY, taxiway },

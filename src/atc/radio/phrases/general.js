@@ -36,8 +36,8 @@ export const GENERAL_PHRASES = {
     title: 'Squawk VFR',
     usage:
       'Tells a pilot to go back to 1200, the code shared by flights under visual flight rules, when radar service ends.',
-    controller: 'squawk VFR',
-    pilot: '(squawk|squawking|) VFR',
+    controller: 'squawk (VFR|one two zero zero)',
+    pilot: '(squawk|squawking|) (VFR|one two zero zero)',
     reference: 'JO 7110.65 5-2-7',
   },
   say_again: {
@@ -52,7 +52,7 @@ export const GENERAL_PHRASES = {
     title: 'Approve a request',
     usage:
       'Says yes to a request: repeat it briefly, then “approved”. It never stands in for a takeoff, landing or crossing clearance.',
-    controller: '{request} approved',
+    controller: '({request} approved|approved as requested)',
     pilot: '(roger|{request} approved)',
     reference: 'JO 7110.65 2-1-18',
   },
@@ -61,14 +61,14 @@ export const GENERAL_PHRASES = {
     usage:
       'Says no to a request. Pilots say “unable” too, to any instruction that they cannot follow safely.',
     controller: 'unable {request}',
-    pilot: 'roger',
+    pilot: '(roger|unable {request})',
     reference: 'JO 7110.65 2-1-18',
   },
   stand_by: {
     title: 'Stand by',
     usage: 'Means “wait, I will call you back”. It is neither a yes nor a no.',
     controller: 'stand by',
-    pilot: 'standing by',
+    pilot: '(standing by|stand by)',
     reference: 'JO 7110.65 2-1-18',
   },
   remain_outside: {
@@ -76,7 +76,8 @@ export const GENERAL_PHRASES = {
     usage:
       'Keeps an arrival out of the tower’s airspace, Class D, when the tower is too busy. Any other answer that uses the callsign lets the pilot come in.',
     controller: 'remain outside [the] [class] Delta airspace and standby',
-    pilot: '(remaining|remain) outside [[the] [class] Delta [airspace]]',
+    pilot:
+      '(remaining|remain) outside [[the] [class] Delta [airspace]] [and standby]',
     reference: 'JO 7110.65 3-1-13',
   },
   caution_wake_turbulence: {
@@ -85,7 +86,7 @@ export const GENERAL_PHRASES = {
       'Warns of the rough air that trails a much larger aircraft, and says which aircraft it is.',
     controller:
       'caution wake turbulence [, [departing] {jet} (departing|departed|) [runway {runway}]]',
-    pilot: 'roger',
+    pilot: '(roger|caution wake turbulence)',
     requiredSlots: ['jet'],
     reference: 'JO 7110.65 2-1-20',
   },

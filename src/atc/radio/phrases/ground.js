@@ -20,7 +20,7 @@ export const GROUND_PHRASES = {
     title: 'Read back hold instructions',
     usage:
       'Asks for the full readback when a pilot has answered “hold short” with only “roger”, or has left out the runway.',
-    controller: 'read back hold instructions',
+    controller: 'read back hold [short] instructions',
     pilot: '<(hold|holding) short (of|) runway {runway}>',
     reference: 'JO 7110.65 3-7-2',
   },
@@ -39,7 +39,8 @@ export const GROUND_PHRASES = {
     usage:
       'Sends a departure to its runway: the runway first, then the taxiways in order. It never allows entering a runway, so a runway on the way gets “hold short”.',
     controller: 'runway {runway}, taxi via [(taxiway|taxiways)] {route}',
-    pilot: '<runway {runway}>, [taxi] via [(taxiway|taxiways)] {route}',
+    pilot:
+      '[taxi to] <runway {runway}>, [taxi] via [(taxiway|taxiways)] {route}',
     reference: 'JO 7110.65 3-7-2',
   },
   taxi_to_parking: {

@@ -82,7 +82,7 @@ export const LANDING_PHRASES = {
   go_around: {
     title: 'Go around',
     usage:
-      'Calls off a landing. The pilot climbs at once, flies over the runway and joins the pattern for another try.',
+      'Calls off a landing. The pilot climbs at once, flies over the runway and joins the pattern for another try. A reason or further instructions may follow.',
     controller: 'go around [, {reason}]',
     pilot: '(going|go) around',
     reference: 'JO 7110.65 3-8-1',

@@ -5,7 +5,7 @@ export const PATTERN_PHRASES = {
       'Gives a pilot their turn in the landing order, and the aircraft to stay behind: what it is, then where it is.',
     controller:
       'number {sequence}, follow [(the|a)] {type} (on|) [a] {position}',
-    pilot: 'number {sequence}, traffic in sight',
+    pilot: '[number {sequence},] traffic in sight',
     reference: 'JO 7110.65 3-8-1',
   },
   parallel_traffic: {
@@ -85,7 +85,7 @@ export const PATTERN_PHRASES = {
   closed_traffic_approved: {
     title: 'Closed traffic approved',
     usage:
-      'Lets a pilot stay in the pattern for one takeoff and landing after another. Left or right is the way the pilot turns.',
+      'Lets a pilot stay in the pattern for one takeoff and landing after another. Left or right is the way the pilot turns. A point to report may follow.',
     controller: '[{side}] closed traffic approved',
     pilot: '[{side}] closed traffic [approved]',
     reference: 'JO 7110.65 3-10-11',
