@@ -11,7 +11,7 @@ import { usePushToTalk } from './usePushToTalk';
 const REVEALED_GRADE = {
   correct: false,
   elements: [],
-  feedback: 'You asked for the answer',
+  feedback: 'You asked for the answer.',
 };
 
 // `nextAnswer` says how the next graded transcript is stored: 'first' adds an
@@ -20,6 +20,7 @@ const UNANSWERED = {
   nextAnswer: 'first',
   result: null,
   isTranscriptEmpty: false,
+  isMotionStopped: false,
   repeatCount: 0,
 };
 
@@ -103,7 +104,10 @@ export const useDrill = ({
   // Motion stops at the press, so the graded position is the displayed one.
   const isAnswered = nextAnswer !== 'first';
   const isMoving =
-    current.canMove && !isAnswered && pushToTalk.status === 'idle';
+    current.canMove &&
+    !isAnswered &&
+    !answerState.isMotionStopped &&
+    pushToTalk.status === 'idle';
   useEffect(() => {
     if (isMoving) {
       return timer.startInterval(stepMotion, MOTION_STEP_SECONDS * 1000);
@@ -123,7 +127,7 @@ export const useDrill = ({
       return;
     }
     const outcome = session.completeSession();
-    if (outcome) {
+    if (outcome.summary) {
       onComplete(outcome);
     }
   };
@@ -139,6 +143,7 @@ export const useDrill = ({
     modelAnswer,
     runLength: session.runLength,
     pushToTalk,
+    stopMotion: () => updateAnswerState({ isMotionStopped: true }),
     revealAnswer,
     advanceDrill,
   };

@@ -31,13 +31,10 @@ const formatItem = ({ type, characters }) =>
     type ? 'full' : 'registration',
   );
 
-const getPrefixPart = type => {
-  if (!type) {
-    return getCharacterPart('N');
-  }
-  const { name } = AIRCRAFT_TYPES[type];
-  return { label: name, spoken: name };
-};
+const getPrefixPart = type =>
+  type
+    ? { label: 'Type', spoken: AIRCRAFT_TYPES[type].name }
+    : getCharacterPart('N');
 
 const getModelAnswer = item => ({
   ...formatItem(item),

@@ -14,7 +14,7 @@ const SegmentLine = ({ label, segments, highlightTone, isDense }) => {
     </Text>
   );
   return (
-    <View accessible testID={`${label.toLowerCase()}-line`} style={styles.line}>
+    <View accessible style={styles.line}>
       {!isDense && labelText}
       <Text variant={variant} numberOfLines={MAX_LINE_COUNT}>
         {isDense && labelText}
@@ -38,10 +38,15 @@ const SegmentLine = ({ label, segments, highlightTone, isDense }) => {
 };
 
 /** The model answer above the transcript, with their differences in bold. */
-export const AnswerComparison = ({ grade, modelAnswer, isDense }) => (
+export const AnswerComparison = ({
+  grade,
+  modelAnswer,
+  expectedLabel = 'Expected',
+  isDense,
+}) => (
   <Bubble style={isDense ? styles.dense : styles.bubble}>
     <SegmentLine
-      label="Expected"
+      label={expectedLabel}
       segments={getExpectedSegments(modelAnswer.spoken, grade.elements)}
       highlightTone="success"
       isDense={isDense}

@@ -4,29 +4,37 @@ import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
 
 /** The `parts` of a model answer, in spoken order, each under its label. */
-export const AnswerParts = ({ parts, isDense = false }) => (
-  <View style={[styles.parts, isDense && styles.denseParts]}>
-    {parts.map(({ label, spoken, pronunciation }, index) => (
-      <View
-        key={index}
-        accessible
-        style={[styles.part, isDense && styles.densePart]}
-      >
-        <Text variant="tab" tone="accent">
-          {label}
-        </Text>
-        <Text testID="answer-part" variant={isDense ? 'labelSmall' : 'label'}>
-          {spoken}
-        </Text>
-        {pronunciation && (
-          <Text variant="monoSmall" tone="secondary">
-            {pronunciation}
+export const AnswerParts = ({ parts, isDense = false }) => {
+  // Parts that are single characters line up in three columns.
+  const isGrid = parts.some(part => part.pronunciation);
+  return (
+    <View style={[styles.parts, isDense && styles.denseParts]}>
+      {parts.map(({ label, spoken, pronunciation }, index) => (
+        <View
+          key={index}
+          accessible
+          style={[
+            styles.part,
+            isDense && styles.densePart,
+            isGrid && styles.gridPart,
+          ]}
+        >
+          <Text variant="tab" tone="accent">
+            {label}
           </Text>
-        )}
-      </View>
-    ))}
-  </View>
-);
+          <Text testID="answer-part" variant={isDense ? 'labelSmall' : 'label'}>
+            {spoken}
+          </Text>
+          {pronunciation && (
+            <Text variant="monoSmall" tone="secondary">
+              {pronunciation}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
@@ -39,6 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: Metrics.radius.inset,
     backgroundColor: Palette.surface.page,
   },
+  gridPart: { flexBasis: '30%', maxWidth: '33%', paddingRight: 0 },
   densePart: {
     paddingHorizontal: 8,
     paddingVertical: 3,

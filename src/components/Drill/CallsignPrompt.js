@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { callsignDrill } from '../../atc/drills/callsignDrill';
+import { AIRCRAFT_TYPES } from '../../atc/radio/aircraftTypes';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Palette } from '../../theme/Palette';
@@ -10,13 +11,13 @@ import { PromptCard } from './PromptCard';
 /** Lights each token that `partialText` contains. Errors wait for the result. */
 export const CallsignPrompt = ({ item, partialText }) => {
   const { strictness } = usePreferences().preferences;
-  const { parts } = callsignDrill.getModelAnswer(item);
+  const tokens = [AIRCRAFT_TYPES[item.type]?.name ?? 'N', ...item.characters];
   const heardElements = useMemo(() => {
     const transcript = { text: partialText, alternatives: [] };
     return callsignDrill.gradeAnswer(item, transcript, strictness).elements;
   }, [item, partialText, strictness]);
   // Spaces make a screen reader say each character.
-  const description = `Callsign ${parts.map(part => part.label).join(' ')}`;
+  const description = `Callsign ${tokens.join(' ')}`;
   useAnnouncement(description);
 
   return (
@@ -28,7 +29,7 @@ export const CallsignPrompt = ({ item, partialText }) => {
         aria-label={description}
         style={styles.tokens}
       >
-        {parts.map(({ label }, index) => {
+        {tokens.map((token, index) => {
           const isHeard = heardElements[index]?.correct;
           const isTypeName = index === 0 && item.type !== null;
           return (
@@ -41,7 +42,7 @@ export const CallsignPrompt = ({ item, partialText }) => {
                   allowFontScaling={false}
                   style={isTypeName && styles.typeName}
                 >
-                  {label}
+                  {token}
                 </Text>
               </View>
             </View>

@@ -13,14 +13,15 @@ import { TalkButton } from '../Radio/TalkButton';
 const MAX_PARTIAL_WORD_COUNT = 12;
 
 /** Returns the second line of the talk button, or null. */
-export const getTalkNotice = ({ isTranscriptEmpty, nextAnswer }) => {
+export const getTalkNotice = ({ isTranscriptEmpty, nextAnswer, result }) => {
   if (isTranscriptEmpty) {
     return NOTHING_HEARD_NOTICE;
   }
   if (nextAnswer === 'retry') {
     return 'Misheard? Say it again';
   }
-  return nextAnswer === 'uncounted' ? 'Repeat it for practice' : null;
+  const isMissed = nextAnswer === 'uncounted' && !result?.grade.correct;
+  return isMissed ? 'Repeat it for practice' : null;
 };
 
 const PartialTranscript = ({ text }) => {
@@ -50,7 +51,11 @@ const DrillActions = ({ drill, learnMode, onSwitchToLearn }) => {
   return (
     <>
       {showsAnswer ? (
-        <ListenButton spoken={drill.modelAnswer.spoken} style={styles.cell} />
+        <ListenButton
+          spoken={drill.modelAnswer.spoken}
+          onSpeak={drill.stopMotion}
+          style={styles.cell}
+        />
       ) : (
         <Button
           variant="ghost"

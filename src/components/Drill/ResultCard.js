@@ -32,7 +32,7 @@ export const ResultCard = ({
           tone={tone}
           style={styles.text}
         >
-          {grade.correct ? 'Correct' : grade.feedback}
+          {grade.correct ? 'Correct' : grade.feedback.replace(/\.$/, '')}
         </Text>
         {!isCounted && <Badge label="Not counted" tone="secondary" />}
       </View>

@@ -1,15 +1,16 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCOPE_RANGE_NM } from '../../atc/drills/trafficTarget';
 import { clampValue, getTurnAngle, ORIGIN } from '../../atc/geometry';
 import { formatCallsign } from '../../atc/radio/callsigns';
 import { formatSlot } from '../../atc/radio/slotFormats';
+import { getClockPosition } from '../../atc/radio/trafficPosition';
 import { padNumber } from '../../utils/format';
 import { Text } from '../common/Text';
 import { AircraftSymbol } from '../Radar/AircraftSymbol';
 import { Scope } from '../Radar/Scope';
 import { Sweep } from '../Radar/Sweep';
-import { ScopeFace } from './ScopeFace';
+import { LABEL_RING_WIDTH, ScopeFace } from './ScopeFace';
 import { TrafficTarget } from './TrafficTarget';
 
 const BOUNDS = {
@@ -18,8 +19,8 @@ const BOUNDS = {
   minY: -SCOPE_RANGE_NM,
   maxY: SCOPE_RANGE_NM,
 };
-const COMPASS_MARGIN = 18;
-const MIN_SYMBOL_SIZE = 16;
+const MIN_NUMERALS_HEIGHT = 240;
+const MIN_SYMBOL_SIZE = 14;
 const MAX_SYMBOL_SIZE = 28;
 
 // States what the picture shows, and leaves the advisory to the trainee.
@@ -44,58 +45,90 @@ export const describeScope = ({ aircraft, ownHeading, target }) => {
   ].join(' ');
 };
 
-/** The heading-up radar picture of a traffic item. */
-export const TrafficScope = memo(({ item, showsClock, style }) => (
-  <Scope
-    label={describeScope(item)}
-    bounds={BOUNDS}
-    padding={COMPASS_MARGIN}
-    style={[styles.scope, style]}
-  >
-    {projection => {
-      const symbolSize = clampValue(
-        Math.round(projection.pixelsPerNm),
-        MIN_SYMBOL_SIZE,
-        MAX_SYMBOL_SIZE,
-      );
-      return (
-        <>
-          <ScopeFace
-            projection={projection}
-            ownHeading={item.ownHeading}
-            showsClock={showsClock}
-          />
-          <Sweep projection={projection} radiusNm={SCOPE_RANGE_NM} />
-          <AircraftSymbol
-            {...projection.projectPoint(ORIGIN)}
-            heading={0}
-            status="controlled"
-            size={symbolSize}
-          />
-          <TrafficTarget
-            projection={projection}
-            target={item.target}
-            ownHeading={item.ownHeading}
-            symbolSize={symbolSize}
-          />
-          <View style={styles.readouts}>
-            <Text variant="mono" tone="accent">
-              {formatCallsign(item.aircraft, 'full').written.replace(' ', '\n')}
-            </Text>
-            <Text variant="mono" tone="accent">
-              {`HDG\n${padNumber(item.ownHeading, 3)}`}
-            </Text>
-          </View>
-        </>
-      );
-    }}
-  </Scope>
+const ScopeLayers = ({ projection, item, showsClock, showsNumerals }) => {
+  const { ownHeading, target } = item;
+  const symbolSize = clampValue(
+    Math.round(projection.pixelsPerNm),
+    MIN_SYMBOL_SIZE,
+    MAX_SYMBOL_SIZE,
+  );
+  return (
+    <>
+      <ScopeFace
+        projection={projection}
+        ownHeading={ownHeading}
+        highlightedHour={
+          showsClock ? getClockPosition(target.bearing, ownHeading) : null
+        }
+        showsNumerals={showsNumerals}
+      />
+      <Sweep projection={projection} radiusNm={SCOPE_RANGE_NM} />
+      <AircraftSymbol
+        {...projection.projectPoint(ORIGIN)}
+        heading={0}
+        status="controlled"
+        size={symbolSize}
+      />
+      <TrafficTarget
+        projection={projection}
+        target={target}
+        ownHeading={ownHeading}
+        symbolSize={symbolSize}
+      />
+    </>
+  );
+};
+
+const OwnAircraftReadout = memo(({ aircraft, ownHeading }) => (
+  <View aria-hidden style={styles.readout}>
+    <Text variant="mono" tone="accent">
+      {formatCallsign(aircraft, 'full').written.replace(' ', '\n')}
+    </Text>
+    <Text variant="mono" tone="accent">
+      {`HDG\n${padNumber(ownHeading, 3)}`}
+    </Text>
+  </View>
 ));
 
+/**
+ * The heading-up radar picture of a traffic item. `showsClock` shades the
+ * target's clock position and, where the height allows, numbers the hours.
+ */
+export const TrafficScope = memo(({ item, showsClock, style }) => {
+  const [isTall, setIsTall] = useState(true);
+  const showsNumerals = showsClock && isTall;
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setIsTall(layout.height >= MIN_NUMERALS_HEIGHT);
+  return (
+    <View onLayout={handleLayout} style={style}>
+      <Scope
+        label={describeScope(item)}
+        bounds={BOUNDS}
+        padding={LABEL_RING_WIDTH * (showsNumerals ? 2 : 1)}
+        style={styles.scope}
+      >
+        {projection => (
+          <ScopeLayers
+            projection={projection}
+            item={item}
+            showsClock={showsClock}
+            showsNumerals={showsNumerals}
+          />
+        )}
+      </Scope>
+      <OwnAircraftReadout
+        aircraft={item.aircraft}
+        ownHeading={item.ownHeading}
+      />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  scope: { backgroundColor: 'transparent' },
-  readouts: {
+  scope: { flex: 1, backgroundColor: 'transparent' },
+  readout: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     flexDirection: 'row',

@@ -11,7 +11,9 @@ import { DataTag } from '../Radar/DataTag';
 const ARROW_PATH = 'M0 -13 V-32 M-4.5 -26.5 L0 -32 L4.5 -26.5';
 const ARROW_VIEW_BOX = '-35 -35 70 70';
 const ARROW_BOX_TO_WINGSPAN = 70 / 20;
-const TAG_MARGIN = 21;
+const MIN_TAG_FONT_SIZE = 10;
+const TAG_FONT_TO_WINGSPAN = 0.55;
+const TAG_MARGIN_TO_FONT = 1.85;
 const MAX_OUTSIDE_TAG_NM = 3.3;
 
 const DirectionArrow = memo(({ size }) => (
@@ -48,10 +50,14 @@ export const TrafficTarget = ({
     movePoint(ORIGIN, target.bearing - ownHeading, target.distanceNm),
   );
   const screenHeading = target.heading - ownHeading;
+  const fontSize = Math.max(
+    MIN_TAG_FONT_SIZE,
+    Math.round(symbolSize * TAG_FONT_TO_WINGSPAN),
+  );
   const tagOffset = movePoint(
     ORIGIN,
     getTagBearing(target) - ownHeading,
-    symbolSize / 2 + TAG_MARGIN,
+    symbolSize / 2 + fontSize * TAG_MARGIN_TO_FONT,
   );
   const arrowSize = symbolSize * ARROW_BOX_TO_WINGSPAN;
   const transform = [
@@ -68,7 +74,7 @@ export const TrafficTarget = ({
         offsetY={-tagOffset.y}
         text={`${target.type}\n${padNumber(target.altitudeFt / 100, 3)}`}
         status="traffic"
-        fontSize={12}
+        fontSize={fontSize}
       />
       <View style={[styles.arrow, { transform }]}>
         <DirectionArrow size={arrowSize} />

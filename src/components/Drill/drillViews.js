@@ -19,7 +19,7 @@ const TrafficDetail = props => {
   return (
     <>
       <Tiles elements={props.grade.elements} />
-      <AnswerComparison {...props} isDense />
+      <AnswerComparison {...props} expectedLabel="In full" isDense />
     </>
   );
 };
@@ -28,7 +28,7 @@ const PhraseDetail = props => (
   <>
     <MatchedTemplate call={props.item.call} />
     <LabelTiles elements={props.grade.elements} />
-    <AnswerComparison {...props} isDense />
+    <AnswerComparison {...props} />
   </>
 );
 
@@ -43,6 +43,16 @@ export const DRILL_VIEWS = {
     Answer: AnswerCard,
     Detail: CallsignDetail,
   },
-  traffic: { Prompt: TrafficPrompt, Answer: AnswerCard, Detail: TrafficDetail },
-  phrase: { Prompt: PhrasePrompt, Answer: AnswerCard, Detail: PhraseDetail },
+  traffic: {
+    Prompt: TrafficPrompt,
+    Answer: AnswerCard,
+    Detail: TrafficDetail,
+    hasTallPrompt: true,
+  },
+  phrase: {
+    Prompt: PhrasePrompt,
+    Answer: AnswerCard,
+    Detail: PhraseDetail,
+    hasTallPrompt: true,
+  },
 };

@@ -18,7 +18,7 @@ const describeResult = drill => {
     return null;
   }
   const { correct, feedback } = drill.result.grade;
-  return correct ? 'Correct' : `Wrong. ${feedback}. ${getTalkNotice(drill)}`;
+  return correct ? 'Correct' : `Wrong. ${feedback} ${getTalkNotice(drill)}`;
 };
 
 const DrillScreen = ({ navigation, route }) => {
