@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { G, Polyline, Rect } from 'react-native-svg';
+import { ORIGIN } from '../../atc/geometry';
 import { RUNWAYS } from '../../atc/tower/airport';
 import { Palette } from '../../theme/Palette';
 import { MapLabel } from './MapLabel';
@@ -40,6 +41,17 @@ const RunwayRoutes = ({ projection, runway }) => {
       </MapLabel>
     </G>
   );
+};
+
+/** Returns the box around the runways and their labels, for tags to avoid. */
+export const getRunwaysBox = projection => {
+  const center = projection.projectPoint(ORIGIN);
+  const corner = projection.projectPoint(RUNWAYS['27L'].threshold);
+  return {
+    ...center,
+    width: 2 * (corner.x - center.x),
+    height: 2 * (corner.y - center.y + 1.5 * LABEL_OFFSET),
+  };
 };
 
 /** Runways, traffic patterns and approach courses, as a child of a Scope. */

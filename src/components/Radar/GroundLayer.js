@@ -16,15 +16,15 @@ import { SvgLayer } from './SvgLayer';
 export const GROUND_BOUNDS = {
   minX: -0.56,
   maxX: 0.63,
-  minY: -0.315,
-  maxY: 0.2,
+  minY: -0.325,
+  maxY: 0.195,
 };
 
-const RUNWAY_WIDTH = 11;
+const RUNWAY_WIDTH = 10;
 const TAXIWAY_WIDTH = 6;
 const HOLD_LINE_WIDTH = 10;
 const LABEL_OFFSET = 14;
-const RAMP_SIZE = { width: 44, height: 15 };
+const RAMP_SIZE = { width: 38, height: 14 };
 
 const Taxiway = ({ projection, taxiway: { from, to } }) => (
   <Polyline
@@ -81,6 +81,12 @@ const Ramp = ({ x, y }) => (
     </MapLabel>
   </G>
 );
+
+/** Returns the box of the labels east of the runways, for tags to avoid. */
+export const getRunwayLabelsBox = ({ projectPoint, width, height }) => {
+  const left = projectPoint(RUNWAYS['27L'].threshold).x;
+  return { x: (left + width) / 2, y: height / 2, width: width - left, height };
+};
 
 /** The ground diagram, as a child of a Scope that shows GROUND_BOUNDS. */
 export const GroundLayer = memo(({ projection }) => {

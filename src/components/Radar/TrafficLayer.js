@@ -16,12 +16,14 @@ const projectTarget = ({ projectPoint, width, height }, target, inset) => {
 /**
  * Symbols and data tags, as direct children of a Scope. A target is
  * { id, x, y, heading, status, tagLines?, isSelected? }, with x and y in NM.
+ * Tags stay off `reservedBoxes` (see tagLayout.js).
  */
 export const TrafficLayer = ({
   projection,
   targets,
   symbolSize = 16,
   fontSize = 10,
+  reservedBoxes = [],
 }) => {
   const projectedTargets = targets.map(target => ({
     ...target,
@@ -30,7 +32,8 @@ export const TrafficLayer = ({
     symbolSize,
   }));
   const previousTags = useRef(undefined);
-  const tags = layOutTags(projectedTargets, projection, previousTags.current);
+  const area = { ...projection, reservedBoxes };
+  const tags = layOutTags(projectedTargets, area, previousTags.current);
   useEffect(() => {
     previousTags.current = tags;
   });

@@ -1,26 +1,35 @@
 // A box is { x, y, width, height } in pixels, where x and y are its center.
 // A slot is the offset from a symbol to the center of its tag.
 
-const LEADER_LENGTH = 5;
+const LEADER_LENGTH = 4;
 // A tag moves only to a slot with this clearance, but stays until it has none.
 // The difference keeps it from alternating between two slots.
-const ENTRY_CLEARANCE = 4;
+const ENTRY_CLEARANCE = 3;
 const GRID_STEP = { x: 16, y: 6 };
 
-// The diagonals come first because they stay off the east-west legs.
-const ADJACENT_DIRECTIONS = [
+const DIAGONAL = [
   [1, -1],
   [1, 1],
   [-1, -1],
   [-1, 1],
-  [0, -1],
-  [0, 1],
+];
+const HORIZONTAL = [
   [1, 0],
   [-1, 0],
 ];
+const VERTICAL = [
+  [0, -1],
+  [0, 1],
+];
+
+// A tag taller than its symbol would hide the east-west leg that it sat on.
+const getDirections = ({ height, symbolSize }) =>
+  height > symbolSize
+    ? [...DIAGONAL, ...VERTICAL, ...HORIZONTAL]
+    : [...HORIZONTAL, ...DIAGONAL, ...VERTICAL];
 
 const getAdjacentSlots = ({ width, height, symbolSize }) =>
-  ADJACENT_DIRECTIONS.map(([signX, signY]) => ({
+  getDirections({ height, symbolSize }).map(([signX, signY]) => ({
     offsetX: signX * ((symbolSize + width) / 2 + LEADER_LENGTH),
     offsetY: signY * ((symbolSize + height) / 2 + LEADER_LENGTH),
     isAdjacent: true,
@@ -61,11 +70,11 @@ const getEdgeGap = (box, area) =>
   );
 
 /**
- * Positions a tag for each target so that it covers no other tag or symbol and
- * stays inside `area` ({ width, height }). A target is { id, x, y, symbolSize }
- * plus, if it has a tag, the tag's `width` and `height`. Returns a Map from id
- * to the tag's box and slot; pass it back as `previousTags`. A tag that fits
- * nowhere is omitted.
+ * Positions a tag for each target so that it covers no tag, symbol or reserved
+ * box, and stays inside `area` ({ width, height, reservedBoxes }). A target is
+ * { id, x, y, symbolSize } plus, if it has a tag, the tag's `width` and
+ * `height`. Returns a Map from id to the tag's box and slot; pass it back as
+ * `previousTags`. A tag that fits nowhere is omitted.
  */
 export const layOutTags = (targets, area, previousTags = new Map()) => {
   const tags = new Map();
@@ -77,9 +86,11 @@ export const layOutTags = (targets, area, previousTags = new Map()) => {
   }));
 
   const assignFirstFreeSlot = (target, slots, clearance) => {
-    const obstacles = [...symbols, ...tags.values()].filter(
-      box => box !== tags.get(target.id),
-    );
+    const obstacles = [
+      ...area.reservedBoxes,
+      ...symbols,
+      ...tags.values(),
+    ].filter(box => box !== tags.get(target.id));
     const isFree = tag =>
       getEdgeGap(tag, area) >= clearance &&
       obstacles.every(obstacle => getGap(tag, obstacle) >= clearance);

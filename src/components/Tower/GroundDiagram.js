@@ -1,11 +1,33 @@
 import { StyleSheet } from 'react-native';
+import { scaleLinear } from 'd3-scale';
+import { HOLD_LINE_OFFSET_NM, RUNWAYS } from '../../atc/tower/airport';
 import { Palette } from '../../theme/Palette';
-import { GROUND_BOUNDS, GroundLayer } from '../Radar/GroundLayer';
+import {
+  GROUND_BOUNDS,
+  GroundLayer,
+  getRunwayLabelsBox,
+} from '../Radar/GroundLayer';
 import { Scope } from '../Radar/Scope';
 import { TrafficLayer } from '../Radar/TrafficLayer';
 
+// A symbol is far larger than its aircraft, and at a hold line it would overlap
+// the runway. This exaggerates the distance from the centerline, in NM.
+const scaleCenterlineDistance = scaleLinear(
+  [0, HOLD_LINE_OFFSET_NM, RUNWAYS['27R'].y],
+  [0, 2 * HOLD_LINE_OFFSET_NM, RUNWAYS['27R'].y],
+);
+
+const getSymbolY = y => {
+  const centerlineY = RUNWAYS[y < 0 ? '27L' : '27R'].y;
+  const offset = y - centerlineY;
+  return (
+    centerlineY + Math.sign(offset) * scaleCenterlineDistance(Math.abs(offset))
+  );
+};
+
 const createTarget = view => ({
   ...view,
+  y: getSymbolY(view.y),
   id: view.callsign,
   tagLines: [
     view.warning
@@ -34,6 +56,8 @@ export const GroundDiagram = ({ aircraftViews }) => {
           <TrafficLayer
             projection={projection}
             targets={views.map(createTarget)}
+            symbolSize={14}
+            reservedBoxes={[getRunwayLabelsBox(projection)]}
           />
         </>
       )}

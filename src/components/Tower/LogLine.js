@@ -18,7 +18,7 @@ export const LogLine = memo(({ speaker, callsign, written, isPartial }) => {
         {(speaker === 'pilot' && callsign) || name}
       </Text>
       <Text
-        variant="bodySmall"
+        variant="caption"
         tone={isPartial ? 'secondary' : textTone}
         style={styles.text}
       >

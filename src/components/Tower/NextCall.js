@@ -17,7 +17,7 @@ const NextCallCard = memo(({ call, onSend }) => (
       </Text>
       {call ? (
         <Text testID="next-call" variant="labelSmall">
-          {call.spoken}
+          {onSend ? call.written : call.spoken}
         </Text>
       ) : (
         <Text variant="bodySmall" tone="secondary">
@@ -39,7 +39,8 @@ const NextCallCard = memo(({ call, onSend }) => (
 
 /**
  * The words of the most urgent call, held unchanged while the trainee reads
- * them out. `onSend` adds a button that transmits them.
+ * them out. `onSend` adds a button that transmits them, and shows the shorter
+ * written form to make room for it.
  */
 export const NextCall = ({ shift, isTalking, onSend }) => {
   const latestCall = useStableValue(isTalking ? null : getSuggestedCall(shift));

@@ -38,6 +38,10 @@ export const RadarLegend = () => (
       type: 010 C172 is a Cessna at 1,000 ft. Each dash of an approach course is
       one mile.
     </Text>
+    <Text variant="bodySmall" tone="secondary">
+      Keep arrivals to one runway a mile apart. The mile is Niner’s rule; the
+      FAA’s is 3,000 ft.
+    </Text>
   </Card>
 );
 

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { Palette } from '../../theme/Palette';
 import { LogLine } from './LogLine';
 
 const OPENING_HINT = {
   id: 'opening',
   speaker: 'hint',
-  written: 'Start each call with the callsign. Tap ? for what to say.',
+  written: 'Callsign first. Tap ? to see what you can say.',
 };
 
 const renderEntry = ({ item }) => <LogLine {...item} />;
@@ -33,6 +34,7 @@ export const RadioLog = memo(({ log, partialText }) => (
     {partialText ? (
       <LogLine isPartial speaker="controller" written={`${partialText}…`} />
     ) : null}
+    <View style={styles.topFade} />
   </View>
 ));
 
@@ -42,5 +44,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     marginTop: 2,
     overflow: 'hidden',
+  },
+  topFade: {
+    position: 'absolute',
+    top: -1,
+    width: '100%',
+    height: 1,
+    boxShadow: `0 0 6px 5px ${Palette.surface.page}`,
   },
 });

@@ -4,7 +4,7 @@ import { ORIGIN, getBearing, getDistance } from '../../atc/geometry';
 import { getDirection } from '../../atc/radio/trafficPosition';
 import { MAP_BOUNDS } from '../../atc/tower/airport';
 import { formatCount, padNumber } from '../../utils/format';
-import { AirportLayer } from '../Radar/AirportLayer';
+import { AirportLayer, getRunwaysBox } from '../Radar/AirportLayer';
 import { RangeRings } from '../Radar/RangeRings';
 import { Scope } from '../Radar/Scope';
 import { SvgLayer } from '../Radar/SvgLayer';
@@ -64,6 +64,7 @@ export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
           <TrafficLayer
             projection={projection}
             targets={views.map(createTarget)}
+            reservedBoxes={[getRunwaysBox(projection)]}
           />
         </>
       )}

@@ -2,13 +2,13 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Button } from '../../components/common/Button';
 import { Header } from '../../components/common/Header';
 import { Page } from '../../components/common/Page';
-import { MaxFontScaleContext, Text } from '../../components/common/Text';
+import { MaxFontScaleContext } from '../../components/common/Text';
 import { EventTimeline } from '../../components/Debrief/EventTimeline';
 import { ReplayControls } from '../../components/Debrief/ReplayControls';
+import { RetryButton } from '../../components/Debrief/RetryButton';
 import { getAircraftViews } from '../../components/Tower/aircraftView';
 import { GroundDiagram } from '../../components/Tower/GroundDiagram';
 import { RadioLog } from '../../components/Tower/RadioLog';
@@ -24,15 +24,27 @@ const DebriefScreen = ({ navigation, route }) => {
   const replay = useReplay(recording, events[0]?.atSeconds ?? 0);
   const { shift, atSeconds, seekTo } = replay;
   const [isLogShown, setIsLogShown] = useState(false);
-  const aircraftViews = getAircraftViews(shift);
+  const [pressedEvent, setPressedEvent] = useState(events[0]);
+  const selectedEvent =
+    pressedEvent?.atSeconds === atSeconds ? pressedEvent : null;
+  const retrySeconds = selectedEvent?.retrySeconds ?? atSeconds;
+  const aircraftViews = getAircraftViews(shift, selectedEvent?.callsign);
 
-  const handleSelect = useCallback(event => seekTo(event.atSeconds), [seekTo]);
+  const handleSelect = useCallback(
+    event => {
+      setPressedEvent(event);
+      seekTo(event.atSeconds);
+    },
+    [seekTo],
+  );
 
-  const handleRetry = () =>
+  const handleRetry = () => {
+    const resume = { recording, atSeconds: retrySeconds };
     openSession(
-      { mode: 'tower', learnMode, options, resume: { recording, atSeconds } },
+      { mode: 'tower', learnMode, options, resume },
       { replace: true },
     );
+  };
 
   const header = (
     <Header title="Debrief" onBack={navigation.goBack}>
@@ -45,18 +57,12 @@ const DebriefScreen = ({ navigation, route }) => {
     </Header>
   );
   const footer = (
-    <View style={styles.footer}>
-      <Text variant="caption" tone="secondary" centered>
-        Rewind to before the mistake. A retry counts for no best.
-      </Text>
-      <Button
-        variant="main"
-        icon={RotateCcw}
-        label="Try again from here"
-        disabled={shift.isComplete}
-        onPress={handleRetry}
-      />
-    </View>
+    <RetryButton
+      startSeconds={retrySeconds}
+      isBeforeEvent={Boolean(selectedEvent)}
+      disabled={shift.isComplete && !selectedEvent}
+      onPress={handleRetry}
+    />
   );
 
   return (
@@ -75,9 +81,7 @@ const DebriefScreen = ({ navigation, route }) => {
           ) : (
             <EventTimeline
               events={events}
-              selectedEvent={events.find(
-                event => event.atSeconds === atSeconds,
-              )}
+              selectedEvent={selectedEvent}
               onSelect={handleSelect}
             />
           )}
@@ -89,7 +93,6 @@ const DebriefScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 10, flexShrink: 10, flexBasis: 230 },
-  footer: { gap: 6 },
 });
 
 export default DebriefScreen;

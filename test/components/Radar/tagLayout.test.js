@@ -4,12 +4,20 @@ import { layOutTags } from '../../../src/components/Radar/tagLayout';
 const SYMBOL_SIZE = 16;
 // The smallest radar and ground diagram, on a 360 by 640 screen.
 const RADAR = {
-  area: { width: 360, height: 138 },
+  area: {
+    width: 360,
+    height: 138,
+    reservedBoxes: [{ x: 95, y: 69, width: 36, height: 42 }],
+  },
   tagWidths: [52, 82],
   tagHeight: 24,
 };
 const GROUND = {
-  area: { width: 360, height: 74 },
+  area: {
+    width: 360,
+    height: 74,
+    reservedBoxes: [{ x: 340, y: 37, width: 40, height: 74 }],
+  },
   tagWidths: [40, 94],
   tagHeight: 12,
 };
@@ -81,6 +89,11 @@ describe.each([
     );
   });
 
+  test('have no tag that covers the runway labels', () => {
+    const [labelsBox] = scope.area.reservedBoxes;
+    assertProperty(tags => tags.every(tag => !hasOverlap(tag, labelsBox)));
+  });
+
   test('have every tag inside the area', () => {
     assertProperty(tags =>
       tags.every(
@@ -93,8 +106,8 @@ describe.each([
 });
 
 test('a tag keeps its slot when a preferred one becomes free', () => {
-  const target = createTarget('first', 100, 70);
-  const blocker = createTarget('blocker', 140, 45);
+  const target = createTarget('first', 200, 70);
+  const blocker = createTarget('blocker', 240, 45);
   const previousTags = layOutTags([target, blocker], RADAR.area);
 
   const tags = layOutTags([target], RADAR.area, previousTags);
