@@ -31,6 +31,7 @@ const OPTION_FIELDS = {
     {
       key: 'exercise',
       title: 'Exercise',
+      precedesExample: true,
       choices: createChoices({
         phrases: 'Single phrases',
         flight: 'Whole flight',

@@ -11,7 +11,7 @@ export const RadioCheckOffer = ({ onAccept, onDismiss }) => (
       <ListRow
         icon={Radio}
         title="Try a radio check"
-        hint="Say one line and see what Niner hears"
+        hint="See what your phone hears"
         trailing={false}
         onPress={onAccept}
       />

@@ -10,7 +10,7 @@ export const ChoiceGroup = ({ label, choices, value, onChange }) => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     {choices.map(choice => {
       const isSelected = choice.value === value;
-      const tone = isSelected ? 'inverse' : 'primary';
+      const tone = isSelected ? 'accent' : 'secondary';
       return (
         <Touchable
           key={choice.label}
@@ -39,16 +39,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: Metrics.radius.control,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: Palette.line.border,
     backgroundColor: Palette.surface.card,
   },
   selected: {
     borderColor: Palette.accent.base,
-    backgroundColor: Palette.accent.base,
+    backgroundColor: Palette.accent.soft,
   },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Lock from 'lucide-react-native/icons/lock';
 import Target from 'lucide-react-native/icons/target';
@@ -14,6 +15,7 @@ import { WorkedExample } from '../../components/Drill/WorkedExample';
 import { MicrophoneBanner } from '../../components/Radio/MicrophoneBanner';
 import { ScenarioPicker } from '../../components/Tower/ScenarioPicker';
 import { MODES } from '../../constants/modes';
+import { ROUTES } from '../../constants/routes';
 import {
   getDefaultOptions,
   getVisibleFields,
@@ -39,8 +41,20 @@ const IntroScreen = ({ navigation, route }) => {
     mode !== 'tower' || SCENARIOS[options.scenarioId].allowsLearn;
   const learnMode = prefersLearn && allowsLearn;
   const canStart = canStartSession({ hasAccess, mode, learnMode });
+  const fields = getVisibleFields(mode, options);
 
   const updateOption = (key, value) => setOptions({ ...options, [key]: value });
+
+  const renderField = ({ key, title, hint, choices }) => (
+    <ChoiceField
+      key={key}
+      title={title}
+      hint={hint}
+      choices={choices}
+      value={options[key]}
+      onChange={value => updateOption(key, value)}
+    />
+  );
 
   return (
     <Page
@@ -76,7 +90,6 @@ const IntroScreen = ({ navigation, route }) => {
         value={learnMode}
         onChange={setPrefersLearn}
       />
-      {prefersLearn && <WorkedExample mode={mode} />}
       {mode === 'tower' && (
         <ScenarioPicker
           scenarioId={options.scenarioId}
@@ -84,16 +97,21 @@ const IntroScreen = ({ navigation, route }) => {
           onChange={scenarioId => updateOption('scenarioId', scenarioId)}
         />
       )}
-      {getVisibleFields(mode, options).map(({ key, title, hint, choices }) => (
-        <ChoiceField
-          key={key}
-          title={title}
-          hint={hint}
-          choices={choices}
-          value={options[key]}
-          onChange={value => updateOption(key, value)}
+      {fields.filter(field => field.precedesExample).map(renderField)}
+      {learnMode && <WorkedExample mode={mode} />}
+      {fields.filter(field => !field.precedesExample).map(renderField)}
+      {mode === 'tower' && hasAccess && (
+        <Button
+          variant="ghost"
+          icon={BookOpen}
+          label="What you can say"
+          onPress={() =>
+            navigation.navigate(ROUTES.TowerGuide, {
+              scenarioId: options.scenarioId,
+            })
+          }
         />
-      ))}
+      )}
     </Page>
   );
 };

@@ -41,7 +41,7 @@ const PaywallScreen = ({ navigation }) => {
   const isSubscribed = hasAccess && entitlement.expiresAt !== null;
   const canPurchase = !hasAccess || isSubscribed;
 
-  const footer = (
+  const footer = (store.error || hasAccess) && (
     <>
       {store.error && <Banner title={STORE_ERROR_TITLES[store.error]} />}
       {hasAccess && (
@@ -51,18 +51,13 @@ const PaywallScreen = ({ navigation }) => {
           onPress={() => navigation.goBack()}
         />
       )}
-      <Button
-        variant="link"
-        label="Restore purchase"
-        loading={store.pendingId === RESTORE_ID}
-        disabled={store.pendingId !== null}
-        onPress={store.requestRestore}
-      />
     </>
   );
 
   return (
     <Page
+      // The key resets the scroll position after a purchase.
+      key={hasAccess}
       header={<Header title="Access" onClose={navigation.goBack} />}
       footer={footer}
     >
@@ -98,6 +93,13 @@ const PaywallScreen = ({ navigation }) => {
           onRetry={store.loadCatalog}
         />
       )}
+      <Button
+        variant="link"
+        label="Restore purchase"
+        loading={store.pendingId === RESTORE_ID}
+        disabled={store.pendingId !== null}
+        onPress={store.requestRestore}
+      />
       <Section title={hasAccess ? 'What you have' : 'Preview each mode'}>
         <ModeList
           getRowProps={mode => ({

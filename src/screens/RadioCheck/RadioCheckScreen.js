@@ -23,7 +23,7 @@ const CLEAR_REPORT = {
   icon: CircleCheck,
   tone: 'success',
   title: 'Loud and clear',
-  message: 'Your phone hears you well. You are ready to train.',
+  message: 'Your phone hears you well.',
 };
 const UNCLEAR_REPORT = {
   title: 'Heard you, but not every word',

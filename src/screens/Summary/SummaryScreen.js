@@ -22,6 +22,9 @@ import { useModeNavigation } from '../../hooks/useModeNavigation';
 const GOOD_ACCURACY = 0.8;
 
 const describeOutcome = ({ session, accuracy }, shiftResult) => {
+  if (shiftResult?.lesson) {
+    return shiftResult.lesson.passed ? 'well done' : 'give it another go';
+  }
   if (shiftResult) {
     return shiftResult.conflicts > 0 ? 'time to debrief' : 'no conflicts';
   }
