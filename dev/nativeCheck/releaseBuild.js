@@ -37,6 +37,7 @@ export const buildRelease = platform => {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   runCommand(
     `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,

@@ -41,6 +41,10 @@ describe('the iOS project', () => {
     ]);
   });
 
+  it('writes a source map, which keeps debug data out of the bytecode', () => {
+    expect(xcodeProject).toContain('SOURCEMAP_FILE = ');
+  });
+
   it('references exactly the files in src/assets/fonts', () => {
     const fileNames = findCaptures(xcodeProject, /path = "(.+\.(?:ttf|txt))"/g);
     expect(new Set(fileNames)).toEqual(
