@@ -1,6 +1,5 @@
 import { ABBREVIATED_LENGTH, formatCallsign } from '../../radio/callsigns';
-import { isNearMiss } from '../../radio/reader/readText';
-import { isCallsign } from '../../radio/reader/revisions';
+import { isCallsign, isNearMiss } from '../../radio/reader/segments';
 import { decodeCallsign } from '../../radio/reader/slotValues';
 import { couldBeMisheard, createCheck } from './checks';
 

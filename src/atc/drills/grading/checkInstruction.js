@@ -1,8 +1,7 @@
 import { formatTemplate } from '../../radio/formatCall';
 import { PHRASES } from '../../radio/phrases';
 import { SELF_EVIDENT_SLOTS } from '../../radio/reader/grammar/templatePatterns';
-import { listSteps } from '../../radio/reader/readText';
-import { getSlotSteps } from '../../radio/reader/slotValues';
+import { getSlotSteps, listSteps } from '../../radio/reader/segments';
 import { checkSlot, createCheck } from './checks';
 
 /** Returns the slots that the taught wording of `nodes` cannot omit. */
@@ -37,7 +36,14 @@ const checkSlots = (reading, { phrase, slots }, parts, seat) =>
   parts.flatMap(part =>
     part.clause.slotNames
       .filter(name => slots[name] !== undefined)
-      .map(name => checkSlot(reading, part.segments, name, slots[name]))
+      .map(name =>
+        checkSlot(
+          reading,
+          parts.flatMap(({ segments }) => segments),
+          name,
+          slots[name],
+        ),
+      )
       .filter(
         ({ key, steps }) =>
           steps.length > 0 || isSlotRequired(key, part, PHRASES[phrase], seat),

@@ -1,5 +1,9 @@
-import { isNearMiss } from '../../radio/reader/readText';
-import { decodeSlot, getSlotSteps } from '../../radio/reader/slotValues';
+import {
+  containsClearWords,
+  getSlotSteps,
+  isNearMiss,
+} from '../../radio/reader/segments';
+import { decodeSlot } from '../../radio/reader/slotValues';
 import { splitWords } from '../../radio/reader/text/tokenize';
 import { getVariantsByForm } from '../../radio/reader/text/variants';
 import { findWordingErrors } from '../../radio/reader/wordingErrors';
@@ -23,21 +27,10 @@ export const findGarbledSteps = ({ noiseTokens }) =>
  * Tells whether a mis-hearing could explain why `steps` are not the words of
  * `expected`: something is garbled, and no clear word contradicts them.
  */
-export const couldBeMisheard = (reading, steps, expected) => {
-  const expectedWords = splitWords(expected);
-  let nextIndex = 0;
-  const isConsistent = steps
-    .filter(step => !isNearMiss(step))
-    .every(({ word }) => {
-      nextIndex = expectedWords.indexOf(word, nextIndex) + 1;
-      return nextIndex > 0;
-    });
-  return (
-    isConsistent &&
-    !reading.hasNegation &&
-    (steps.some(isNearMiss) || findGarbledSteps(reading).length > 0)
-  );
-};
+export const couldBeMisheard = (reading, steps, expected) =>
+  !reading.hasNegation &&
+  (steps.some(isNearMiss) || findGarbledSteps(reading).length > 0) &&
+  containsClearWords(splitWords(expected), steps);
 
 /** Completes { key, label, expected, steps, correct } with the standard feedback. */
 export const createCheck = (

@@ -5,8 +5,11 @@ import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
 import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
 import { isSameClause } from '../../radio/reader/instructions';
-import { listSteps, quoteSteps } from '../../radio/reader/readText';
-import { isInstruction } from '../../radio/reader/revisions';
+import {
+  isInstruction,
+  listSteps,
+  quoteSteps,
+} from '../../radio/reader/segments';
 import { WORDINGS } from '../../radio/reader/wordings';
 import { checkCallsign } from './checkCallsign';
 import { checkInstruction } from './checkInstruction';

@@ -5,7 +5,7 @@ import {
   getPrefixWords,
 } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
-import { isNearMiss, listSteps } from '../../radio/reader/readText';
+import { isNearMiss, listSteps } from '../../radio/reader/segments';
 import { ZERO_MINUTES } from '../../radio/reader/text/numbers';
 import { getCharacterWord } from '../../radio/reader/text/words';
 import { applyWordingErrors, findGarbledSteps, isSubstitute } from './checks';

@@ -6,7 +6,7 @@ import {
   getGrammar,
 } from '../../radio/reader/grammar/grammars';
 import { favorPattern, matchWord } from '../../radio/reader/grammar/patterns';
-import { isNearMiss, listSteps } from '../../radio/reader/readText';
+import { isNearMiss, listSteps } from '../../radio/reader/segments';
 import { getCharacterWord } from '../../radio/reader/text/words';
 import { findGarbledSteps, isSubstitute } from './checks';
 import { gradeTranscript } from './gradeTranscript';
@@ -18,8 +18,9 @@ const checkLetter = (reading, letter) => {
     step.word === getCharacterWord(letter) && !isSubstitute(step);
   // "Q, Quebec" and "Q for Quebec" hold one guess.
   const isOtherGuess = step =>
-    step.word !== getCharacterWord(letter) &&
-    (step.firstToken.isProtected || isSubstitute(step));
+    step.kind === 'wrong_code_word' ||
+    (step.word !== getCharacterWord(letter) &&
+      (step.firstToken.isProtected || isSubstitute(step)));
   return {
     key: `letter:${letter}`,
     label: letter,

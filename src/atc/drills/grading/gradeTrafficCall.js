@@ -1,8 +1,7 @@
 import { getTurnAngle } from '../../geometry';
 import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
-import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
-import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
+import { createValueClause } from '../../radio/reader/grammar/templatePatterns';
 import { DEGREES_PER_HOUR } from '../../radio/trafficPosition';
 import { checkCallsign } from './checkCallsign';
 import { applyWordingErrors, checkSlot } from './checks';
@@ -34,8 +33,8 @@ export const gradeTrafficCall = (expected, transcript, strictness) => {
   };
   const grammar = extendGrammar(getGrammar('traffic'), [
     ...addressees.map(createAircraftClause),
-    ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
-      attachFavoredPattern(clause, slots),
+    ...Object.entries(slots).map(([name, value]) =>
+      createValueClause(name, value),
     ),
   ]);
   const knownCallsigns = addressees.map(({ callsign }) => callsign);

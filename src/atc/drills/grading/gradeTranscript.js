@@ -1,9 +1,5 @@
-import {
-  getTextRanges,
-  MAX_ALTERNATIVES,
-  quoteSteps,
-  readText,
-} from '../../radio/reader/readText';
+import { MAX_ALTERNATIVES, readText } from '../../radio/reader/readText';
+import { getTextRanges, quoteSteps } from '../../radio/reader/segments';
 
 const splitHeardText = (text, wrongSteps) => {
   const ranges = wrongSteps

@@ -5,6 +5,7 @@ import { PROTECTED_WORDS } from './text/words';
 
 const MAX_JOINED_TOKENS = 3;
 const OPTIONAL_TOKEN_COST = 0.5;
+const NOISE_COST_FACTOR = 0.9;
 const PROTECTED_NOISE_COST = 20;
 
 /**
@@ -31,7 +32,7 @@ const addSkipEdge = (lattice, token) => {
   } else {
     const cost = token.isProtected
       ? PROTECTED_NOISE_COST
-      : sumGapCosts(token.phonemes);
+      : NOISE_COST_FACTOR * sumGapCosts(token.phonemes);
     addEdge(lattice, start, end, null, 'noise', cost);
   }
 };
@@ -73,6 +74,7 @@ export const createLattice = (textTokens, vocabulary) => {
     const token = {
       ...textToken,
       index,
+      previousWord: textTokens[index - 1]?.word,
       isProtected,
       isRadioWord,
       phonemes,

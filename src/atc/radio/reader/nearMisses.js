@@ -10,6 +10,8 @@ const NEAR_MISS_LIMIT = 0.4;
 const FAVORED_WORD_LIMIT = 0.6;
 
 const NEAR_MISS_PENALTY = 2;
+const SPLIT_TOKEN_PENALTY = 1;
+const PARTIAL_SKIP_PENALTY = 0.1;
 const MAX_SPELLING_EDITS = 2;
 const SPELLING_EDIT_COST = 5;
 
@@ -78,7 +80,11 @@ const addSoundMatches = (lattice, region, unclearTokens, grammar) => {
           region.start + end,
           word,
           isSameSound ? 'exact' : 'near_miss',
-          cost + NEAR_MISS_PENALTY,
+          cost +
+            NEAR_MISS_PENALTY +
+            SPLIT_TOKEN_PENALTY *
+              ((tokens[start] === tokens[start - 1]) +
+                (tokens[end] === tokens[end - 1])),
         );
       }
     },
@@ -107,7 +113,7 @@ const addPartialSkips = (lattice, token) => {
       start + 1,
       null,
       'near_miss',
-      GAP_COSTS[phoneme] + 0.1,
+      GAP_COSTS[phoneme] + PARTIAL_SKIP_PENALTY,
     );
   });
 };

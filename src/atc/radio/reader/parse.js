@@ -5,6 +5,8 @@ const BEAM_WIDTH = 18;
 // no discount lets a near miss beat it.
 const FAVORED_COST_FACTOR = 0.7;
 
+const UNEXPECTED_WORD_PENALTY = 3;
+
 const NOISE_IN_CLAUSE_PENALTY = 1;
 
 /** The state between two clauses. */
@@ -62,8 +64,11 @@ const followWords = (columns, hypothesis, state, wordEdges, isStrict) => {
     for (let arcIndex = 0; arcs && arcIndex < arcs.length; arcIndex += 1) {
       const arc = arcs[arcIndex];
       if (!(isStrict && arc.dropsWord)) {
-        const factor = arc.context.isFavored ? FAVORED_COST_FACTOR : 1;
-        const cost = hypothesis.cost + arc.cost + edge.cost * factor;
+        const wordCost = arc.context.isFavored
+          ? edge.cost * FAVORED_COST_FACTOR
+          : edge.cost +
+            (edge.kind === 'near_miss' ? UNEXPECTED_WORD_PENALTY : 0);
+        const cost = hypothesis.cost + arc.cost + wordCost;
         addHypothesis(columns, arc.next, cost, hypothesis, edge, arc);
       }
     }

@@ -1,14 +1,20 @@
 import { getGrammar } from './grammar/grammars';
 import { readText } from './readText';
 
-const PHRASE_GRAMMARS = ['controller', 'pilot', 'repeatRequest'];
+const GRAMMARS_BY_MODE = {
+  alphabet: ['alphabet'],
+  callsign: ['callsign'],
+  traffic: ['traffic'],
+  phrase: ['controller', 'pilot', 'repeatRequest'],
+  tower: ['controller'],
+};
 
 // Uses every letter's spelling rules and the search by sound.
 const WARM_UP_TEXT = 'the quick brown fox jumps over a lazy dog';
 
 /** Builds the tables that `mode` needs, so that its first verdict is fast too. */
 export const prepareReader = mode => {
-  for (const name of mode === 'phrase' ? PHRASE_GRAMMARS : [mode]) {
+  for (const name of GRAMMARS_BY_MODE[mode]) {
     readText(WARM_UP_TEXT, {
       grammar: getGrammar(name),
       strictness: 'lenient',

@@ -2,16 +2,15 @@ import { createLattice } from './lattice';
 import { addNearMisses } from './nearMisses';
 import { parseLattice } from './parse';
 import { applyRevisions } from './revisions';
+import { listSteps } from './segments';
 import { removeRepetition, tokenizeText } from './text/tokenize';
 
 const MAX_TEXT_LENGTH = 2000;
 
+const MIN_DISTINCT_PHONEMES = 4;
+
 /** Each alternative costs a whole reading, and later ones rarely help. */
 export const MAX_ALTERNATIVES = 3;
-
-export const isNearMiss = step => step.kind === 'near_miss';
-
-export const listSteps = segments => segments.flatMap(({ steps }) => steps);
 
 const findUncoveredTokens = (tokens, steps) => {
   const isCovered = tokens.map(token => token.isOptional);
@@ -25,7 +24,9 @@ const findSegments = (lattice, grammar, strictness) => {
   const segments = parseLattice(lattice, grammar, strictness);
   const cleanSteps = listSteps(segments).filter(step => step.cost === 0);
   const unclearTokens = findUncoveredTokens(lattice.tokens, cleanSteps).filter(
-    token => !token.isProtected,
+    token =>
+      !token.isProtected &&
+      !(token.isRadioWord && token.phonemes.length >= MIN_DISTINCT_PHONEMES),
   );
   if (unclearTokens.length === 0) {
     return segments;
@@ -63,27 +64,3 @@ export const readText = (
     hasNegation: kinds.includes('negation') || kinds.includes('withdrawal'),
   };
 };
-
-/** Returns the ranges of the text that `steps` came from, as [{ start, end }]. */
-export const getTextRanges = steps => {
-  const ranges = [];
-  steps.forEach(({ firstToken, lastToken }, index) => {
-    const gap = firstToken.index - steps[index - 1]?.lastToken.index;
-    if (
-      gap === 0 ||
-      gap === 1 ||
-      firstToken.textStart - ranges.at(-1)?.end === 1
-    ) {
-      ranges.at(-1).end = lastToken.textEnd;
-    } else {
-      ranges.push({ start: firstToken.textStart, end: lastToken.textEnd });
-    }
-  });
-  return ranges;
-};
-
-/** Returns `steps` as the recognizer wrote them. */
-export const quoteSteps = ({ text }, steps) =>
-  getTextRanges(steps)
-    .map(({ start, end }) => text.slice(start, end))
-    .join(' ');

@@ -2,7 +2,8 @@ import { findAddressee } from './addressee';
 import { createAircraftClause } from './grammar/callsignClauses';
 import { extendGrammar, getGrammar } from './grammar/grammars';
 import { assembleInstructions } from './instructions';
-import { readText } from './readText';
+import { MAX_ALTERNATIVES, readText } from './readText';
+import { containsClearWords, isNearMiss, listSteps } from './segments';
 import { findWordingErrors } from './wordingErrors';
 
 const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
@@ -27,18 +28,50 @@ const interpretReading = (reading, aircraft) => ({
   ),
 });
 
+const isUnderstood = ({ addressee, instructions }) =>
+  /matched|omitted/.test(addressee.status) && instructions.length > 0;
+
+const isGarbled = ({ segments, noiseTokens, hasNegation }) =>
+  !hasNegation &&
+  (noiseTokens.some(token => !token.isRadioWord) ||
+    listSteps(segments).some(isNearMiss));
+
+/** Tells whether `alternative` keeps every clear word of `reading`, in order. */
+const isRepairOf = (alternative, reading) =>
+  containsClearWords(
+    listSteps(alternative.segments).map(({ word }) => word),
+    listSteps(reading.segments),
+  );
+
 /**
  * Reads a controller's transmission to one of `aircraft` ([{ callsign, type }]).
- * Returns { status, addressee, instructions, wordingErrors }.
+ * Returns { status, addressee, instructions, isAcknowledgment, wordingErrors }.
+ * The recognizer's alternatives can repair a garbled word, and nothing else.
  */
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
   const options = {
     grammar: extendGrammar(
-      getGrammar('tower'),
+      getGrammar('controller'),
       aircraft.map(createAircraftClause),
     ),
     strictness,
     knownCallsigns: aircraft.map(({ callsign }) => callsign),
   };
-  return interpretReading(readText(transcript.text, options), aircraft);
+  const reading = readText(transcript.text, options);
+  const call = interpretReading(reading, aircraft);
+  if (isUnderstood(call) || !isGarbled(reading)) {
+    return call;
+  }
+  for (const text of transcript.alternatives.slice(0, MAX_ALTERNATIVES)) {
+    const alternative = readText(text, options);
+    const alternativeCall = interpretReading(alternative, aircraft);
+    if (
+      alternativeCall.addressee.status === 'matched' &&
+      isUnderstood(alternativeCall) &&
+      isRepairOf(alternative, reading)
+    ) {
+      return alternativeCall;
+    }
+  }
+  return call;
 };

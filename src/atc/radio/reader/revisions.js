@@ -1,20 +1,6 @@
+import { isCallsign, isInstruction } from './segments';
 import { decodeCallsign } from './slotValues';
-import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
-
-/** Phrases that inform rather than instruct, and may accompany any other. */
-const INFORMATION_PHRASES = new Set([
-  'wind',
-  'altimeter',
-  'traffic_advisory',
-  'parallel_traffic',
-  'caution_wake_turbulence',
-  'not_in_sight',
-]);
-
-export const isCallsign = segment => segment.clause.kind === 'callsign';
-
-export const isInstruction = ({ clause }) =>
-  Boolean(clause.isHead) && !INFORMATION_PHRASES.has(clause.phrase);
+import { CHARACTERS_BY_WORD, DIGIT_WORDS, NEGATION_WORDS } from './text/words';
 
 const isCharacter = step => CHARACTERS_BY_WORD.has(step.word);
 const isDigit = step => DIGIT_WORDS.includes(step.word);
@@ -138,15 +124,32 @@ const applyCorrection = (original, restatedSegments, knownCallsigns) => {
   return [...segments, ...additions];
 };
 
+const CLEARANCE_PATTERN = /^(cleared|cross|line_up|taxi)/;
+const LINKING_WORDS = [...NEGATION_WORDS, 'to', 'a', 'the', 'be', 'yet', 'or'];
+
+/**
+ * Tells "do not land, go around" from "no need to go around". A clearance is
+ * never outside a preceding negation, because obeying it in error is unsafe.
+ */
+const isOutsideNegation = ({ clause, steps }) =>
+  clause.isHead &&
+  !CLEARANCE_PATTERN.test(clause.phrase) &&
+  !LINKING_WORDS.includes(steps[0].firstToken.previousWord);
+
 /** Removes each "not" or "expect" with what follows it, up to the next instruction. */
 const removeNegated = segments => {
   let isNegated = false;
   return segments.filter(segment => {
     const { kind, isHead } = segment.clause;
-    const isKept = kind !== 'negation' && !(isNegated && kind === 'phrase');
+    const isRemoved =
+      kind === 'negation' ||
+      (isNegated &&
+        (isHead || kind === 'phrase') &&
+        !isOutsideNegation(segment));
     isNegated =
-      kind === 'negation' || (isNegated && !isHead && kind !== 'correction');
-    return isKept;
+      kind === 'negation' ||
+      (isNegated && !isInstruction(segment) && kind !== 'correction');
+    return !isRemoved;
   });
 };
 

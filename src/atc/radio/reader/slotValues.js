@@ -1,6 +1,7 @@
 import { AIRCRAFT_TYPE_CODES, AIRCRAFT_TYPES } from '../aircraftTypes';
 import { SLOTS } from '../slots';
 import { memoize } from './memoize';
+import { getSlotSteps } from './segments';
 import { ZERO_MINUTES } from './text/numbers';
 import { splitWords } from './text/tokenize';
 import { CHARACTERS_BY_WORD } from './text/words';
@@ -74,10 +75,6 @@ const DECODERS = {
   choice: (words, { values }) =>
     values.find(value => normalizeText(value) === joinContentWords(words)),
 };
-
-/** Returns the steps of `segment` that fill the slot `slotName`. */
-export const getSlotSteps = (segment, slotName) =>
-  segment.steps.filter(step => step.slotName === slotName);
 
 const getSlotWords = (segment, slotName) =>
   getSlotSteps(segment, slotName).map(({ word }) => word);

@@ -1,6 +1,11 @@
-import { isNearMiss, listSteps, quoteSteps } from './readText';
-import { isInstruction } from './revisions';
-import { decodeSlot, getSlotSteps } from './slotValues';
+import {
+  getSlotSteps,
+  isInstruction,
+  isNearMiss,
+  listSteps,
+  quoteSteps,
+} from './segments';
+import { decodeSlot } from './slotValues';
 import { DIGIT_WORDS } from './text/words';
 import { WORDINGS } from './wordings';
 

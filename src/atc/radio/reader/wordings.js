@@ -8,6 +8,7 @@
  *   template             the words to detect, where they are a fixed phrase;
  *                        wordingErrors.js detects the other rows
  *   phrase               the instruction that a pilot takes the template to mean
+ *   seat                 the seat from which the template is a mistake, if not both
  */
 export const WORDINGS = {
   position_and_hold: {
@@ -126,6 +127,16 @@ export const WORDINGS = {
     message: 'Say letters in the phonetic alphabet.',
     reference: 'JO 7110.65 2-4-16',
     isTolerated: true,
+  },
+  missing_contact: {
+    example: 'ground point seven',
+    correction: 'contact ground point seven',
+    message: 'Start a hand-off with “contact”.',
+    reference: 'JO 7110.65 2-1-17',
+    isTolerated: true,
+    template: 'ground {frequency}',
+    phrase: 'contact_ground',
+    seat: 'controller',
   },
   degrees: {
     example: 'heading two seven zero degrees',

@@ -9,6 +9,8 @@ import {
   collectArcs,
   compileClauses,
   matchAny,
+  matchOptional,
+  matchSequence,
   matchText,
 } from './patterns';
 import {
@@ -48,18 +50,9 @@ const ADVISORY_TEXTS = [
   'closing',
 ];
 
-/** The instructions that make up most of a tower controller's speech. */
-const FREQUENT_PHRASES = [
-  'cleared_to_land',
-  'go_around',
-  'cross_runway',
-  'hold_short',
-  'taxi_to_parking',
-  'contact_ground',
-];
-
-// Above the cost of a type and an altitude, so "Cirrus 3000" is not a callsign.
-const ADVISORY_CALLSIGN_COST = 12;
+// Exceeds the cost of a type and an altitude, so that "Cirrus 3000" is a
+// callsign only before the word "traffic".
+const UNANNOUNCED_CALLSIGN_COST = 6;
 
 const createTextClause = (kind, texts) => ({
   id: kind,
@@ -74,9 +67,18 @@ export const createCharacterClause = (cost, pattern) => ({
   pattern: addCost(cost, pattern),
 });
 
-const listWordingClauses = () =>
+const createAdvisoryCallsignClause = () => {
+  const clause = createCallsignClause(CLAUSE_COSTS.head);
+  const traffic = matchOptional(
+    matchText('traffic'),
+    UNANNOUNCED_CALLSIGN_COST,
+  );
+  return { ...clause, pattern: matchSequence(clause.pattern, traffic) };
+};
+
+const listWordingClauses = seat =>
   Object.entries(WORDINGS)
-    .filter(([, { template }]) => template)
+    .filter(([, row]) => row.template && (row.seat ?? seat) === seat)
     .map(([wording, { template, phrase }]) =>
       attachPattern({
         ...splitTemplate(template)[0],
@@ -86,16 +88,12 @@ const listWordingClauses = () =>
       }),
     );
 
-const listCallClauses = (seat, favoredPhrases = []) => [
+const listCallClauses = seat => [
   createCallsignClause(),
   createTextClause('acknowledgment', ['roger', 'wilco']),
-  ...listSeatClauses(seat).map(clause =>
-    favoredPhrases.includes(clause.phrase)
-      ? attachFavoredPattern(clause)
-      : attachPattern(clause),
-  ),
-  ...listWordingClauses(),
-  createTextClause('negation', NEGATION_WORDS),
+  ...listSeatClauses(seat).map(attachPattern),
+  ...listWordingClauses(seat),
+  createTextClause('negation', [...NEGATION_WORDS, 'no need']),
   createTextClause('cleared', ['cleared to', 'cleared for']),
   createTextClause('courtesy', [
     ...COURTESY_TEXTS,
@@ -106,10 +104,11 @@ const listCallClauses = (seat, favoredPhrases = []) => [
 const CLAUSE_FACTORIES = {
   alphabet: () => [
     createCharacterClause(CLAUSE_COSTS.favored, matchAny(LETTER, DIGIT)),
+    createTextClause('negation', ['not']),
   ],
   callsign: () => [createCallsignClause()],
   traffic: () => [
-    createCallsignClause(ADVISORY_CALLSIGN_COST),
+    createAdvisoryCallsignClause(),
     ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
       attachFavoredPattern(clause),
     ),
@@ -125,7 +124,6 @@ const CLAUSE_FACTORIES = {
       'repeat',
     ]),
   ],
-  tower: () => listCallClauses('controller', FREQUENT_PHRASES),
 };
 
 const listFavoredWords = arcs =>

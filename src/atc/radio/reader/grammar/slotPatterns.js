@@ -36,7 +36,8 @@ const SMALL_NUMBER = matchSequence(
 
 const matchOptionalText = (...texts) => matchOptional(matchText(...texts));
 
-const matchValue = (slotName, value) =>
+/** Matches the taught wording of one value, and favors it. */
+export const matchValue = (slotName, value) =>
   favorPattern(matchText(formatSlot(slotName, value).spoken));
 
 const matchAircraftType = ({ name, aliases, designators }) =>

@@ -3,6 +3,7 @@ import { splitWords } from '../text/tokenize';
 import { CLAUSE_COSTS } from './clauseCosts';
 import {
   addCost,
+  captureSlot,
   favorPattern,
   matchAny,
   matchDroppable,
@@ -11,8 +12,8 @@ import {
   matchSequence,
   matchWord,
 } from './patterns';
-import { countKeywords } from './phraseClauses';
-import { matchSlot } from './slotPatterns';
+import { countKeywords, splitTemplate } from './phraseClauses';
+import { matchSlot, matchValue } from './slotPatterns';
 
 const UNSTRESSED_WORDS = new Set(['to', 'for', 'the', 'and', 'of']);
 const DROPPED_WORD_COST = 3;
@@ -69,7 +70,7 @@ const matchNodes = (nodes, expectedSlots) => {
       }
       // "Hold short" without its runway is still that instruction.
       const isFinalSlot = node.type === 'slot' && index === nodes.length - 1;
-      return isFinalSlot && countKeywords(nodes) >= 1
+      return isFinalSlot && countKeywords(nodes) > 1
         ? matchOptional(pattern, OMITTED_SLOT_COST)
         : pattern;
     }),
@@ -93,4 +94,14 @@ export const attachPattern = clause => ({
 export const attachFavoredPattern = (clause, slots = {}) => ({
   ...clause,
   pattern: addCost(CLAUSE_COSTS.favored, matchNodes(clause.nodes, slots)),
+});
+
+/** Returns the favored clause of a value that is spoken by itself. */
+export const createValueClause = (slotName, value) => ({
+  ...splitTemplate(`{${slotName}}`)[0],
+  isHead: false,
+  pattern: addCost(
+    CLAUSE_COSTS.favored,
+    captureSlot(slotName, matchValue(slotName, value)),
+  ),
 });

@@ -1,6 +1,6 @@
 import { memoize } from '../memoize';
 import { PHONEMES } from './phonemes';
-import { IRREGULAR_WORDS, SPELLING_RULES } from './spellingRules';
+import { IRREGULAR_WORDS, RESPELLINGS, SPELLING_RULES } from './spellingRules';
 
 const PATTERN_MACROS = {
   V: '[aeiouy]',
@@ -54,3 +54,8 @@ export const pronounceWord = word =>
 
 /** The cached pronounceWord, for words of the grammar only. */
 export const pronounceRadioWord = memoize(pronounceWord);
+
+export const listPronunciations = radioWord =>
+  [radioWord, RESPELLINGS.get(radioWord)]
+    .filter(Boolean)
+    .map(pronounceRadioWord);

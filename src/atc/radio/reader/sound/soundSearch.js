@@ -1,5 +1,5 @@
 import { GAP_COSTS, getSubstitutionCosts, sumGapCosts } from './phonemes';
-import { pronounceRadioWord } from './pronounce';
+import { listPronunciations } from './pronounce';
 
 // A cell packs a cost and the start offset of its match into one integer, so
 // that one comparison selects both. The offset is always less than this.
@@ -17,10 +17,13 @@ const countSharedPhonemes = (first, second) => {
  */
 export const createSoundIndex = words =>
   words
-    .map(word => {
-      const phonemes = pronounceRadioWord(word);
-      return { word, phonemes, sortKey: String.fromCharCode(...phonemes) };
-    })
+    .flatMap(word =>
+      listPronunciations(word).map(phonemes => ({
+        word,
+        phonemes,
+        sortKey: String.fromCharCode(...phonemes),
+      })),
+    )
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ word, phonemes }, index, entries) => ({
       word,

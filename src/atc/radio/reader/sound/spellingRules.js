@@ -55,3 +55,13 @@ export const IRREGULAR_WORDS = `
   now=N AW, how=HH AW, some=S AH M, come=K AH M, done=D AH N, none=N AH N,
   won=W AH N, money=M AH N IY, answer=AE N S AH RR, serious=S IH R IY AH S,
   give=G IH V, move=M UW V, movie=M UW V IY, maybe=M EY B IY, your=Y AO RR`;
+
+/** A second way to say a radio word, respelled for the rules. */
+export const RESPELLINGS = new Map([
+  ['three', 'tree'],
+  ['five', 'fife'],
+  ['niner', 'nine'],
+  ['papa', 'puppar'],
+  ['quebec', 'kebeck'],
+  ['via', 'veea'],
+]);

@@ -30,6 +30,7 @@ const MISHEARINGS = {
   cirrus: 'sierra, sierras',
   lima: 'leave in',
   papa: 'proper',
+  around: 'out and',
   tango: 'one zero go',
   runway: 'right way, wrong way, one way',
 };
