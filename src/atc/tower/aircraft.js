@@ -47,7 +47,7 @@ export const createAircraft = fields => ({
   // The call that awaits an answer: { id, callCount }.
   pendingCall: null,
   nextCallSeconds: 0,
-  hasMisread: false,
+
   ...fields,
 });
 

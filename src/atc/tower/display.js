@@ -1,7 +1,7 @@
 import { capitalizeFirst, formatCount } from '../../utils/format';
 import { isOnGround, isOnRunway } from './aircraft';
 import { INNER_RUNWAY } from './airport';
-import { getFieldPosition, getFinalMiles, getPosition } from './positions';
+import { getFinalMiles, getPosition } from './positions';
 import { areInProximity } from './separation';
 
 /** Returns 'conflict', 'ground', 'controlled' or 'traffic'. */
@@ -42,10 +42,10 @@ const STATE_DESCRIPTIONS = {
     `ILS, ${formatCount(getFinalMiles(aircraft), 'mile')}${
       aircraft.clearance ? ' · cleared' : ''
     }`,
-  inbound_vfr: aircraft => {
-    const { distance, compassPoint } = getFieldPosition(aircraft);
-    return `${formatCount(distance, 'mile')} ${compassPoint}`;
-  },
+  inbound_vfr: aircraft =>
+    aircraft.entryLeg === 'final'
+      ? 'Joining straight-in'
+      : `Joining ${getPosition(aircraft)}`,
   pattern_upwind: describePatternLeg,
   pattern_downwind: describePatternLeg,
   base: describePatternLeg,

@@ -1,4 +1,5 @@
 import { logHint } from './log';
+import { getScenario } from './scenarios';
 
 // Lets the last readback finish before the summary opens.
 const CLOSING_SECONDS = 5;
@@ -37,11 +38,7 @@ export const advanceLesson = (shift, { callsign, state }) => {
   );
   const index = pending.findIndex(objective => objective.state === state);
   if (index > 0) {
-    return concludeLesson(
-      shift,
-      false,
-      `${callsign} skipped a step of the goal.`,
-    );
+    return concludeLesson(shift, false, getScenario(shift).skippedMessage);
   }
   if (index < 0) {
     return state === 'go_around'

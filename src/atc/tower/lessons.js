@@ -13,7 +13,7 @@ export const LESSONS = [
     title: 'First landing',
     description: 'One aircraft, from final to the ramp.',
     goal: 'Clear the Cessna to land, taxi it to parking and hand it to ground.',
-    durationMinutes: 3,
+    durationMinutes: 4,
     openingTraffic: [{ ...CESSNA, state: 'final', runway: '27L', x: 2.1 }],
     objectives: { N472CP: ['handed_ground'] },
   },
@@ -25,7 +25,13 @@ export const LESSONS = [
     durationMinutes: 3,
     openingTraffic: [
       { ...BONANZA, state: 'holding_short', runway: '27R' },
-      { ...CIRRUS, state: 'cleared_land', runway: '27L', x: 0.9 },
+      {
+        ...CIRRUS,
+        state: 'cleared_land',
+        runway: '27L',
+        x: 0.9,
+        isContacted: true,
+      },
     ],
     objectives: { N57WB: ['handed_ground'], N81KD: ['handed_ground'] },
   },
@@ -60,9 +66,16 @@ export const LESSONS = [
     isFullTower: true,
     openingTraffic: [
       { ...PIPER, state: 'holding_short', runway: '27L' },
-      { ...BONANZA, state: 'cleared_land', runway: '27L', x: 1.1 },
+      {
+        ...BONANZA,
+        state: 'cleared_land',
+        runway: '27L',
+        x: 1.1,
+        isContacted: true,
+      },
     ],
     objectives: { N935TL: ['line_up', 'departing'] },
+    skippedMessage: 'The Piper took off without “line up and wait”.',
   },
   {
     id: 'sequencing',

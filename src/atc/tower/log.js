@@ -36,18 +36,33 @@ const hasRequiredSlots = (nodes, slots) =>
 /** True if `seat` has a template for the instruction, and its slots fill it. */
 export const canFormat = (seat, { phrase, slots }) => {
   const template = PHRASES[phrase][seat];
-  return template !== null && hasRequiredSlots(parseTemplate(template), slots);
+  // The reader accepts half miles, but the standard wording has whole ones.
+  const isWholeDistance = Number.isInteger(slots.distance ?? 0);
+  return (
+    template !== null &&
+    isWholeDistance &&
+    hasRequiredSlots(parseTemplate(template), slots)
+  );
 };
 
-/** Returns the model wording of `instructions` as { written, spoken }. */
-export const formatControllerCall = (shift, aircraft, instructions) =>
-  formatCall({
+/**
+ * Returns the model wording of `instructions` as { written, spoken }. One that
+ * corrects a readback has "negative" after the callsign.
+ */
+export const formatControllerCall = (shift, aircraft, instructions) => {
+  const { written, spoken } = formatCall({
     seat: 'controller',
     aircraft,
     callsignForm: getCallsignForm(shift, aircraft, aircraft.isContacted),
     facility: aircraft.isContacted ? undefined : 'Tower',
     instructions,
   });
+  const separator = instructions[0].isCorrection ? ', negative, ' : ', ';
+  return {
+    written: written.replace(', ', separator),
+    spoken: spoken.replace(', ', separator),
+  };
+};
 
 export const formatReadback = (shift, aircraft, instructions) =>
   formatCall({

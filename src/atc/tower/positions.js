@@ -30,9 +30,13 @@ export const getPosition = aircraft => {
   }
 };
 
-/** Returns the `distance` and `compassPoint` slots, measured from the field. */
-export const getFieldPosition = aircraft => ({
-  distance: Math.max(1, Math.round(getDistance(ORIGIN, aircraft))),
+/** Returns the slots with which an airborne pilot reports a position. */
+export const getPositionSlots = aircraft => ({
+  position: getPosition(aircraft),
+  distance:
+    aircraft.leg === 'final'
+      ? getFinalMiles(aircraft)
+      : Math.round(getDistance(ORIGIN, aircraft)),
   compassPoint: getDirection(getBearing(ORIGIN, aircraft)).replace(
     / ?bound/,
     '',

@@ -6,10 +6,10 @@ export const DEFAULT_SCENARIO_ID = 'arrivals';
 const defineFullTower = intervalSeconds => ({
   group: 'full',
   isFullTower: true,
-  readbackErrorRate: 0.12,
+  readbackErrorRate: 0.15,
   traffic: {
     intervalSeconds,
-    intentWeights: { departure: 40, touch_and_go: 15, full_stop: 45 },
+    intentCounts: { departure: 8, touch_and_go: 3, full_stop: 9 },
   },
 });
 
@@ -22,7 +22,7 @@ const SCENARIO_ROWS = [
     title: 'Arrivals',
     description:
       'Land aircraft on two runways, keep them a mile apart, and taxi them in.',
-    traffic: { intervalSeconds: [90, 150], intentWeights: { full_stop: 1 } },
+    traffic: { intervalSeconds: [90, 150], intentCounts: { full_stop: 1 } },
   },
   ...LESSONS.map(lesson => ({
     ...lesson,

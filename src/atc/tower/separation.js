@@ -1,6 +1,6 @@
-import { FEET_PER_NM, getDistance } from '../geometry';
+import { FEET_PER_NM, getDistance, getTurnAngle } from '../geometry';
 import { isOnGround, isOnRunway } from './aircraft';
-import { INNER_RUNWAY, RUNWAYS, THRESHOLD_X } from './airport';
+import { INNER_RUNWAY, RUNWAYS, RUNWAY_HEADING, THRESHOLD_X } from './airport';
 
 export const LANDING_SEPARATION_NM = 1;
 
@@ -9,6 +9,7 @@ const SAME_RUNWAY_SEPARATION_NM = 3000 / FEET_PER_NM;
 
 const NEAR_MISS = { distanceNm: 0.2, altitudeFt: 200 };
 const PROXIMITY = { distanceNm: 1, altitudeFt: 500 };
+const BASE_TO_FINAL_DEGREES = 50;
 const ROLL_START_SPEED_KT = 25;
 
 const areAirborneWithin = (first, second, { distanceNm, altitudeFt }) =>
@@ -26,6 +27,15 @@ const isRollingOut = ({ leg, state }) =>
 
 const isLanding = aircraft =>
   aircraft.leg === 'final' || isRollingOut(aircraft);
+
+const areLandingTooClose = (first, second) =>
+  first.runway === second.runway &&
+  isLanding(first) &&
+  isLanding(second) &&
+  getDistance(first, second) < LANDING_SEPARATION_NM;
+
+const isTurningFinal = ({ heading }) =>
+  Math.abs(getTurnAngle(heading, RUNWAY_HEADING)) > BASE_TO_FINAL_DEGREES;
 
 const isOverThreshold = ({ leg, x }) => leg === 'final' && x <= THRESHOLD_X;
 
@@ -58,11 +68,18 @@ const HOLD_SHORT = [{ phrase: 'hold_short', slots: { runway: INNER_RUNWAY } }];
 export const SEPARATION_RULES = [
   {
     isViolated: (aircraft, other) =>
-      aircraft.runway === other.runway &&
-      isLanding(aircraft) &&
-      isLanding(other) &&
+      areLandingTooClose(aircraft, other) && isTurningFinal(aircraft),
+    describe: (aircraft, other) =>
+      `${aircraft.callsign} turned final within a mile of ${other.callsign}`,
+    remedy: [{ phrase: 'extend_downwind', slots: {} }],
+    leadSeconds: 75,
+    reference: 'JO 7110.65 3-8-1',
+  },
+  {
+    isViolated: (aircraft, other) =>
+      areLandingTooClose(aircraft, other) &&
       aircraft.x >= other.x &&
-      getDistance(aircraft, other) < LANDING_SEPARATION_NM,
+      !isTurningFinal(other),
     describe: (aircraft, other) =>
       `${aircraft.callsign} came within a mile of ${other.callsign}`,
     remedy: GO_AROUND,

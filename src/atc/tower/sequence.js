@@ -9,7 +9,7 @@ import {
 } from './performance';
 
 /** Inside this distance an arrival is on final, at its final speed. */
-export const FINAL_LENGTH_NM = 3;
+export const FINAL_LENGTH_NM = 3.5;
 
 // Both gaps are needed to keep 1 NM until the leader has left the runway.
 const SEQUENCE_GAP_NM = 1.4;
@@ -21,7 +21,7 @@ const CORNER_NM = 0.1;
 const ENTRY_FIXES = {
   downwind: { x: -0.9, offsetY: 2.3 },
   base: { x: BASE_X + 0.3, offsetY: 2.3 },
-  final: { x: 5, offsetY: 0.5 },
+  final: { x: 5, offsetY: 0.8 },
 };
 
 /** Returns the point at which an inbound aircraft joins its `entryLeg`. */

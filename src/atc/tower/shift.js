@@ -52,6 +52,7 @@ export const createShift = ({
     nextEntry: null,
     encounters: [],
     frequencyFreeSeconds: FIRST_CALL_SECONDS,
+    nextMisreadSeconds: 0,
     log: [],
     events: [],
     transmissions: [],

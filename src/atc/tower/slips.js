@@ -1,11 +1,15 @@
 import { PHRASES } from '../radio/phrases';
-import { RUNWAY_IDS } from './airport';
+import { isOnGround } from './aircraft';
+
 import { recordEvent } from './debrief';
 import { hasSimilarCallsign, logHint } from './log';
 
+export const OMITTED_CALLSIGN_MESSAGE =
+  'Start with the callsign, so the right pilot answers.';
+
 const lacksRunway = ({ instruction, slots }) =>
   slots?.runway !== undefined &&
-  !RUNWAY_IDS.includes(instruction.slots.runway) &&
+  instruction.slots.runway === undefined &&
   !['read_back_hold_instructions', 'make_right_traffic'].includes(
     instruction.phrase,
   );
@@ -15,7 +19,7 @@ const isLandingWithLineUp = ({ shift, aircraft, changes }) =>
     other =>
       other.runway === (changes.runway ?? aircraft.runway) &&
       (changes.state === 'line_up'
-        ? other.clearance && other.altitudeFt > 0
+        ? other.clearance && !isOnGround(other)
         : changes.clearance && other.state === 'line_up'),
   );
 
@@ -23,7 +27,7 @@ const isLandingWithLineUp = ({ shift, aircraft, changes }) =>
 const SITUATIONAL_SLIPS = [
   {
     isPresent: ({ call }) => call.addressee.status === 'omitted',
-    message: 'Start with the callsign, so the right pilot answers.',
+    message: OMITTED_CALLSIGN_MESSAGE,
     reference: 'JO 7110.65 2-4-8',
   },
   {
@@ -33,8 +37,7 @@ const SITUATIONAL_SLIPS = [
     reference: 'JO 7110.65 2-4-15',
   },
   {
-    isPresent: ({ call, accepted }) =>
-      call.wordingErrors.length === 0 && accepted.some(lacksRunway),
+    isPresent: ({ accepted }) => accepted.some(lacksRunway),
     message: 'Name the runway, with left or right.',
     reference: 'JO 7110.65 2-4-17',
   },

@@ -1,17 +1,9 @@
 import { readTowerCall } from '../radio/reader/readTowerCall';
-import { getAdvice } from './advice/suggestedCall';
 import { findAircraft, isHandedOff, updateAircraft } from './aircraft';
-import { executeInstructions } from './commands';
-import { describeAircraft } from './display';
-import {
-  appendLogEntry,
-  canFormat,
-  formatControllerCall,
-  logHint,
-  logPilotCall,
-} from './log';
+import { createAttempt, createExchange, formatLoggedCall } from './exchange';
+import { appendLogEntry, logHint, logPilotCall } from './log';
 import { replyToController } from './pilots/replies';
-import { recordSlips } from './slips';
+import { OMITTED_CALLSIGN_MESSAGE, recordSlips } from './slips';
 import { recordStateChange } from './stateChanges';
 
 const MAX_LOGGED_CHARACTERS = 300;
@@ -19,7 +11,7 @@ const MAX_LOGGED_CHARACTERS = 300;
 const UNIDENTIFIED_HINTS = {
   ambiguous: 'That fits two callsigns. Say it in full.',
   unknown: 'No aircraft on frequency has that callsign.',
-  omitted: 'Start with the callsign, so the right pilot answers.',
+  omitted: OMITTED_CALLSIGN_MESSAGE,
 };
 
 /** Returns the aircraft that answers a call with no callsign, if any. */
@@ -72,75 +64,27 @@ const rejectUnidentified = (shift, call, heard) => ({
   },
 });
 
-/** Gathers all that is known about one transmission to one aircraft. */
-const createExchange = (shift, aircraft, call, heard) => {
-  const execution = executeInstructions(shift, aircraft, call.instructions);
-  const obeyed = execution.accepted
-    .map(({ completed }) => completed)
-    .filter(instruction => canFormat('controller', instruction));
-  const model =
-    obeyed.length > 0 ? obeyed : getAdvice(shift, aircraft)?.instructions;
-  const defaultReply = execution.accepted.length > 0 ? 'readback' : 'say again';
-  return {
-    ...execution,
-    shift,
-    aircraft,
-    call,
-    heard,
-    reply: execution.failure?.reply ?? defaultReply,
-    modelCall: model && formatControllerCall(shift, aircraft, model).written,
-  };
-};
-
-const getPhrases = ({ accepted }) =>
-  accepted.map(({ completed }) => completed.phrase);
-
-const isRepeat = exchange => {
-  const { aircraft, changes, reply } = exchange;
-  return (
-    reply === 'readback' &&
-    Object.keys(changes).every(field => changes[field] === aircraft[field]) &&
-    getPhrases(exchange).every(phrase =>
-      aircraft.obeyedPhrases.includes(phrase),
-    )
-  );
-};
-
-const createAttempt = ({ aircraft, call, heard, modelCall, reply }) => {
-  const elementScores = {
-    callsign: call.addressee.status === 'matched',
-    instruction: reply === 'readback',
-  };
-  return {
-    prompt: `${aircraft.callsign}: ${describeAircraft(aircraft)}`,
-    expected: modelCall ?? 'No call needed',
-    heard,
-    elementScores,
-    correct: elementScores.callsign && elementScores.instruction,
-  };
-};
+const getAircraftChanges = ({ aircraft, call, changes, phrases }) => ({
+  isContacted: true,
+  // AIM 4-2-4: a pilot abbreviates only after the controller has.
+  isAbbreviated:
+    aircraft.isAbbreviated || Boolean(call.addressee.isAbbreviated),
+  ...changes,
+  obeyedPhrases: [
+    ...new Set([
+      ...(changes.obeyedPhrases ?? aircraft.obeyedPhrases),
+      ...phrases,
+    ]),
+  ],
+});
 
 const completeExchange = exchange => {
-  const { shift, aircraft, call, changes, heard, reply } = exchange;
+  const { shift, aircraft, changes, reply } = exchange;
   const { callsign } = aircraft;
-  const { state = aircraft.state } = changes;
-  const obeyed = updateAircraft(
-    logController(shift, callsign, heard),
-    callsign,
-    {
-      isContacted: true,
-      isAbbreviated:
-        aircraft.isAbbreviated || Boolean(call.addressee.isAbbreviated),
-      ...changes,
-      obeyedPhrases: [
-        ...new Set([
-          ...(changes.obeyedPhrases ?? aircraft.obeyedPhrases),
-          ...getPhrases(exchange),
-        ]),
-      ],
-    },
-  );
+  const logged = logController(shift, callsign, formatLoggedCall(exchange));
+  const obeyed = updateAircraft(logged, callsign, getAircraftChanges(exchange));
   const replied = recordSlips(replyToController(obeyed, exchange), exchange);
+  const { state = aircraft.state } = changes;
   const moved = state === aircraft.state ? null : { callsign, state };
   return {
     shift: moved ? recordStateChange(replied, moved) : replied,
@@ -148,7 +92,7 @@ const completeExchange = exchange => {
       addressed: callsign,
       reply,
       moved,
-      attempt: isRepeat(exchange) ? null : createAttempt(exchange),
+      attempt: createAttempt(exchange),
     },
   };
 };

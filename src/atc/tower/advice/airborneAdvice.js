@@ -122,8 +122,8 @@ const adviseReply = aircraft => {
   if (!aircraft.pendingCall) {
     return null;
   }
+  const side = getPatternRunway(aircraft).patternSide;
   if (aircraft.state === 'inbound_vfr') {
-    const side = getPatternRunway(aircraft).patternSide;
     return createAdvice(
       PRIORITIES.clearance,
       'Tell it how to join the pattern',
@@ -132,7 +132,14 @@ const adviseReply = aircraft => {
       },
     );
   }
-  return createAdvice(PRIORITIES.reply, 'Answer the call', { continue: {} });
+  const position = {
+    inbound_ils: 'three mile final',
+    pattern_downwind: `${side} base`,
+  }[aircraft.state];
+  return createAdvice(PRIORITIES.reply, 'It can keep coming', {
+    continue: {},
+    ...(position && { report_position: { position } }),
+  });
 };
 
 export const getAirborneAdvice = (shift, aircraft) => {

@@ -14,7 +14,7 @@ const LINED_UP_TAKEOFF_GAP_SECONDS = 50;
 const RUNWAY = { runway: INNER_RUNWAY };
 const CONTACT_GROUND = { contact_ground: { frequency: FREQUENCIES.ground } };
 
-const adviseHold = (aircraft, { users, nextArrival }) => {
+const adviseHold = (aircraft, { users, arrivals: [nextArrival] }) => {
   if (!aircraft.pendingCall || aircraft.state !== 'holding_short') {
     return null;
   }
@@ -62,11 +62,12 @@ const adviseDeparture = (shift, aircraft) => {
     aircraft.leg === 'line_up'
       ? LINED_UP_TAKEOFF_GAP_SECONDS
       : TAKEOFF_GAP_SECONDS;
-  if (
+  const isFree =
     users.length === 0 &&
     !use.isDepartureClose &&
-    use.arrivalSeconds > gapSeconds
-  ) {
+    use.arrivalSeconds > gapSeconds;
+  const isLineUpLesson = shift.lesson?.remaining[0].state === 'line_up';
+  if (isFree && !isLineUpLesson) {
     return createAdvice(
       PRIORITIES.runway,
       'The runway is free for a departure',
@@ -78,10 +79,9 @@ const adviseDeparture = (shift, aircraft) => {
   const canLineUp =
     !isLinedUp &&
     users.every(({ leg }) => ['rollout', 'exit', 'takeoff'].includes(leg)) &&
-    !(use.nextArrival && isCommitted(use.nextArrival)) &&
-    !use.nextArrival?.clearance;
+    !use.arrivals.some(arrival => isCommitted(arrival) || arrival.clearance);
   return canLineUp
-    ? createAdvice(PRIORITIES.runway, 'The runway will be free shortly', {
+    ? createAdvice(PRIORITIES.runway, 'It can wait on the runway', {
         line_up_and_wait: RUNWAY,
       })
     : adviseHold(aircraft, use);

@@ -1,7 +1,7 @@
 import { isOnGround, isOnRunway } from '../aircraft';
 import { INNER_RUNWAY } from '../airport';
 import { isBlockingRunway } from '../separation';
-import { estimateArrival, getCommittedArrivals } from '../sequence';
+import { planSequence } from '../sequence';
 
 /** True for an aircraft that is on the inner runway or cleared onto it. */
 const isUsingInnerRunway = aircraft =>
@@ -12,28 +12,21 @@ const isUsingInnerRunway = aircraft =>
 
 /**
  * Describes the inner runway for an `aircraft` that needs it: the other `users`,
- * whether a departure is still within 3,000 ft, and the next arrival.
+ * whether a departure is still within 3,000 ft, the `arrivals` in landing order,
+ * and the time until the first of them.
  */
 export const getRunwayUse = (shift, aircraft) => {
   const others = shift.aircraft.filter(
     other => other.callsign !== aircraft.callsign,
   );
-  // A downwind aircraft counts too: a short approach takes about a minute.
-  const [next] = [
-    ...getCommittedArrivals(others, INNER_RUNWAY),
-    ...others
-      .filter(
-        ({ leg, runway }) => leg === 'downwind' && runway === INNER_RUNWAY,
-      )
-      .map(estimateArrival),
-  ].sort((first, second) => first.seconds - second.seconds);
+  const sequence = planSequence(others, INNER_RUNWAY);
   return {
     users: others.filter(isUsingInnerRunway),
     isDepartureClose: others.some(
       other =>
         !isOnGround(other) && isBlockingRunway(other, INNER_RUNWAY, aircraft.x),
     ),
-    nextArrival: next?.aircraft,
-    arrivalSeconds: next?.seconds ?? Infinity,
+    arrivals: sequence.map(slot => slot.aircraft),
+    arrivalSeconds: sequence[0]?.seconds ?? Infinity,
   };
 };

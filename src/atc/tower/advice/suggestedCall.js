@@ -13,7 +13,10 @@ const CORRECTION_REASONS = {
 /** Returns { priority, reason, instructions }, or null if no call is needed. */
 export const getAdvice = (shift, aircraft) => {
   const { readbackError } = aircraft;
-  if (readbackError && !isOnShortFinal(aircraft)) {
+  const isTooLate =
+    readbackError?.kind === 'wrong_runway' &&
+    (isOnShortFinal(aircraft) || isOnGround(aircraft));
+  if (readbackError && !isTooLate) {
     return {
       priority: PRIORITIES.readback,
       reason: CORRECTION_REASONS[readbackError.kind],

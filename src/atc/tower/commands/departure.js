@@ -13,7 +13,7 @@ import {
 
 const MAX_ABORT_SPEED_KT = 50;
 
-const WAITING_STATES = [
+export const WAITING_STATES = [
   'taxi_out',
   'holding_short',
   'line_up',

@@ -6,7 +6,7 @@ import {
 } from '../../radio/trafficPosition';
 import { isOnGround } from '../aircraft';
 import { getPosition } from '../positions';
-import { acceptCommand, queryCommand } from './results';
+import { acceptCommand, reportNegativeContact } from './results';
 
 const DISTANCE_TOLERANCE_NM = 1;
 
@@ -45,11 +45,7 @@ const TRAFFIC_CALL = {
         matchesAdvisory(aircraft, other, slots),
     )
       ? acceptCommand({}, { readbackPhrase: 'traffic_in_sight' })
-      : queryCommand(
-          'negative contact, {callsign}',
-          {},
-          'No aircraft matches that traffic call.',
-        ),
+      : reportNegativeContact('No aircraft matches that traffic call.'),
 };
 
 // These rows have no `states`: any aircraft on frequency accepts them.

@@ -42,7 +42,7 @@ export const getTaxiwayHint = (
 /** Returns the details of a handoff, whose readback has the true frequency. */
 export const getHandoffDetails = (facility, spokenFrequency) => {
   const frequency = FREQUENCIES[facility];
-  const isWrong = spokenFrequency && !frequency.endsWith(spokenFrequency);
+  const isWrong = spokenFrequency && spokenFrequency !== frequency;
   return {
     slots: { frequency },
     hint: isWrong ? `The ${facility} frequency is ${frequency}.` : undefined,
@@ -137,6 +137,19 @@ const canReachExit = ({ leg, x, speedKt }, taxiway) =>
   x > TAXIWAYS[taxiway].x &&
   speedKt <= getBrakingSpeed(x - TAXIWAYS[taxiway].x, TAXI_SPEED_KT);
 
+const taxiToParking = (aircraft, { destination = 'parking', route = [] }) => {
+  const exit = route.find(id => id !== PARALLEL_TAXIWAY.id);
+  const taxiway = canReachExit(aircraft, exit) ? exit : aircraft.taxiway;
+  const state = aircraft.state === 'landed' ? 'taxi' : aircraft.state;
+  return acceptCommand(
+    { state, taxiway, isHoldingPosition: false },
+    {
+      slots: { destination, route: getParkingRoute({ taxiway }) },
+      hint: getTaxiwayHint({ ...aircraft, taxiway }, exit),
+    },
+  );
+};
+
 export const GROUND_COMMANDS = {
   taxi_to_parking: {
     states: ['landed', 'taxi', 'crossing'],
@@ -144,20 +157,7 @@ export const GROUND_COMMANDS = {
     stateHints: {
       holding_short: `It is holding short of ${INNER_RUNWAY}, and needs your word to enter it.`,
     },
-    execute: (aircraft, { destination = 'parking', route }) =>
-      acceptCommand(
-        {
-          state: aircraft.state === 'landed' ? 'taxi' : aircraft.state,
-          isHoldingPosition: false,
-        },
-        {
-          slots: { destination, route: getParkingRoute(aircraft) },
-          hint:
-            route?.[0] === PARALLEL_TAXIWAY.id
-              ? undefined
-              : getTaxiwayHint(aircraft, route?.[0]),
-        },
-      ),
+    execute: taxiToParking,
   },
   cross_runway: {
     states: ['holding_short', 'crossing'],

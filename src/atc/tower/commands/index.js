@@ -65,6 +65,27 @@ const executeInstruction = (shift, aircraft, { phrase, slots }) => {
   return command.execute?.(aircraft, slots, shift) ?? acceptCommand();
 };
 
+// Some instructions depend on others in the same call, in whatever order said.
+const EXECUTION_RANKS = {
+  exit_runway: -2,
+  change_runway: -1,
+  cross_runway: -1,
+  contact_ground: 1,
+};
+
+const compareRanks = (first, second) =>
+  (EXECUTION_RANKS[first.phrase] ?? 0) - (EXECUTION_RANKS[second.phrase] ?? 0);
+
+/** Maps a phrase that has a special meaning in the tower to its command. */
+const resolveSynonym = ({ phrase, slots }) => {
+  if (phrase === 'taxi_to_runway') {
+    return { phrase: 'taxi_to_parking', slots: { route: slots.route } };
+  }
+  return phrase === 'request_approved' && slots.request === 'short approach'
+    ? { phrase: 'make_short_approach', slots: {} }
+    : { phrase, slots };
+};
+
 /**
  * Executes `instructions` in order, each on the result of the one before.
  * Returns the combined `changes`, the first `failure`, and the `accepted`
@@ -75,7 +96,9 @@ export const executeInstructions = (shift, aircraft, instructions) => {
   let changes = {};
   let failure = null;
   const accepted = [];
-  for (const instruction of instructions) {
+  for (const instruction of instructions
+    .map(resolveSynonym)
+    .sort(compareRanks)) {
     const result = executeInstruction(
       shift,
       { ...aircraft, ...changes },

@@ -108,8 +108,8 @@ export const LANDING_COMMANDS = {
       if (!RUNWAY_IDS.includes(runway)) {
         return queryUnknownRunway();
       }
-      if (runway === aircraft.runway) {
-        return acceptCommand({ readbackError: null });
+      if (runway === aircraft.runway && !aircraft.readbackError) {
+        return acceptCommand();
       }
       if (isOnShortFinal(aircraft)) {
         return refuseCommand(TOO_LATE_TO_CHANGE);

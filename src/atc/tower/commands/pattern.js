@@ -5,6 +5,7 @@ import { getBaseTurnChanges } from '../motion/flightLegs';
 import { getTurnRadius } from '../performance';
 import { getPosition } from '../positions';
 import { planSequence } from '../sequence';
+import { WAITING_STATES } from './departure';
 import {
   APPROACH_STATES,
   ARRIVAL_STATES,
@@ -17,6 +18,7 @@ import {
   matchesRunway,
   queryCommand,
   refuseCommand,
+  reportNegativeContact,
 } from './results';
 
 const SHORT_APPROACH_BASE_X = 1.2;
@@ -26,7 +28,7 @@ const ORBIT_MARGIN_NM = 0.35;
 
 const queryPatternSide = ({ id, patternSide }) =>
   queryCommand(
-    'confirm {side} traffic for {callsign}?',
+    'confirm {side} traffic for {callsign}',
     { side: patternSide },
     `The pattern on the ${id} side of the field has ${patternSide} turns.`,
   );
@@ -89,9 +91,7 @@ const followTraffic = (aircraft, slots, shift) => {
     candidates.findLast(other => getPosition(other).includes(slots.position)) ??
     candidates.at(-1);
   if (!leader) {
-    return queryCommand(
-      'negative contact, {callsign}',
-      {},
+    return reportNegativeContact(
       `No such aircraft is ahead of it for ${aircraft.runway}.`,
     );
   }
@@ -193,8 +193,8 @@ export const PATTERN_COMMANDS = {
     execute: makeCircle,
   },
   closed_traffic_approved: {
-    fullTowerStates: [...ARRIVAL_STATES, 'touch_and_go'],
-    hint: 'This pilot has not asked to stay in the pattern.',
+    fullTowerStates: [...ARRIVAL_STATES, 'touch_and_go', ...WAITING_STATES],
+    hint: 'Approve closed traffic before a takeoff or a touch-and-go.',
     execute: ({ runway }, { side = RUNWAYS[runway].patternSide }) =>
       side === RUNWAYS[runway].patternSide
         ? acceptCommand({ isClosedTraffic: true })

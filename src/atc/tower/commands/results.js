@@ -11,6 +11,13 @@ export const acceptCommand = (changes = {}, details = {}) => ({
   ...details,
 });
 
+/** The pilot finds no such traffic; the rest of the transmission stands. */
+export const reportNegativeContact = hint =>
+  acceptCommand(
+    {},
+    { readbackPhrase: 'negative_contact', isFalse: true, hint },
+  );
+
 export const refuseCommand = hint => ({ reply: 'unable', hint });
 
 /** The pilot asks `template`, and the whole transmission changes nothing. */
@@ -25,4 +32,4 @@ export const matchesRunway = (spokenRunway, runway) =>
   runway.startsWith(spokenRunway ?? '');
 
 export const queryRunway = (runway, hint) =>
-  queryCommand('confirm runway {runway} for {callsign}?', { runway }, hint);
+  queryCommand('confirm runway {runway} for {callsign}', { runway }, hint);

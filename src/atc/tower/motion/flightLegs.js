@@ -95,7 +95,6 @@ const getFinalChanges = (aircraft, traffic) => {
   return (
     distanceNm <= -TOUCHDOWN_DISTANCE_NM && {
       altitudeFt: 0,
-      readbackError: null,
       ...getTouchdownChanges(aircraft, traffic),
     }
   );

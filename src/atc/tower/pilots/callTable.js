@@ -51,7 +51,7 @@ export const PILOT_CALLS = [
   {
     id: 'ils',
     isDue: ({ state, isContacted }) => state === 'inbound_ils' && !isContacted,
-    template: '{position}, practice ILS runway {runway}',
+    template: '{distance} out on the practice ILS runway {runway}',
     statesIntent: true,
   },
   {

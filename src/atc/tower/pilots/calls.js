@@ -4,7 +4,7 @@ import { isOnGround, updateAircraft } from '../aircraft';
 import { FACILITY_NAME, INNER_RUNWAY } from '../airport';
 import { recordEvent } from '../debrief';
 import { formatControllerCall, formatPilotCall, logPilotCall } from '../log';
-import { getFieldPosition, getPosition } from '../positions';
+import { getPositionSlots } from '../positions';
 import { PILOT_CALLS } from './callTable';
 
 const REPEAT_INTERVAL_SECONDS = 35;
@@ -30,7 +30,7 @@ const formatPilotReport = (shift, aircraft, call) => {
     runway: aircraft.state === 'holding_short' ? INNER_RUNWAY : aircraft.runway,
     ...(isOnGround(aircraft)
       ? { taxiway: aircraft.taxiway }
-      : { position: getPosition(aircraft), ...getFieldPosition(aircraft) }),
+      : getPositionSlots(aircraft)),
   });
 };
 

@@ -9,6 +9,8 @@ import { getDistanceToGo, isCommitted } from '../sequence';
 
 const READBACK_REFERENCE = 'JO 7110.65 2-4-3';
 
+const MIN_ERROR_INTERVAL_SECONDS = 150;
+
 // The time from a wrong readback until the pilot acts on it.
 const CORRECTION_WINDOW_SECONDS = 20;
 
@@ -29,7 +31,9 @@ const findWrongRunway = (aircraft, instructions) => {
   const runway = getParallelRunway(aircraft.runway);
   return {
     kind: 'wrong_runway',
-    correction: [{ ...clearance, slots: { runway: aircraft.runway } }],
+    correction: [
+      { ...clearance, slots: { runway: aircraft.runway }, isCorrection: true },
+    ],
     readback: [{ ...clearance, slots: { runway } }],
   };
 };
@@ -48,11 +52,11 @@ const findOmittedHold = (aircraft, instructions) => {
 
 /**
  * Returns { shift, readback }, where `readback` is `instructions` or, at the
- * scenario's error rate, a wrong version. A pilot errs at most once.
+ * scenario's error rate, a wrong version.
  */
 export const drawReadback = (shift, aircraft, instructions) => {
   const error =
-    !aircraft.hasMisread &&
+    shift.elapsedSeconds >= shift.nextMisreadSeconds &&
     (findWrongRunway(aircraft, instructions) ??
       findOmittedHold(aircraft, instructions));
   if (!error) {
@@ -73,10 +77,10 @@ export const drawReadback = (shift, aircraft, instructions) => {
     isActedOn: false,
   };
   return {
-    shift: updateAircraft(drawn, aircraft.callsign, {
-      readbackError,
-      hasMisread: true,
-    }),
+    shift: {
+      ...updateAircraft(drawn, aircraft.callsign, { readbackError }),
+      nextMisreadSeconds: shift.elapsedSeconds + MIN_ERROR_INTERVAL_SECONDS,
+    },
     readback: error.readback,
   };
 };
@@ -110,19 +114,12 @@ const describeError = (shift, aircraft, title) => ({
 const actOnError = (shift, aircraft) => {
   const { callsign, readbackError } = aircraft;
   const { kind, atSeconds, isActedOn } = readbackError;
-  if (
-    kind === 'omitted_hold' &&
-    isActedOn &&
-    isOnRunway(aircraft, INNER_RUNWAY)
-  ) {
+  const runway = kind === 'wrong_runway' ? aircraft.runway : INNER_RUNWAY;
+  if (isActedOn && isOnRunway(aircraft, runway)) {
     return raiseConflict(
       updateAircraft(shift, callsign, { readbackError: null }),
       [callsign],
-      describeError(
-        shift,
-        aircraft,
-        `entered ${INNER_RUNWAY} with no clearance`,
-      ),
+      describeError(shift, aircraft, `was on ${runway} with no clearance`),
       atSeconds,
     );
   }

@@ -46,7 +46,10 @@ const readBack = (shift, aircraft, { accepted, failure }) => {
 };
 
 const logReply = (shift, aircraft, exchange) => {
-  const { accepted, failure } = exchange;
+  const { accepted, call, failure } = exchange;
+  if (call.isAcknowledgment) {
+    return shift;
+  }
   if (accepted.length === 0) {
     const { template, slots } = failure?.question ?? {
       template: failure ? 'unable, {callsign}' : 'say again for {callsign}',

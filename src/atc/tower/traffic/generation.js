@@ -25,14 +25,21 @@ const addAircraft = (shift, aircraft) => ({
   entryCount: shift.entryCount + 1,
 });
 
+// Intents are drawn without replacement, so every shift has the stated mix.
 const scheduleEntry = (shift, random) => {
-  const { intervalSeconds, intentWeights } = getScenario(shift).traffic;
+  const { intervalSeconds, intentCounts } = getScenario(shift).traffic;
+  const remainingCounts = shift.nextEntry?.remainingCounts ?? {};
+  const counts = Object.values(remainingCounts).some(count => count > 0)
+    ? remainingCounts
+    : intentCounts;
+  const intent = random.pickWeightedItem(
+    Object.keys(counts),
+    key => counts[key],
+  );
   const nextEntry = {
     atSeconds: shift.elapsedSeconds + random.drawInteger(...intervalSeconds),
-    intent: random.pickWeightedItem(
-      Object.keys(intentWeights),
-      intent => intentWeights[intent],
-    ),
+    intent,
+    remainingCounts: { ...counts, [intent]: counts[intent] - 1 },
   };
   return { ...shift, nextEntry, randomState: random.getState() };
 };
@@ -70,6 +77,7 @@ export const addOpeningTraffic = (shift, openingTraffic) => {
   return getScenario(shift).traffic ? scheduleEntry(opened, random) : opened;
 };
 
+// Leaves gaps on the inner runway while a departure needs one.
 const getArrivalRunways = shift => {
   const isDepartureWaiting = shift.aircraft.some(
     ({ leg }) => leg === 'outbound' || leg === 'to_runway',
@@ -98,6 +106,6 @@ export const generateTraffic = shift => {
     ? scheduleEntry(addAircraft(shift, aircraft), random)
     : {
         ...shift,
-        nextEntry: { intent, atSeconds: elapsedSeconds + RETRY_SECONDS },
+        nextEntry: { ...nextEntry, atSeconds: elapsedSeconds + RETRY_SECONDS },
       };
 };

@@ -1,0 +1,85 @@
+import { formatCall } from '../radio/formatCall';
+import { getAdvice } from './advice/suggestedCall';
+import { executeInstructions } from './commands';
+import { describeAircraft } from './display';
+import { canFormat, formatControllerCall } from './log';
+
+const formatModelCall = (shift, aircraft, accepted) => {
+  const obeyed = accepted
+    .filter(({ isFalse }) => !isFalse)
+    .map(({ completed }) => completed)
+    .filter(instruction => canFormat('controller', instruction));
+  const instructions =
+    obeyed.length > 0 ? obeyed : getAdvice(shift, aircraft)?.instructions;
+  return instructions
+    ? formatControllerCall(shift, aircraft, instructions).written
+    : null;
+};
+
+/**
+ * Gathers all that is known about one transmission to one aircraft: the `shift`
+ * and `aircraft` before it, the `heard` text, the `call` read from it, the
+ * result of executeInstructions, the kind of `reply`, and the `modelCall`.
+ */
+export const createExchange = (shift, aircraft, call, heard) => {
+  const execution = executeInstructions(shift, aircraft, call.instructions);
+  const { accepted, failure } = execution;
+  const isUnderstood = accepted.length > 0 || call.isAcknowledgment;
+  return {
+    ...execution,
+    shift,
+    aircraft,
+    call,
+    heard,
+    phrases: accepted.map(({ instruction }) => instruction.phrase),
+    reply: failure?.reply ?? (isUnderstood ? 'readback' : 'say again'),
+    modelCall: formatModelCall(shift, aircraft, accepted),
+  };
+};
+
+/** Returns a faultless call in its short written form, and any other as heard. */
+export const formatLoggedCall = ({ aircraft, call, heard, reply }) => {
+  const { addressee, instructions, wordingErrors } = call;
+  const isFaultless =
+    reply === 'readback' &&
+    addressee.status === 'matched' &&
+    wordingErrors.length === 0 &&
+    instructions.length > 0 &&
+    instructions.every(instruction => canFormat('controller', instruction));
+  if (!isFaultless) {
+    return heard;
+  }
+  const namesFacility = !aircraft.isContacted && /tower/i.test(heard);
+  return formatCall({
+    seat: 'controller',
+    aircraft,
+    callsignForm: addressee.isAbbreviated ? 'abbreviated' : 'full',
+    facility: namesFacility ? 'Tower' : undefined,
+    instructions,
+  }).written;
+};
+
+const isRepeat = ({ aircraft, changes, phrases, reply }) =>
+  reply === 'readback' &&
+  Object.keys(changes).every(field => changes[field] === aircraft[field]) &&
+  phrases.every(phrase => aircraft.obeyedPhrases.includes(phrase));
+
+/** Returns the graded attempt, or null if the call only repeats what is obeyed. */
+export const createAttempt = exchange => {
+  const { accepted, aircraft, call, heard, modelCall, reply } = exchange;
+  const elementScores = {
+    callsign: call.addressee.status === 'matched',
+    instruction:
+      reply === 'readback' && !accepted.some(({ isFalse }) => isFalse),
+  };
+  if (elementScores.instruction && isRepeat(exchange)) {
+    return null;
+  }
+  return {
+    prompt: `${aircraft.callsign}: ${describeAircraft(aircraft)}`,
+    expected: modelCall ?? 'No call needed',
+    heard,
+    elementScores,
+    correct: elementScores.callsign && elementScores.instruction,
+  };
+};
