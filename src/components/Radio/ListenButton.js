@@ -23,6 +23,7 @@ export const ListenButton = ({
   rate,
   compact = false,
   style,
+  onSpeak,
 }) => {
   const { pilotVoice } = useServices();
   const owner = useId();
@@ -42,6 +43,7 @@ export const ListenButton = ({
     pilotVoice.stopAll();
     if (status !== 'speaking') {
       setStatus('speaking');
+      onSpeak?.();
       const options = { rate, owner, cancelOnPause: true };
       const { error } = await pilotVoice.speak(spoken, options);
       setStatus(error === 'voice_unavailable' ? 'failed' : 'idle');

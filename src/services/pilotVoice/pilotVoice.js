@@ -5,29 +5,22 @@ import { createSynthesizer } from './synthesizer';
 export const createPilotVoiceService = libraries => {
   const synthesizer = createSynthesizer(libraries);
   let queue = [];
-  let stopPlayback = null;
   let isPaused = false;
 
   const playNext = () => {
-    if (isPaused || stopPlayback || queue.length === 0) {
+    if (isPaused || synthesizer.isPlaying() || queue.length === 0) {
       return;
     }
-    stopPlayback = synthesizer.playUtterance(queue[0], result => {
-      stopPlayback = null;
+    synthesizer.startPlayback(queue[0], result => {
       queue.shift().resolve(result);
       playNext();
     });
   };
 
-  const interruptPlayback = () => {
-    stopPlayback?.();
-    stopPlayback = null;
-  };
-
   const cancelUtterances = shouldCancel => {
     const cancelled = queue.filter(shouldCancel);
     if (cancelled.includes(queue[0])) {
-      interruptPlayback();
+      synthesizer.stopPlayback();
     }
     queue = queue.filter(utterance => !cancelled.includes(utterance));
     cancelled.forEach(({ resolve }) => resolve(createFailure('cancelled')));
@@ -52,7 +45,7 @@ export const createPilotVoiceService = libraries => {
     /** Silences the queue. resume() repeats the interrupted utterance. */
     pause: () => {
       isPaused = true;
-      interruptPlayback();
+      synthesizer.stopPlayback();
       cancelUtterances(utterance => utterance.cancelOnPause);
     },
 

@@ -16,6 +16,8 @@ const NOVELTY_VOICE_ID = /^com\.apple\.(speech\.synthesis|eloquence)\./;
 const BASE_TIMEOUT_MS = 4000;
 const TIMEOUT_PER_CHARACTER_MS = 130;
 
+const FAILURE = createFailure('voice_unavailable');
+
 const isUsableVoice = voice =>
   voice.language.startsWith('en') &&
   !voice.networkConnectionRequired &&
@@ -27,6 +29,34 @@ const getSortKey = voice => `${voice.language === 'en-US' ? 0 : 1}${voice.id}`;
 /** Plays one utterance at a time through the text-to-speech library. */
 export const createSynthesizer = ({ tts, platform }) => {
   let voices = [];
+  let playback = null;
+
+  const clearPlayback = () => {
+    clearTimeout(playback.timeoutId);
+    playback = null;
+  };
+
+  const endPlayback = (ended, result) => {
+    if (ended === playback) {
+      clearPlayback();
+      ended.onEnd(result);
+    }
+  };
+
+  const subscribeToEnd = (eventName, result) =>
+    tts.addEventListener(eventName, async ({ utteranceId }) => {
+      // The event can arrive before speak() has resolved the utterance id.
+      const current = playback;
+      if (current && utteranceId === (await current.pendingId)) {
+        endPlayback(current, result);
+      }
+    });
+
+  subscribeToEnd('tts-finish', createSuccess());
+  // iOS has no error event, and rejects a listener for it.
+  if (platform.OS === 'android') {
+    subscribeToEnd('tts-error', FAILURE);
+  }
 
   const loadVoices = async () => {
     await tts.getInitStatus();
@@ -49,61 +79,32 @@ export const createSynthesizer = ({ tts, platform }) => {
     await tts.setDefaultRate(SPEECH_RATES[platform.OS][rate], skipTransform);
   };
 
-  /**
-   * Calls onEnd(result) when `utterance` finishes, fails or times out. Returns
-   * a function that stops the playback without calling onEnd.
-   */
-  const playUtterance = (utterance, onEnd) => {
-    const failure = createFailure('voice_unavailable');
-    const subscriptions = [];
-    let isActive = true;
-
-    const releaseResources = () => {
-      isActive = false;
-      clearTimeout(timeoutId);
-      subscriptions.splice(0).forEach(subscription => subscription.remove());
-    };
-
-    const endPlayback = result => {
-      if (isActive) {
-        releaseResources();
-        onEnd(result);
-      }
-    };
-
-    const stopEngine = () => captureResult(() => tts.stop(false));
-
-    const timeoutId = setTimeout(() => {
-      stopEngine();
-      endPlayback(failure);
-    }, BASE_TIMEOUT_MS + utterance.text.length * TIMEOUT_PER_CHARACTER_MS);
-
-    const endOnEvent = (eventName, result) =>
-      subscriptions.push(
-        tts.addEventListener(eventName, async ({ utteranceId }) => {
-          if (utteranceId === (await pendingId)) {
-            endPlayback(result);
-          }
-        }),
-      );
-
-    const startPlayback = async () => {
-      endOnEvent('tts-finish', createSuccess());
-      // iOS has no error event, and rejects a listener for it.
-      if (platform.OS === 'android') {
-        endOnEvent('tts-error', failure);
-      }
-      await configureVoice(utterance);
-      return isActive ? tts.speak(utterance.text) : null;
-    };
-
-    const pendingId = startPlayback().catch(() => endPlayback(failure));
-
-    return () => {
-      releaseResources();
-      stopEngine();
-    };
+  /** Stops the current utterance, if any, without calling its onEnd. */
+  const stopPlayback = () => {
+    if (playback) {
+      clearPlayback();
+      captureResult(() => tts.stop(false), FAILURE.error);
+    }
   };
 
-  return { playUtterance };
+  /** Calls onEnd(result) when `utterance` finishes, fails or times out. */
+  const startPlayback = (utterance, onEnd) => {
+    const started = {
+      onEnd,
+      timeoutId: setTimeout(() => {
+        stopPlayback();
+        onEnd(FAILURE);
+      }, BASE_TIMEOUT_MS + utterance.text.length * TIMEOUT_PER_CHARACTER_MS),
+      pendingId: configureVoice(utterance)
+        .then(() => started === playback && tts.speak(utterance.text))
+        .catch(() => {
+          // The selected voice may have been uninstalled.
+          voices = [];
+          endPlayback(started, FAILURE);
+        }),
+    };
+    playback = started;
+  };
+
+  return { startPlayback, stopPlayback, isPlaying: () => playback !== null };
 };
