@@ -3,6 +3,13 @@ const PIPER = { callsign: 'N935TL', type: 'PA28' };
 const BONANZA = { callsign: 'N57WB', type: 'BE35' };
 const CIRRUS = { callsign: 'N81KD', type: 'SR22' };
 
+const DEPARTING_PIPER = {
+  ...PIPER,
+  intent: 'departure',
+  state: 'holding_short',
+  runway: '27L',
+};
+
 /**
  * A lesson is passed when each aircraft has reached the states in its
  * `objectives`, with no conflict, missed readback or other go-around.
@@ -54,7 +61,7 @@ export const LESSONS = [
     goal: 'Clear the Piper for takeoff and, once it is airborne, hand it to departure.',
     durationMinutes: 2,
     isFullTower: true,
-    openingTraffic: [{ ...PIPER, state: 'holding_short', runway: '27L' }],
+    openingTraffic: [DEPARTING_PIPER],
     objectives: { N935TL: ['handed_departure'] },
   },
   {
@@ -65,7 +72,7 @@ export const LESSONS = [
     durationMinutes: 3,
     isFullTower: true,
     openingTraffic: [
-      { ...PIPER, state: 'holding_short', runway: '27L' },
+      DEPARTING_PIPER,
       {
         ...BONANZA,
         state: 'cleared_land',
@@ -74,8 +81,9 @@ export const LESSONS = [
         isContacted: true,
       },
     ],
-    objectives: { N935TL: ['line_up', 'departing'] },
-    skippedMessage: 'The Piper took off without “line up and wait”.',
+    objectives: { N935TL: ['line_up', 'cleared_takeoff', 'departing'] },
+    skippedMessage:
+      'You cleared the Piper for takeoff without “line up and wait”.',
   },
   {
     id: 'sequencing',

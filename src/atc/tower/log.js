@@ -24,25 +24,24 @@ const getCallsignForm = (shift, aircraft, mayAbbreviate) =>
     ? 'abbreviated'
     : 'full';
 
+// The reader accepts half miles, but the standard wording has whole ones.
+const hasSlotValue = (name, value) =>
+  name === 'distance'
+    ? Number.isInteger(value)
+    : name === 'callsign' || value !== undefined;
+
 const hasRequiredSlots = (nodes, slots) =>
   nodes.every(node =>
     node.type === 'essential'
       ? hasRequiredSlots(node.nodes, slots)
-      : node.type !== 'slot' ||
-        node.name === 'callsign' ||
-        slots[node.name] !== undefined,
+      : node.type !== 'slot' || hasSlotValue(node.name, slots[node.name]),
   );
 
 /** True if `seat` has a template for the instruction, and its slots fill it. */
 export const canFormat = (seat, { phrase, slots }) => {
   const template = PHRASES[phrase][seat];
-  // The reader accepts half miles, but the standard wording has whole ones.
-  const isWholeDistance = Number.isInteger(slots.distance ?? 0);
-  return (
-    template !== null &&
-    isWholeDistance &&
-    hasRequiredSlots(parseTemplate(template), slots)
-  );
+
+  return template !== null && hasRequiredSlots(parseTemplate(template), slots);
 };
 
 /**

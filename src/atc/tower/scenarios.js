@@ -3,14 +3,16 @@ import { EXPECTED_HANDOFFS } from './rubric';
 
 export const DEFAULT_SCENARIO_ID = 'arrivals';
 
-const defineFullTower = intervalSeconds => ({
+const USUAL_INTENT_COUNTS = { departure: 8, touch_and_go: 3, full_stop: 9 };
+
+const defineFullTower = (
+  intervalSeconds,
+  intentCounts = USUAL_INTENT_COUNTS,
+) => ({
   group: 'full',
   isFullTower: true,
   readbackErrorRate: 0.15,
-  traffic: {
-    intervalSeconds,
-    intentCounts: { departure: 8, touch_and_go: 3, full_stop: 9 },
-  },
+  traffic: { intervalSeconds, intentCounts },
 });
 
 const BUSY_TOWER = defineFullTower([50, 80]);
@@ -43,7 +45,12 @@ const SCENARIO_ROWS = [
   },
   {
     id: 'rush',
-    ...defineFullTower([25, 45]),
+    // Departures leave sooner, so more of them fit the limit of six aircraft.
+    ...defineFullTower([25, 45], {
+      departure: 11,
+      touch_and_go: 2,
+      full_stop: 7,
+    }),
     title: 'Rush',
     description: 'Six on frequency, and another waiting to call.',
   },

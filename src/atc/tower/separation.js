@@ -102,6 +102,7 @@ export const SEPARATION_RULES = [
   {
     isViolated: (aircraft, other) =>
       isOverThreshold(aircraft) &&
+      other.leg !== 'crossing' &&
       other.x < aircraft.x &&
       isBlockingRunway(other, aircraft.runway, THRESHOLD_X),
     describe: (aircraft, other) =>

@@ -2,7 +2,7 @@ import { PHRASES } from '../radio/phrases';
 import { isOnGround } from './aircraft';
 
 import { recordEvent } from './debrief';
-import { hasSimilarCallsign, logHint } from './log';
+import { formatControllerCall, hasSimilarCallsign, logHint } from './log';
 
 export const OMITTED_CALLSIGN_MESSAGE =
   'Start with the callsign, so the right pilot answers.';
@@ -46,6 +46,13 @@ const SITUATIONAL_SLIPS = [
     message:
       'No landing clearance while another aircraft is told to line up and wait.',
     reference: 'JO 7110.65 3-9-4',
+    formatRemedy: ({ shift, aircraft, changes }) => {
+      const phrase = changes.clearance
+        ? 'continue_traffic_holding'
+        : 'hold_short';
+      const slots = { runway: changes.runway ?? aircraft.runway };
+      return formatControllerCall(shift, aircraft, [{ phrase, slots }]).written;
+    },
   },
 ];
 
@@ -71,13 +78,14 @@ export const recordSlips = (shift, exchange) => {
     ...SITUATIONAL_SLIPS.filter(({ isPresent }) => isPresent(exchange)),
   ];
   return slips.reduce(
-    (result, { message, correction, reference }) =>
+    (result, { message, correction, reference, formatRemedy }) =>
       recordEvent(logHint(result, callsign, message), {
         kind: 'wording',
         callsign,
         title: message,
         said: heard,
-        shouldSay: modelCall ?? correction ?? callsign,
+        shouldSay:
+          formatRemedy?.(exchange) ?? modelCall ?? correction ?? callsign,
         reference,
       }),
     logOmissionTips(shift, exchange),

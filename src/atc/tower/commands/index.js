@@ -36,33 +36,32 @@ export const getCommandIds = scenarioId =>
       !COMMANDS[id].fullTowerStates,
   );
 
-const findRefusal = (command, aircraft, isFullTower) => {
-  const { states, fullTowerStates, stateHints, arrivalsHint, hint } = command;
-  const { callsign, state } = aircraft;
-  if (states?.includes(state)) {
-    return null;
+const getRefusalHint = ({ stateHints, hint }, aircraft) =>
+  isHandedOff(aircraft)
+    ? `You have already handed ${aircraft.callsign} off.`
+    : stateHints?.[aircraft.state] ?? hint;
+
+const executeCommand = (command, aircraft, slots, shift) => {
+  const { states, fullTowerStates, execute = () => acceptCommand() } = command;
+  if (states?.includes(aircraft.state) || (!states && !fullTowerStates)) {
+    return execute(aircraft, slots, shift);
   }
-  if (fullTowerStates?.includes(state)) {
-    return isFullTower ? null : arrivalsHint ?? FULL_TOWER_HINT;
+  if (!fullTowerStates?.includes(aircraft.state)) {
+    return refuseCommand(getRefusalHint(command, aircraft));
   }
-  if (isHandedOff(aircraft)) {
-    return `You have already handed ${callsign} off.`;
-  }
-  return stateHints?.[state] ?? hint ?? null;
+  const result = execute(aircraft, slots, shift);
+  return shift.isFullTower || result.reply === 'unable'
+    ? result
+    : refuseCommand(command.arrivalsHint ?? FULL_TOWER_HINT);
 };
 
 const executeInstruction = (shift, aircraft, { phrase, slots }) => {
-  const command = COMMANDS[phrase];
-  if (!command) {
-    return ACKNOWLEDGED_PHRASES.includes(phrase)
-      ? acceptCommand()
-      : refuseCommand('That instruction is not used at this tower.');
+  if (phrase in COMMANDS) {
+    return executeCommand(COMMANDS[phrase], aircraft, slots, shift);
   }
-  const refusal = findRefusal(command, aircraft, shift.isFullTower);
-  if (refusal) {
-    return refuseCommand(refusal);
-  }
-  return command.execute?.(aircraft, slots, shift) ?? acceptCommand();
+  return ACKNOWLEDGED_PHRASES.includes(phrase)
+    ? acceptCommand()
+    : refuseCommand('That instruction is not used at this tower.');
 };
 
 // Some instructions depend on others in the same call, in whatever order said.

@@ -23,6 +23,7 @@ export const ARRIVAL_STATES = [
   ...UPWIND_STATES,
 ];
 
+const CLIMBING_OUT = 'It is climbing out. Clear it when it comes back around.';
 const TOO_LATE_TO_CHANGE =
   'Too late to change runway. Land it or send it around.';
 
@@ -62,6 +63,7 @@ const clearForLanding = (aircraft, slots, clearance) => {
 const defineOption = getClearance => ({
   fullTowerStates: [...FINAL_STATES, ...APPROACH_STATES],
   hint: 'That clearance is for an aircraft on its way in to land.',
+  stateHints: { go_around: CLIMBING_OUT, pattern_upwind: CLIMBING_OUT },
   execute: (aircraft, slots) =>
     clearForLanding(aircraft, slots, getClearance(aircraft)),
 });

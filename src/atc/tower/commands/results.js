@@ -2,8 +2,8 @@
 
 /**
  * The pilot obeys. `changes` are applied to the aircraft. In `details`, `slots`
- * complete the instruction, `readbackPhrase` replaces its readback, and `hint`
- * goes to the log.
+ * complete the instruction, `readbackPhrase` replaces its readback, `hint` goes
+ * to the log, and `isFalse` marks the attempt wrong.
  */
 export const acceptCommand = (changes = {}, details = {}) => ({
   reply: 'readback',

@@ -7,7 +7,7 @@ import { formatControllerCall, formatPilotCall, logPilotCall } from '../log';
 import { getPositionSlots } from '../positions';
 import { PILOT_CALLS } from './callTable';
 
-const REPEAT_INTERVAL_SECONDS = 35;
+const REPEAT_INTERVAL_SECONDS = 40;
 const SHORT_FINAL_LEAD_SECONDS = 15;
 const GO_AROUND_LEAD_SECONDS = 40;
 

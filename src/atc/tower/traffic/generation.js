@@ -53,7 +53,7 @@ const drawOpeningTraffic = (shift, random) => {
     { state: 'pattern_downwind', runway, x: random.drawFloat(-1.1, -0.5) },
     { state: 'inbound_ils', runway, x: random.drawFloat(4.8, 5.8) },
     shift.isFullTower
-      ? { state: 'holding_short', runway: INNER_RUNWAY }
+      ? { state: 'holding_short', runway: INNER_RUNWAY, intent: 'departure' }
       : { state: 'landed', runway: random.pickItem(RUNWAY_IDS) },
   ];
 };

@@ -3,7 +3,6 @@ import { createAircraft } from '../aircraft';
 import {
   BASE_X,
   DEPARTURE_TAXIWAY,
-  INNER_RUNWAY,
   PARALLEL_TAXIWAY,
   RUNWAYS,
 } from '../airport';
@@ -20,6 +19,14 @@ const AIRBORNE_PLACEMENTS = {
   final: { leg: 'final', x: 2.5, offsetY: 0 },
   cleared_land: { leg: 'final', x: 1.2, offsetY: 0, clearance: 'full_stop' },
   go_around: { leg: 'upwind', x: -0.5, offsetY: 0 },
+};
+
+const ARRIVAL_GROUND_LEGS = {
+  landed: 'exit',
+  holding_short: 'to_crossing',
+  crossing: 'to_crossing',
+  taxi: 'to_parallel',
+  handed_ground: 'to_parallel',
 };
 
 // Where ground control hands a departure over, east of all arrival routes.
@@ -47,7 +54,6 @@ const placeAtEndOfLeg = fields => {
 
 const placeDeparture = fields => {
   const departure = {
-    intent: 'departure',
     taxiway: DEPARTURE_TAXIWAY,
     ...fields,
   };
@@ -61,16 +67,15 @@ const placeDeparture = fields => {
  * position for its state. Further fields override the defaults.
  */
 export const placeAircraft = (fields, traffic) => {
-  const { state, runway } = fields;
+  const { state, intent } = fields;
   if (state in AIRBORNE_PLACEMENTS) {
     return placeInAir(fields);
   }
-  const isAtExit = ['landed', 'taxi', 'handed_ground'].includes(state);
-  if (!isAtExit && runway === INNER_RUNWAY) {
+  if (intent === 'departure') {
     return placeDeparture(fields);
   }
   return placeAtEndOfLeg({
-    leg: isAtExit ? 'exit' : 'to_crossing',
+    leg: ARRIVAL_GROUND_LEGS[state],
     heading: 180,
     taxiway: selectExit(fields, traffic),
     isCrossingCleared: state === 'crossing',

@@ -1,0 +1,63 @@
+import { spawnSync } from 'node:child_process';
+import { CONTROLLERS } from '../../dev/controllers';
+import { findInvariantViolations } from '../../dev/controllers/invariants';
+import { runShift } from '../../dev/controllers/runShift';
+import { getShiftResult } from '../../src/atc/tower/result';
+import { createShift } from '../../src/atc/tower/shift';
+
+describe.each([
+  ['arrivals', 1, 10],
+  ['arrivals', 2, 10],
+  ['busy', 2, 18],
+  ['busy', 3, 18],
+])('%s with seed %i', (scenarioId, seed, minHandled) => {
+  const getResult = controller =>
+    getShiftResult(
+      runShift(createShift({ seed, scenarioId, minutes: 30 }), controller),
+    );
+
+  test('the expert handles the traffic with no conflict', () => {
+    const { conflicts, handled } = getResult(CONTROLLERS.expert);
+    expect(conflicts).toBe(0);
+    expect(handled).toBeGreaterThanOrEqual(minHandled);
+  });
+
+  test('the careless controller has a conflict', () => {
+    expect(getResult(CONTROLLERS.careless).conflicts).toBeGreaterThan(0);
+  });
+
+  test('random commands break no invariant', () => {
+    expect(findInvariantViolations({ seed, scenarioId, minutes: 10 })).toEqual(
+      [],
+    );
+  });
+});
+
+describe('the shift command', () => {
+  const runCommand = (...options) =>
+    spawnSync(
+      process.execPath,
+      ['-r', 'esbuild-register', 'dev/cli/shift.js', ...options],
+      { encoding: 'utf8' },
+    );
+
+  test('prints the log and then the result as JSON', () => {
+    const lines = runCommand('--minutes', '3', '--level', 'full')
+      .stdout.trim()
+      .split('\n');
+    expect(lines[0]).toMatch(/^00:02 +N\w+ +Niner Tower/);
+    expect(JSON.parse(lines.at(-1))).toMatchObject({
+      handled: expect.any(Number),
+      score: expect.any(Number),
+      conflicts: 0,
+      goArounds: 0,
+    });
+  });
+
+  test('names an invalid option', () => {
+    expect(runCommand('--minutes', 'ten')).toMatchObject({
+      status: 2,
+      stderr: '--minutes must be an integer from 1 to 600\n',
+    });
+  });
+});
