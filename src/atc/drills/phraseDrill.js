@@ -1,5 +1,5 @@
 import { formatCall, formatCallParts } from '../radio/formatCall';
-import { TOPICS } from '../radio/phrases';
+import { PHRASES, TOPICS } from '../radio/phrases';
 import { isRepeatRequest } from '../radio/reader/isRepeatRequest';
 import { collectElementScores } from './elementScores';
 import { createFlightItems } from './flights';
@@ -55,15 +55,6 @@ const createFlightItem = ({ random, options, previousItem }) => {
 
 const isFlight = options => options.exercise === 'flight';
 
-const getPrompt = ({ context, cue, task }) =>
-  [
-    context,
-    cue && cue.speaker !== 'ATIS' && `${cue.speaker}: “${cue.written}.”`,
-    task,
-  ]
-    .filter(Boolean)
-    .join(' ');
-
 /** Items are described in phraseItem.js. */
 export const phraseDrill = {
   createItem: context =>
@@ -75,7 +66,8 @@ export const phraseDrill = {
     isFlight(options)
       ? createFlightItems(options.flight, 0).length
       : options.length,
-  getPrompt,
+  getPrompt: ({ phrase, call }) =>
+    `${PHRASES[phrase].title}, as the ${call.seat}`,
   getModelAnswer: ({ call }) => ({
     ...formatCall(call),
     parts: formatCallParts(call),

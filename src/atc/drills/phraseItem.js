@@ -63,7 +63,7 @@ const createPilotPrompt = (scene, situation) => {
   const { location, pilotNote = '', instructions, broadcast, task } = situation;
   const context = `You are ${location.description}. ${pilotNote}`.trim();
   if (!instructions) {
-    const cue = broadcast ? { speaker: 'ATIS', ...broadcast } : null;
+    const cue = broadcast ? { speaker: 'Weather (ATIS)', ...broadcast } : null;
     return { context, cue, task };
   }
   const cue = {

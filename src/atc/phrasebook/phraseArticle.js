@@ -21,9 +21,9 @@ export const createPhraseArticle = phrase => {
     controller: 'Controller',
     pilot: controller ? 'Pilot’s readback' : 'Pilot',
   };
-  const examples = getSpeakingSeats(situation).map(seat => ({
-    label: labels[seat],
-    ...formatCall(createCall(scene, situation, seat)),
-  }));
+  const examples = getSpeakingSeats(situation).map(seat => {
+    const call = createCall(scene, situation, seat);
+    return { label: labels[seat], call, ...formatCall(call) };
+  });
   return { title, usage, reference, examples };
 };

@@ -28,7 +28,7 @@ const createPhraseArticles = phrases =>
 /**
  * Returns the Phrasebook as [{ id, title, entries }]. An entry is a character,
  * { title, character, pronunciation }, or an article, { title, usage, reference,
- * examples: [{ label, written, spoken }] }. Entry titles are unique.
+ * examples: [{ label, written, spoken, call? }] }. Entry titles are unique.
  */
 export const createSections = () => [
   {

@@ -59,15 +59,12 @@ export const joinFragments = fragments => {
   return { written: joinField('written'), spoken: joinField('spoken') };
 };
 
-export const formatTemplateNodes = (nodes, slots = {}) =>
-  joinFragments(formatNodes(nodes, slots));
-
 /**
  * Returns { written, spoken } for `template`. `slots.callsign`, where the
  * template has it, is a result of formatCallsign.
  */
-export const formatTemplate = (template, slots) =>
-  formatTemplateNodes(parseTemplate(template), slots);
+export const formatTemplate = (template, slots = {}) =>
+  joinFragments(formatNodes(parseTemplate(template), slots));
 
 /**
  * Returns the words, commas and slot values of a call, in order. Each fragment

@@ -72,8 +72,8 @@ export const SLOTS = {
     'long landing',
   ]),
   jet: defineChoice('Traffic', ['Gulfstream', 'Boeing', 'Airbus']),
-  facility: defineChoice('Who you call', ['Ground', 'Tower']),
-  compassPoint: defineChoice('Side of the airport', [
+  facility: defineChoice('Facility', ['Ground', 'Tower']),
+  compassPoint: defineChoice('Direction', [
     'north',
     'northeast',
     'east',

@@ -1,13 +1,23 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RUNWAYS } from '../../atc/tower/airport';
+import { Palette } from '../../theme/Palette';
 import { AirportLayer } from '../Radar/AirportLayer';
 import { GROUND_BOUNDS, GroundLayer } from '../Radar/GroundLayer';
+import { RangeRings } from '../Radar/RangeRings';
 import { Scope } from '../Radar/Scope';
+import { SvgLayer } from '../Radar/SvgLayer';
 import { TrafficLayer } from '../Radar/TrafficLayer';
 import { useTrackAnimation } from './useTrackAnimation';
 
-const AIR_PADDING = 12;
+// On a small map, tags would cover the airport.
+const MIN_LARGE_HEIGHT = 170;
+const SMALL_LAYOUT = { airPadding: 12, symbolSize: 17, hasTags: false };
+const LARGE_LAYOUT = { airPadding: 26, symbolSize: 22, hasTags: true };
+
+// The ground diagram stretches to its Scope, up to this height.
+const MAX_GROUND_HEIGHT = 250;
+const RING_RADII_NM = [3, 6, 9, 12];
 
 const PATTERN_CORNERS = Object.values(RUNWAYS).flatMap(({ legs }) => [
   legs.downwind.from,
@@ -26,47 +36,68 @@ const getAirBounds = ({ aircraft, traffic }) => {
   };
 };
 
-const createTarget = ({ name, ...position }, status) => ({
-  ...position,
-  id: status,
-  status,
-  tagLines: [name],
-});
+const AirLayer = memo(({ projection }) => (
+  <>
+    <SvgLayer projection={projection}>
+      <RangeRings
+        projection={projection}
+        radiiNm={RING_RADII_NM}
+        labeledRadiiNm={[]}
+      />
+    </SvgLayer>
+    <AirportLayer projection={projection} />
+  </>
+));
 
-const MapTraffic = ({ projection, map }) => {
+const MapTraffic = ({ projection, map, layout }) => {
   const position = useTrackAnimation(map.track, map.aircraft);
   const targets = [
-    createTarget({ ...map.aircraft, ...position }, 'controlled'),
-  ];
-  if (map.traffic) {
-    targets.push(createTarget(map.traffic, 'traffic'));
-  }
+    { ...map.aircraft, ...position, status: 'controlled' },
+    ...(map.traffic ? [{ ...map.traffic, status: 'traffic' }] : []),
+  ].map(({ name, ...target }) => ({
+    ...target,
+    id: name,
+    tagLines: layout.hasTags ? [name] : undefined,
+  }));
   return (
-    <TrafficLayer projection={projection} targets={targets} symbolSize={18} />
+    <TrafficLayer
+      projection={projection}
+      targets={targets}
+      symbolSize={layout.symbolSize}
+    />
   );
 };
 
-/** `map` is a phrase item's map. */
-export const MiniMap = memo(({ map }) => {
-  const FixedLayer = map.isOnGround ? GroundLayer : AirportLayer;
+/** Fills its parent, whose height is `height`. `map` is a phrase item's map. */
+export const MiniMap = memo(({ map, height }) => {
+  const { isOnGround } = map;
+  const layout = height < MIN_LARGE_HEIGHT ? SMALL_LAYOUT : LARGE_LAYOUT;
+  const FixedLayer = isOnGround ? GroundLayer : AirLayer;
   return (
-    <Scope
-      label={`Map: ${map.aircraft.name} is ${map.description}`}
-      bounds={map.isOnGround ? GROUND_BOUNDS : getAirBounds(map)}
-      padding={map.isOnGround ? 0 : AIR_PADDING}
-      stretch={map.isOnGround}
-      style={styles.map}
-    >
-      {projection => (
-        <>
-          <FixedLayer projection={projection} />
-          <MapTraffic projection={projection} map={map} />
-        </>
-      )}
-    </Scope>
+    <View style={[StyleSheet.absoluteFill, styles.frame]}>
+      <Scope
+        label={`Map: ${map.aircraft.name} is ${map.description}`}
+        bounds={isOnGround ? GROUND_BOUNDS : getAirBounds(map)}
+        padding={isOnGround ? 0 : layout.airPadding}
+        stretch={isOnGround}
+        style={[styles.scope, isOnGround && styles.groundScope]}
+      >
+        {projection => (
+          <>
+            <FixedLayer projection={projection} />
+            <MapTraffic projection={projection} map={map} layout={layout} />
+          </>
+        )}
+      </Scope>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  map: { flex: 1, minHeight: 72 },
+  frame: {
+    justifyContent: 'center',
+    backgroundColor: Palette.radar.background,
+  },
+  scope: { flex: 1 },
+  groundScope: { maxHeight: MAX_GROUND_HEIGHT },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCallsign } from '../../atc/radio/callsigns';
 import { Card } from '../common/Card';
@@ -5,6 +6,9 @@ import { Text } from '../common/Text';
 import { CueBubble } from './CueBubble';
 import { MiniMap } from './MiniMap';
 
+const MIN_MAP_HEIGHT = 80;
+
+/** The map takes the height that the text leaves, and is omitted if illegible. */
 export const PhrasePrompt = ({
   item,
   options,
@@ -16,10 +20,24 @@ export const PhrasePrompt = ({
   const { call, context, cue, task, map } = item;
   const isByEar = call.seat === 'pilot' && options.byEar !== 'off';
   const textVariant = isCompact ? 'bodySmall' : 'body';
+  const [mapHeight, setMapHeight] = useState(0);
+  const showsMap = mapHeight >= MIN_MAP_HEIGHT;
+  const centeredBody = { transform: [{ translateY: -mapHeight / 2 }] };
   return (
     <Card style={styles.card}>
-      <MiniMap map={map} />
-      <View style={[styles.body, isCompact && styles.compactBody]}>
+      <View
+        style={styles.map}
+        onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
+      >
+        {showsMap && <MiniMap map={map} height={mapHeight} />}
+      </View>
+      <View
+        style={[
+          styles.body,
+          isCompact && styles.compactBody,
+          !showsMap && centeredBody,
+        ]}
+      >
         <View style={styles.header}>
           <Text variant="kicker" tone="accent">
             {`${task ? 'Speak' : 'Answer'} as the ${call.seat}`}
@@ -54,6 +72,7 @@ export const PhrasePrompt = ({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
+  map: { flex: 1 },
   body: { gap: 8, padding: 14 },
   compactBody: { gap: 4, paddingHorizontal: 12, paddingVertical: 8 },
   header: {

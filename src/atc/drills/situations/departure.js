@@ -1,6 +1,5 @@
 import { padNumber } from '../../../utils/format';
 import { FREQUENCIES, RUNWAY_HEADING, RUNWAYS } from '../../tower/airport';
-import { DEPARTURE_REQUEST } from './ground';
 import {
   locateBeforeRunway,
   locateClimbingOut,
@@ -18,7 +17,10 @@ const createDepartureCall = ({ random, runway }) =>
         location: locateBeforeRunway(runway, 'B'),
         request: 'runway {runway} at {taxiway}, ready for departure',
       }
-    : { location: locateBeforeRunway(runway), request: DEPARTURE_REQUEST };
+    : {
+        location: locateBeforeRunway(runway),
+        request: 'holding short of runway {runway}, ready for departure',
+      };
 
 export const DEPARTURE_SITUATIONS = {
   cleared_for_takeoff: scene => {

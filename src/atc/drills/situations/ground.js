@@ -13,9 +13,6 @@ import {
   locateTaxiingOut,
 } from './locations';
 
-export const DEPARTURE_REQUEST =
-  'holding short of runway {runway}, ready for departure';
-
 /** Adds a hold-short instruction when the route meets the inner runway. */
 const protectInnerRunway = (runway, situation) =>
   runway === INNER_RUNWAY
@@ -33,7 +30,7 @@ export const GROUND_SITUATIONS = {
   hold_short: ({ runway, trafficName }) => ({
     location: locateBeforeRunway(runway),
     isFirstContact: true,
-    request: DEPARTURE_REQUEST,
+    request: 'runway {runway}, ready for departure',
     task: `A ${trafficName} is about to land there. Keep this aircraft behind the runway’s line.`,
     instructions: { hold_short: { runway } },
   }),

@@ -29,7 +29,7 @@ export const LANDING_SITUATIONS = {
     location: locateOnFinal(runway, random.drawInteger(3, 5)),
     traffic: locateLinedUp(runway),
     request: FULL_STOP_REQUEST,
-    task: `A ${trafficName} is stuck on ${runway}. Move this arrival to ${parallelRunway}, and give it permission to touch down there.`,
+    task: `A ${trafficName} is stuck on ${runway}. Move this arrival to ${parallelRunway}, and let it land there.`,
     instructions: {
       change_runway: { runway: parallelRunway },
       cleared_to_land: { runway: parallelRunway },

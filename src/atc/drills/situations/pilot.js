@@ -62,7 +62,7 @@ export const PILOT_SITUATIONS = {
     location: locateBeforeRunway(scene.runway),
     isFirstContact: true,
     broadcast: createAtisBroadcast(scene),
-    task: 'Call Niner Tower: who and where you are, that you want to stay in the pattern, and the ATIS letter.',
+    task: 'Call Niner Tower with your callsign, runway and ATIS letter. Ask to stay in the pattern.',
     reply: {
       call_facility: { facility: 'Tower' },
       located_holding_short: { runway: scene.runway },

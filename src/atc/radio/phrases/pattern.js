@@ -1,21 +1,11 @@
 export const PATTERN_PHRASES = {
-  follow_traffic: {
-    title: 'Number two, follow',
+  enter_downwind: {
+    title: 'Enter downwind',
     usage:
-      'Gives a pilot their turn in the landing order, and the aircraft to stay behind: what it is, then where it is.',
-    controller:
-      'number {sequence}, follow [(the|a)] {type} (on|) [a] {position}',
-    pilot: '[number {sequence},] traffic in sight',
-    reference: 'JO 7110.65 3-8-1',
-  },
-  parallel_traffic: {
-    title: 'Traffic landing the parallel',
-    usage:
-      'Points out an aircraft that is landing on the runway alongside, so that it surprises nobody.',
-    controller:
-      'traffic, [a] {type} (on|) [a] {position}, landing (runway {runway}|the parallel runway)',
-    pilot: 'traffic in sight',
-    reference: 'JO 7110.65 3-8-1',
+      'Brings an arrival in on downwind, the leg flown beside the runway, opposite to the landing direction. Left or right is the way the pilot turns.',
+    controller: 'enter [a] {side} downwind, [for] runway {runway}',
+    pilot: '[(enter|entering)] {side} downwind [for] <runway {runway}>',
+    reference: 'AIM 4-3-2',
   },
   enter_base: {
     title: 'Enter base',
@@ -24,14 +14,6 @@ export const PATTERN_PHRASES = {
     controller: 'enter [a] {side} base, [for] runway {runway}',
     pilot: '[(enter|entering)] {side} base [for] <runway {runway}>',
     reference: 'JO 7110.65 3-10-1',
-  },
-  enter_downwind: {
-    title: 'Enter downwind',
-    usage:
-      'Brings an arrival in on downwind, the leg flown beside the runway, opposite to the landing direction. Left or right is the way the pilot turns.',
-    controller: 'enter [a] {side} downwind, [for] runway {runway}',
-    pilot: '[(enter|entering)] {side} downwind [for] <runway {runway}>',
-    reference: 'AIM 4-3-2',
   },
   make_straight_in: {
     title: 'Make straight-in',
@@ -49,6 +31,24 @@ export const PATTERN_PHRASES = {
       '(make right traffic|right traffic approved) [, runway {runway}]',
     pilot: '[(make|making)] right traffic [runway {runway}]',
     reference: 'JO 7110.65 3-10-1',
+  },
+  follow_traffic: {
+    title: 'Number two, follow',
+    usage:
+      'Gives a pilot their turn in the landing order, and the aircraft to stay behind: what it is, then where it is.',
+    controller:
+      'number {sequence}, follow [(the|a)] {type} (on|) [a] {position}',
+    pilot: '[number {sequence},] traffic in sight',
+    reference: 'JO 7110.65 3-8-1',
+  },
+  parallel_traffic: {
+    title: 'Traffic landing the parallel',
+    usage:
+      'Points out an aircraft that is landing on the runway alongside, so that it surprises nobody.',
+    controller:
+      'traffic, [a] {type} (on|) [a] {position}, landing (runway {runway}|the parallel runway)',
+    pilot: 'traffic in sight',
+    reference: 'JO 7110.65 3-8-1',
   },
   extend_downwind: {
     title: 'Extend downwind',

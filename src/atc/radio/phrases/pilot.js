@@ -51,14 +51,6 @@ export const PILOT_PHRASES = {
     'Position inbound',
     '<{distance} [to the] {compassPoint}> [of the (airport|field)] [, [at] {altitude}]',
   ),
-  located_midfield: {
-    ...defineLocation(
-      'Position report',
-      '{callsign}, [on] <(midfield [{side}] downwind|[{side}] downwind [midfield]|midfield)> [, [for] runway {runway}]',
-    ),
-    usage:
-      'Made when you reach the point that the tower told you to report. Midfield is level with the middle of the runway.',
-  },
   request_taxi: defineRequest({
     title: 'Ready to taxi',
     usage:
@@ -91,6 +83,14 @@ export const PILOT_PHRASES = {
       '<(inbound for landing|inbound to land|[inbound] [for] [a] full stop|[(request|requesting)] landing|inbound)>',
     reference: 'AIM 4-3-2',
   }),
+  located_midfield: {
+    ...defineLocation(
+      'Position report',
+      '{callsign}, [on] <(midfield [{side}] downwind|[{side}] downwind [midfield]|midfield)> [, [for] runway {runway}]',
+    ),
+    usage:
+      'Made when you reach the point that the tower told you to report. Midfield is level with the middle of the runway.',
+  },
   request_touch_and_go: defineRequest({
     title: 'Request a touch-and-go',
     usage:
