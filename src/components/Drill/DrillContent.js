@@ -5,22 +5,26 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Metrics } from '../../theme/Metrics';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
 import { DRILL_VIEWS } from './drillViews';
 import { ResultCard } from './ResultCard';
 
-// Below this window height, at a font scale of 1, the cards beside a tall
-// prompt use less space.
-const MIN_REGULAR_HEIGHT = 760;
+const MIN_REGULAR_HEIGHT = 750;
+
+const useIsShortScreen = () => {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return (height - top - bottom) / fontScale < MIN_REGULAR_HEIGHT;
+};
 
 /** The area between header and controls. `drill` is the value of useDrill. */
 export const DrillContent = ({ drill, mode, learnMode, options }) => {
-  const { height, fontScale } = useWindowDimensions();
-  const { Prompt, Answer, Detail, hasTallPrompt } = DRILL_VIEWS[mode];
+  const { Prompt, Answer, Detail } = DRILL_VIEWS[mode];
   const { item, result, modelAnswer, isAnswered, pushToTalk } = drill;
-  const isDense = hasTallPrompt && height / fontScale < MIN_REGULAR_HEIGHT;
+  const isDense = useIsShortScreen();
   const showsAnswer = learnMode || isAnswered;
   const scrollView = useRef(null);
   // The words to say are last, so any overflow hides the top of the prompt.

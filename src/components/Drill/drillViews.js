@@ -47,12 +47,10 @@ export const DRILL_VIEWS = {
     Prompt: TrafficPrompt,
     Answer: AnswerCard,
     Detail: TrafficDetail,
-    hasTallPrompt: true,
   },
   phrase: {
     Prompt: PhrasePrompt,
     Answer: AnswerCard,
     Detail: PhraseDetail,
-    hasTallPrompt: true,
   },
 };

@@ -33,3 +33,13 @@ test('finds an element regardless of order, case and commas', () => {
 test('ignores an element that is absent from the model answer', () => {
   expect(markFailedWords('hold short', [['roger', false]])).toBe('hold short');
 });
+
+test('marks a failed element inside a correct one', () => {
+  const elements = [
+    ['turn left at Charlie', true],
+    ['Charlie', false],
+  ];
+  expect(markFailedWords('turn left at Charlie', elements)).toBe(
+    'turn left at CHARLIE',
+  );
+});
