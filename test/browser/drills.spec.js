@@ -1,0 +1,111 @@
+import { LETTERS } from '../../src/atc/radio/alphabet';
+import {
+  expect,
+  expectAccessible,
+  openApp,
+  setPanelField,
+  speakLine,
+  test,
+} from './fixtures';
+
+const clickControl = (page, role, name) =>
+  page.getByRole(role, { name, exact: true }).click();
+
+const openIntro = async (page, title) => {
+  await openApp(page, { access: true });
+  await clickControl(page, 'button', new RegExp(`^${title},`));
+};
+
+const getAnswerParts = async page => {
+  const parts = page.getByTestId('drill-content').getByTestId('answer-part');
+  await expect(parts.first()).toBeVisible();
+  return parts.allTextContents();
+};
+
+const getTalkButtonBox = page =>
+  page.getByRole('button', { name: 'Hold to talk' }).boundingBox();
+
+const expectNoOverflow = page =>
+  expect
+    .poll(() =>
+      page
+        .getByTestId('drill-content')
+        .evaluate(element => element.scrollHeight - element.clientHeight),
+    )
+    .toBe(0);
+
+test('"Practise these" replays the missed letters of a session', async ({
+  page,
+}) => {
+  await openIntro(page, 'Phonetic alphabet');
+  await clickControl(page, 'radio', 'Practice');
+  await clickControl(page, 'button', 'Start');
+  const prompt = page.getByTestId('drill-prompt');
+  const missedLetters = [];
+  for (let itemNumber = 1; itemNumber <= 10; itemNumber += 1) {
+    const letter = await prompt.textContent();
+    if (itemNumber % 4 === 0) {
+      missedLetters.push(letter);
+      await speakLine(page, 'Peter');
+      await expectNoOverflow(page);
+    } else {
+      await speakLine(page, LETTERS[letter].word);
+    }
+    await clickControl(page, 'button', /^(Next|Finish)$/);
+  }
+  await expect(page.getByText('2 missed')).toBeVisible();
+
+  await clickControl(page, 'button', 'Practise these');
+  await expect(page.getByText('1/2')).toBeVisible();
+  await expectAccessible(page);
+  for (const letter of missedLetters) {
+    await expect(prompt).toHaveText(letter);
+    await speakLine(page, LETTERS[letter].word);
+    await clickControl(page, 'button', /^(Next|Finish)$/);
+  }
+  await clickControl(page, 'button', 'Home');
+  await expect(
+    page.getByRole('button', { name: /^Phonetic alphabet,.*80%/ }),
+  ).toBeVisible();
+});
+
+test('a callsign result marks the wrong token, and the talk button stays in position', async ({
+  page,
+}) => {
+  await openIntro(page, 'Callsigns');
+  await clickControl(page, 'button', 'Start');
+  const parts = await getAnswerParts(page);
+  await expectAccessible(page);
+  const initialBox = await getTalkButtonBox(page);
+
+  await speakLine(page, [...parts.slice(0, -1), 'Peter'].join(' '));
+  await expect(page.getByLabel(/: correct$/)).toHaveCount(parts.length - 1);
+  await expect(page.getByLabel(`wrong, say ${parts.at(-1)}`)).toBeVisible();
+  await expectNoOverflow(page);
+  await expectAccessible(page);
+  expect(await getTalkButtonBox(page)).toEqual(initialBox);
+});
+
+test('a full traffic call fits the screen in Learn, with a banner and with a result', async ({
+  page,
+}) => {
+  await openIntro(page, 'Traffic calls');
+  await clickControl(page, 'radio', /^Full/);
+  await clickControl(page, 'button', 'Start');
+  const parts = await getAnswerParts(page);
+  await expectNoOverflow(page);
+
+  await speakLine(page, parts.slice(0, -1).join(' '));
+  await expect(page.getByLabel(/: correct$/)).toHaveCount(5);
+  await expect(page.getByLabel(/^Altitude: missing/)).toBeVisible();
+  await expectNoOverflow(page);
+  await expectAccessible(page);
+
+  await clickControl(page, 'button', 'Next');
+  await setPanelField(page, 'Microphone permission', 'Denied');
+  await expect(
+    page.getByRole('button', { name: 'Open settings' }),
+  ).toBeVisible();
+  await expectNoOverflow(page);
+  await expectAccessible(page);
+});

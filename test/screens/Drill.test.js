@@ -1,0 +1,176 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressButton, renderApp, startMode } from '../app/renderApp';
+import {
+  advanceTime,
+  pressTalkButton,
+  releaseTalkButton,
+  speakLine,
+} from '../fakes/talkButton';
+
+jest.useFakeTimers();
+
+const RETRY_OFFER = 'Misheard? Say it again';
+const CALLSIGN_ITEM = { type: null, characters: '472CP' };
+// The target crosses the nose: 12 o'clock at first, 2 o'clock at the end.
+const TRAFFIC_ITEM = {
+  callForm: 'short',
+  aircraft: { callsign: 'N472CP', type: 'C172' },
+  ownHeading: 360,
+  target: {
+    type: 'PA28',
+    altitudeFt: 2500,
+    heading: 90,
+    bearing: 6,
+    distanceNm: 2,
+  },
+};
+
+const startDrill = async (title, item, { choices, ...appOptions } = {}) => {
+  const content = { createDrillItem: () => item };
+  const { dependencies, services } = await renderApp({
+    content,
+    ...appOptions,
+  });
+  await startMode(title, choices);
+  return {
+    ...dependencies,
+    sayLine: text => speakLine(dependencies.voice, text),
+    readRecord: async key => {
+      await act(services.records.syncRecords);
+      return JSON.parse(await dependencies.storage.getItem(key))?.data;
+    },
+    getLetterStat: () => services.records.getProgress().letterStats.Q,
+  };
+};
+
+const startAlphabet = options =>
+  startDrill('Phonetic alphabet', { letter: 'Q' }, options);
+
+describe('counting answers', () => {
+  test('a repeat after a wrong answer is graded but not counted', async () => {
+    const { sayLine, getLetterStat } = await startAlphabet();
+    await sayLine('Kilo');
+    await sayLine('Quebec');
+    expect(screen.getByText('Correct')).toBeOnTheScreen();
+    expect(screen.getByText('Not counted')).toBeOnTheScreen();
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 0 });
+  });
+
+  test('the answer after a garbled one replaces it', async () => {
+    const { sayLine, getLetterStat } = await startAlphabet();
+    await sayLine('banana');
+    expect(screen.getByText(RETRY_OFFER)).toBeOnTheScreen();
+    await sayLine('Quebec');
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 1 });
+    expect(screen.getByLabelText('1 correct in a row')).toBeOnTheScreen();
+  });
+
+  test('the retry is offered once for an item', async () => {
+    const { sayLine, getLetterStat } = await startAlphabet();
+    await sayLine('banana');
+    await sayLine('banana');
+    expect(screen.queryByText(RETRY_OFFER)).toBeNull();
+    await sayLine('Quebec');
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 0 });
+  });
+
+  test('a transcript of fillers is not graded', async () => {
+    const { sayLine, getLetterStat } = await startAlphabet();
+    await sayLine('um uh');
+    expect(screen.getByText("Didn't catch that")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+    expect(getLetterStat()).toBeUndefined();
+  });
+
+  test('"Show answer" counts as a miss', async () => {
+    const { getLetterStat } = await startAlphabet();
+    expect(screen.queryByText('Quebec')).toBeNull();
+    await pressButton('Show answer');
+    expect(screen.getByText('Quebec')).toBeOnTheScreen();
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 0 });
+  });
+});
+
+test('a screen reader hears the verdict last', async () => {
+  const { sayLine } = await startAlphabet();
+  await sayLine('Kilo');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Wrong\..*Quebec/),
+  );
+});
+
+test('leaving early abandons the session only after confirmation', async () => {
+  const { readRecord } = await startAlphabet();
+  await pressButton('Close');
+  await pressButton('Keep going');
+  expect(await readRecord('@sessions')).toMatchObject([{ status: 'active' }]);
+  await pressButton('Close');
+  await pressButton('Leave');
+  expect(await readRecord('@sessions')).toMatchObject([
+    { status: 'abandoned' },
+  ]);
+});
+
+test('without recognition, Learn runs to its summary by reading and listening', async () => {
+  const { tts } = await startAlphabet({ modelStatus: 'unsupported' });
+  await pressButton('Use Learn instead');
+  expect(screen.getByText('keh-BECK')).toBeOnTheScreen();
+  await pressButton('Listen');
+  expect(tts.spokenTexts).toHaveLength(1);
+  for (let itemNumber = 1; itemNumber < 10; itemNumber += 1) {
+    await pressButton('Next');
+  }
+  await pressButton('Finish');
+  expect(screen.getByText(/^Session complete/)).toBeOnTheScreen();
+});
+
+test('callsign tokens are highlighted from partial results', async () => {
+  const { voice } = await startDrill('Callsigns', CALLSIGN_ITEM);
+  await pressTalkButton();
+  await act(async () => voice.emitPartial('November 47'));
+  const tokens = screen.getAllByTestId('heard-token');
+  expect(tokens.map(token => token.props.children)).toEqual(['N', '4', '7']);
+});
+
+test('a pilot\'s "say again" repeats the cue and is not graded', async () => {
+  const { dependencies } = await renderApp({
+    content: { createSeed: () => 1 },
+  });
+  await startMode('Phraseology', ['Practice', 'Whole flight']);
+  const [cue] = dependencies.tts.spokenTexts;
+  await speakLine(dependencies.voice, 'say again');
+  expect(dependencies.tts.spokenTexts).toEqual([cue, cue]);
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+describe('the moving traffic target', () => {
+  test('stops on Listen, so the answer does not change while it is spoken', async () => {
+    await startDrill('Traffic calls', TRAFFIC_ITEM, { choices: ['Learn'] });
+    await pressButton('Listen');
+    await advanceTime(90000);
+    expect(screen.getByText("twelve o'clock")).toBeOnTheScreen();
+  });
+
+  test('is graded at its position after the wait', async () => {
+    const { sayLine } = await startDrill('Traffic calls', TRAFFIC_ITEM);
+    await advanceTime(90000);
+    await sayLine("traffic twelve o'clock two miles eastbound Piper");
+    expect(
+      screen.getByLabelText("Clock: wrong, say two o'clock"),
+    ).toBeOnTheScreen();
+  });
+
+  test('is graded at its position at the press, not at the release', async () => {
+    const { voice } = await startDrill('Traffic calls', TRAFFIC_ITEM);
+    const text = "traffic twelve o'clock two miles eastbound Piper";
+    await pressTalkButton();
+    await act(async () => voice.emitPartial(text));
+    await advanceTime(14000);
+    await releaseTalkButton();
+    await act(async () => voice.emitFinal(text));
+    expect(
+      screen.getByText(/Charlie Papa, traffic, twelve o'clock/),
+    ).toBeOnTheScreen();
+  });
+});
