@@ -11,7 +11,7 @@ const waitForDuration = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Emits `text` word by word as partial results, and whole on stop(). */
-const startTextSession = (text, events) => {
+const startTextSession = ({ text, onSent }, events) => {
   const words = text.split(/\s+/);
   let wordCount = 0;
   const abort = () => clearInterval(intervalId);
@@ -27,6 +27,7 @@ const startTextSession = (text, events) => {
     abort,
     stop: () => {
       abort();
+      onSent?.();
       events.emitResults([text]);
     },
   };
@@ -34,39 +35,39 @@ const startTextSession = (text, events) => {
 
 /** A recognizer whose input is the text of the "What you say" box. */
 export const createTypedSpeech = () => {
-  let transmittedText = null;
-  let lastTransmission = Promise.resolve();
-  let takeDraft = () => '';
+  let transmission = null;
+  let queue = Promise.resolve();
+  let getDraft = null;
 
   const holdTalkButton = async text => {
     const button = findTalkButton();
     if (!button) {
       return false;
     }
-    transmittedText = text;
+    transmission = { text };
     pressTalkButton(button);
     await waitForDuration(HOLD_DURATION_MS);
     releaseTalkButton(button);
     await waitForDuration(0);
-    transmittedText = null;
+    transmission = null;
     return true;
   };
 
   return {
     /** Holds the talk button and says `text`. Resolves false without a button. */
     transmitText: text => {
-      lastTransmission = lastTransmission.then(() => holdTalkButton(text));
-      return lastTransmission;
+      queue = queue.then(() => holdTalkButton(text));
+      return queue;
     },
 
-    isTransmitting: () => transmittedText !== null,
+    isTransmitting: () => transmission !== null,
 
-    /** `callback` supplies the text when the visitor holds the button by hand. */
+    /** `callback` returns { text, onSent } when the button is held by hand. */
     setDraftSource: callback => {
-      takeDraft = callback;
+      getDraft = callback;
     },
 
     startSession: events =>
-      startTextSession(transmittedText ?? takeDraft(), events),
+      startTextSession(transmission ?? getDraft(), events),
   };
 };

@@ -29,6 +29,7 @@ export const createBrowserVoice = (settings, typedSpeech) => {
 
     start: async (locale, { contextualStrings }) => {
       const { speechSource, languagePack } = settings.getValues();
+      sessionId += 1;
       const events = createSessionEvents(sessionId);
       const usesMicrophone =
         speechSource === 'microphone' &&

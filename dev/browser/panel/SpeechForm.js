@@ -8,33 +8,33 @@ const NO_TEXT_MESSAGE =
 export const SpeechForm = ({ typedSpeech }) => {
   const formRef = useRef(null);
   const inputRef = useRef(null);
-  const [message, setMessage] = useState('');
+  // An object, so that a repeated message scrolls into view again.
+  const [notice, setNotice] = useState(null);
   const [pendingCount, setPendingCount] = useState(0);
 
   useEffect(() => {
     typedSpeech.setDraftSource(() => {
       const text = inputRef.current.value.trim();
-      formRef.current.reset();
-      setMessage(text ? '' : NO_TEXT_MESSAGE);
-      return text;
+      setNotice(text ? null : { message: NO_TEXT_MESSAGE });
+      return { text, onSent: () => formRef.current.reset() };
     });
   }, [typedSpeech]);
 
   useEffect(() => {
-    if (message) {
+    if (notice) {
       formRef.current.scrollIntoView({ block: 'nearest' });
     }
-  }, [message]);
+  }, [notice]);
 
   const handleSubmit = async event => {
     event.preventDefault();
     const text = inputRef.current.value.trim();
     formRef.current.reset();
-    setMessage('');
+    setNotice(null);
     setPendingCount(count => count + 1);
     if (!(await typedSpeech.transmitText(text))) {
       inputRef.current.value = text;
-      setMessage(NO_BUTTON_MESSAGE);
+      setNotice({ message: NO_BUTTON_MESSAGE });
     }
     setPendingCount(count => count - 1);
   };
@@ -52,8 +52,8 @@ export const SpeechForm = ({ typedSpeech }) => {
         autoComplete="off"
         spellCheck={false}
       />
-      <p role="status">{message}</p>
-      {!message && (
+      <p role="status">{notice?.message}</p>
+      {!notice && (
         <p className="wide-only">
           In a drill or a shift, Enter holds the talk button and says these
           words for you.

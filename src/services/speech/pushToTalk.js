@@ -109,7 +109,10 @@ export const createPushToTalk = (
       capture.queuedOptions = null;
     } else if (isHeld() && capture.isTap) {
       endCapture(createFailure('too_short'));
-    } else if (isHeld()) {
+    } else if (status === 'opening') {
+      // The session has received no audio, so it has no result to wait for.
+      deliverTranscript(null);
+    } else if (status === 'listening') {
       setStatus('finishing');
       startTimeout(() => deliverTranscript(null), FINAL_RESULT_TIMEOUT_MS);
       recognizer.requestFinalResult();

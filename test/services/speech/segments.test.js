@@ -90,6 +90,16 @@ describe('an Android session that ends while the button is held', () => {
     ]);
   });
 
+  test('is delivered at once by a release that precedes the restart', async () => {
+    const { voice, outcomes, holdButton, releaseButton } =
+      createHarness('android');
+    await holdButton();
+    voice.emitsStart = false;
+    voice.emitFinal('Papa');
+    await releaseButton();
+    expect(outcomes).toEqual(['Papa']);
+  });
+
   test('keeps a word that is repeated across the pause', async () => {
     const { voice, outcomes, releaseButton } = await holdThroughPause('Papa');
     await releaseButton();

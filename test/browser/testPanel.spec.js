@@ -1,0 +1,97 @@
+import { LETTERS } from '../../src/atc/radio/alphabet';
+import { installFakeWebSpeech } from '../fakes/fakeWebSpeech';
+import {
+  expect,
+  expectAccessible,
+  openApp,
+  setPanelField,
+  speakLine,
+  test,
+} from './fixtures';
+
+const WIDE_VIEWPORT = { width: 1280, height: 800 };
+const HOLD_OPTIONS = { delay: 600 };
+
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Opens the alphabet in Learn, and returns the first answer. */
+const startAlphabet = async page => {
+  await openApp(page);
+  await getButton(page, /^Phonetic alphabet,/).click();
+  await getButton(page, 'Start').click();
+  return LETTERS[await page.getByTestId('drill-prompt').textContent()].word;
+};
+
+test('a visitor who holds the button is shown how to answer', async ({
+  page,
+}) => {
+  const answer = await startAlphabet(page);
+  await getButton(page, 'Hold to talk').click(HOLD_OPTIONS);
+  await expect(page.getByText(/Type your answer in this box/)).toBeInViewport();
+
+  await speakLine(page, answer);
+  await expect(page.getByText('Correct', { exact: true })).toBeVisible();
+});
+
+test('the Space key holds the talk button for one transmission', async ({
+  page,
+}) => {
+  const answer = await startAlphabet(page);
+  await page.getByLabel('What you say').fill(answer);
+  const talkButton = getButton(page, 'Hold to talk');
+  await talkButton.press('Space', HOLD_OPTIONS);
+
+  await expect(page.getByText('Correct', { exact: true })).toBeVisible();
+  expect(await talkButton.textContent()).toBe('Hold to talk');
+});
+
+test('"Open settings" unfolds the panel at the permission', async ({
+  page,
+}) => {
+  await startAlphabet(page);
+  await setPanelField(page, 'Microphone permission', 'Denied');
+  await expect(getButton(page, 'Hold to talk')).toBeDisabled();
+  await getButton(page, 'Open settings').click();
+  await expect(page.getByLabel('Microphone permission')).toBeInViewport();
+  await expectAccessible(page);
+
+  await setPanelField(page, 'Microphone permission', 'Granted');
+  await expect(getButton(page, 'Hold to talk')).toBeEnabled();
+});
+
+test.describe('with the Web Speech API', () => {
+  test.use({ viewport: WIDE_VIEWPORT });
+
+  test('recognition and voices are local', async ({ page }) => {
+    await page.addInitScript(installFakeWebSpeech, {
+      transcript: 'Peter',
+      canProcessLocally: true,
+    });
+    await startAlphabet(page);
+    await getButton(page, /^Install the language pack/).click();
+    await getButton(page, 'Listen').click();
+    await getButton(page, 'Hold to talk').click(HOLD_OPTIONS);
+
+    await expect(
+      page.getByText('Peter', { exact: true }).first(),
+    ).toBeVisible();
+    expect(await page.evaluate(() => window.speechLog)).toEqual({
+      recognitions: [{ processLocally: true }],
+      voiceNames: ['Local'],
+    });
+  });
+
+  test('a network recognizer is never started', async ({ page }) => {
+    await page.addInitScript(installFakeWebSpeech, {
+      canProcessLocally: false,
+    });
+    await startAlphabet(page);
+    await getButton(page, 'Hold to talk').click(HOLD_OPTIONS);
+
+    await expect(page.getByText(/no on-device recogniser/)).toBeVisible();
+    expect(await page.evaluate(() => window.speechLog.recognitions)).toEqual(
+      [],
+    );
+  });
+});
