@@ -73,10 +73,11 @@ const getModelAnswer = item => {
 };
 
 const gradeAnswer = (item, transcript, strictness) => {
-  const { clock, distance, direction, type, altitude } = getAdvisorySlots(item);
+  const { clock, direction, type, altitude } = getAdvisorySlots(item);
   const expected = {
     clock,
-    distanceNm: distance,
+    // Rounded, so that floating-point error cannot decide a borderline answer.
+    distanceNm: Number(item.target.distanceNm.toFixed(1)),
     direction,
     type,
     altitudeFt: altitude,

@@ -51,7 +51,6 @@ export const DrillContent = ({ drill, mode, learnMode, options }) => {
           repeatCount={drill.repeatCount}
           isTalking={pushToTalk.status !== 'idle'}
           isAnswered={isAnswered}
-          hasResult={result !== null}
           isCompact={showsAnswer || !pushToTalk.isEnabled}
           showsAnswer={showsAnswer}
         />

@@ -1,11 +1,13 @@
 import { memo } from 'react';
-import { Circle, Line, Path } from 'react-native-svg';
+import { Circle, G, Line, Path } from 'react-native-svg';
 import { SCOPE_RANGE_NM } from '../../atc/drills/trafficTarget';
 import { movePoint, ORIGIN } from '../../atc/geometry';
+import { DIRECTIONS } from '../../atc/radio/slots';
 import {
   CLOCK_POSITIONS,
   DEGREES_PER_HOUR,
   DEGREES_PER_OCTANT,
+  getDirection,
 } from '../../atc/radio/trafficPosition';
 import { Palette } from '../../theme/Palette';
 import { MapLabel } from '../Radar/MapLabel';
@@ -18,6 +20,7 @@ export const LABEL_RING_WIDTH = 19;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const RING_RADII_NM = [1, 2, 3, 4, 5, 6];
 const LABELED_RADII_NM = [2, 4, 6];
+const ANSWER_COLOR = Palette.radar.aircraft.traffic;
 const TICK_LENGTH = 7;
 const LABEL_OFFSET = 11;
 
@@ -26,33 +29,27 @@ const getRimPoint = (projection, screenBearing, offsetPixels = 0) => {
   return projection.projectPoint(movePoint(ORIGIN, screenBearing, radiusNm));
 };
 
-const ClockTicks = ({ projection }) =>
-  CLOCK_POSITIONS.map(hour => {
-    const start = getRimPoint(projection, hour * DEGREES_PER_HOUR);
-    const end = getRimPoint(projection, hour * DEGREES_PER_HOUR, -TICK_LENGTH);
-    return (
-      <Line
-        key={hour}
-        x1={start.x}
-        y1={start.y}
-        x2={end.x}
-        y2={end.y}
-        stroke={Palette.radar.label}
-        strokeWidth={hour % 3 === 0 ? 2 : 1}
-      />
-    );
-  });
+const RadialLine = ({ start, end, ...props }) => (
+  <Line x1={start.x} y1={start.y} x2={end.x} y2={end.y} {...props} />
+);
 
-const ClockNumerals = ({ projection, highlightedHour }) =>
+const ClockTicks = ({ projection }) =>
+  CLOCK_POSITIONS.map(hour => (
+    <RadialLine
+      key={hour}
+      start={getRimPoint(projection, hour * DEGREES_PER_HOUR)}
+      end={getRimPoint(projection, hour * DEGREES_PER_HOUR, -TICK_LENGTH)}
+      stroke={Palette.radar.label}
+      strokeWidth={hour % 3 === 0 ? 2 : 1}
+    />
+  ));
+
+const ClockNumerals = ({ projection, answerHour }) =>
   CLOCK_POSITIONS.map(hour => (
     <MapLabel
       key={hour}
       {...getRimPoint(projection, hour * DEGREES_PER_HOUR, LABEL_OFFSET)}
-      color={
-        hour === highlightedHour
-          ? Palette.radar.aircraft.traffic
-          : Palette.accent.base
-      }
+      color={hour === answerHour ? ANSWER_COLOR : Palette.accent.base}
       fontSize={12}
     >
       {String(hour)}
@@ -67,31 +64,50 @@ const ClockSector = ({ projection, hour }) => {
   return (
     <Path
       d={`M${center.x} ${center.y} L${start.x} ${start.y} A${radius} ${radius} 0 0 1 ${end.x} ${end.y} Z`}
-      fill={Palette.radar.aircraft.traffic}
+      fill={ANSWER_COLOR}
       fillOpacity={0.09}
     />
   );
 };
 
-const CompassRose = ({ projection, ownHeading, offsetPixels }) =>
-  COMPASS_POINTS.map((name, index) => (
-    <MapLabel
-      key={name}
-      {...getRimPoint(
-        projection,
-        index * DEGREES_PER_OCTANT - ownHeading,
-        offsetPixels,
-      )}
-      color={name.length === 1 ? Palette.text.primary : Palette.text.secondary}
-      fontSize={name.length === 1 ? 13 : 11}
-    >
-      {name}
-    </MapLabel>
-  ));
+// An off-center arrow can aim at the wrong compass label. Its parallel through
+// the center aims at the right one.
+const DirectionGuide = ({ projection, screenHeading }) => (
+  <RadialLine
+    start={projection.projectPoint(ORIGIN)}
+    end={getRimPoint(projection, screenHeading)}
+    stroke={ANSWER_COLOR}
+    strokeOpacity={0.6}
+    strokeDasharray="2 4"
+  />
+);
 
-/** The fixed layer of the traffic scope: rings, clock face and compass rose. */
+const CompassRose = ({ projection, ownHeading, answerHeading, offsetPixels }) =>
+  COMPASS_POINTS.map((name, index) => {
+    const isCardinal = name.length === 1;
+    const isAnswer =
+      answerHeading !== undefined &&
+      getDirection(answerHeading) === DIRECTIONS[index];
+    const color = isCardinal ? Palette.text.primary : Palette.text.secondary;
+    const screenBearing = index * DEGREES_PER_OCTANT - ownHeading;
+    return (
+      <MapLabel
+        key={name}
+        {...getRimPoint(projection, screenBearing, offsetPixels)}
+        color={isAnswer ? ANSWER_COLOR : color}
+        fontSize={isCardinal ? 13 : 11}
+      >
+        {name}
+      </MapLabel>
+    );
+  });
+
+/**
+ * The fixed layer of the traffic scope: rings, clock face and compass rose.
+ * The optional `answerHour` and `answerHeading` are highlighted.
+ */
 export const ScopeFace = memo(
-  ({ projection, ownHeading, highlightedHour, showsNumerals }) => {
+  ({ projection, ownHeading, answerHour, answerHeading, showsNumerals }) => {
     const center = projection.projectPoint(ORIGIN);
     return (
       <SvgLayer projection={projection}>
@@ -101,24 +117,28 @@ export const ScopeFace = memo(
           r={SCOPE_RANGE_NM * projection.pixelsPerNm}
           fill={Palette.radar.background}
         />
-        {highlightedHour && (
-          <ClockSector projection={projection} hour={highlightedHour} />
-        )}
         <RangeRings
           projection={projection}
           radiiNm={RING_RADII_NM}
           labeledRadiiNm={LABELED_RADII_NM}
         />
+        {answerHour && (
+          <G>
+            <ClockSector projection={projection} hour={answerHour} />
+            <DirectionGuide
+              projection={projection}
+              screenHeading={answerHeading - ownHeading}
+            />
+          </G>
+        )}
         <ClockTicks projection={projection} />
         {showsNumerals && (
-          <ClockNumerals
-            projection={projection}
-            highlightedHour={highlightedHour}
-          />
+          <ClockNumerals projection={projection} answerHour={answerHour} />
         )}
         <CompassRose
           projection={projection}
           ownHeading={ownHeading}
+          answerHeading={answerHeading}
           offsetPixels={LABEL_OFFSET + (showsNumerals ? LABEL_RING_WIDTH : 0)}
         />
       </SvgLayer>

@@ -17,7 +17,11 @@ export const TrafficPrompt = ({
   useAnnouncement(describeScope(initialItem));
   return (
     <>
-      <TrafficScope item={item} showsClock={showsAnswer} style={styles.scope} />
+      <TrafficScope
+        item={item}
+        showsAnswer={showsAnswer}
+        style={styles.scope}
+      />
       {!isAnswered && !showsAnswer && (
         <View style={styles.instruction}>
           <Text variant="kicker" tone="accent" centered>

@@ -36,7 +36,7 @@ export const describeScope = ({ aircraft, ownHeading, target }) => {
     `Radar. ${
       formatCallsign(aircraft, 'full').written
     } is heading ${ownHeading}.`,
-    `A ${target.type} is ${position}, ${Math.round(
+    `Traffic: ${target.type}, ${position}, ${Math.round(
       target.distanceNm,
     )} miles away,`,
     `heading ${target.heading || 360} at ${
@@ -45,8 +45,12 @@ export const describeScope = ({ aircraft, ownHeading, target }) => {
   ].join(' ');
 };
 
-const ScopeLayers = ({ projection, item, showsClock, showsNumerals }) => {
+const ScopeLayers = ({ projection, item, showsAnswer, showsNumerals }) => {
   const { ownHeading, target } = item;
+  const answerProps = {
+    answerHour: getClockPosition(target.bearing, ownHeading),
+    answerHeading: target.heading,
+  };
   const symbolSize = clampValue(
     Math.round(projection.pixelsPerNm),
     MIN_SYMBOL_SIZE,
@@ -57,9 +61,7 @@ const ScopeLayers = ({ projection, item, showsClock, showsNumerals }) => {
       <ScopeFace
         projection={projection}
         ownHeading={ownHeading}
-        highlightedHour={
-          showsClock ? getClockPosition(target.bearing, ownHeading) : null
-        }
+        {...(showsAnswer && answerProps)}
         showsNumerals={showsNumerals}
       />
       <Sweep projection={projection} radiusNm={SCOPE_RANGE_NM} />
@@ -91,12 +93,12 @@ const OwnAircraftReadout = memo(({ aircraft, ownHeading }) => (
 ));
 
 /**
- * The heading-up radar picture of a traffic item. `showsClock` shades the
- * target's clock position and, where the height allows, numbers the hours.
+ * The heading-up radar picture of a traffic item. `showsAnswer` highlights the
+ * clock position and direction and, where the height allows, numbers the hours.
  */
-export const TrafficScope = memo(({ item, showsClock, style }) => {
+export const TrafficScope = memo(({ item, showsAnswer, style }) => {
   const [isTall, setIsTall] = useState(true);
-  const showsNumerals = showsClock && isTall;
+  const showsNumerals = showsAnswer && isTall;
   const handleLayout = ({ nativeEvent: { layout } }) =>
     setIsTall(layout.height >= MIN_NUMERALS_HEIGHT);
   return (
@@ -111,7 +113,7 @@ export const TrafficScope = memo(({ item, showsClock, style }) => {
           <ScopeLayers
             projection={projection}
             item={item}
-            showsClock={showsClock}
+            showsAnswer={showsAnswer}
             showsNumerals={showsNumerals}
           />
         )}

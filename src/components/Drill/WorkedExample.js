@@ -25,7 +25,7 @@ export const WorkedExample = memo(({ mode }) => {
         </Text>
       </View>
       {trafficItem && (
-        <TrafficScope item={trafficItem} showsClock style={styles.scope} />
+        <TrafficScope item={trafficItem} showsAnswer style={styles.scope} />
       )}
       <AnswerParts parts={parts} />
       <ListenButton spoken={parts.map(part => part.spoken).join(', ')} />

@@ -82,7 +82,7 @@ export const WORKED_EXAMPLES = {
     getParts: () => DRILLS.traffic.getModelAnswer(TRAFFIC_ITEM).parts,
     notes: [
       'Each ring is one mile.',
-      'Direction is where the arrow points. Read it off the compass around the edge: north is not always up.',
+      'Direction is where the traffic is going. Picture its arrow starting from the centre, like the dotted line, and read the compass. North is not always up.',
       'The tag gives type and hundreds of feet. C172 is a Cessna, PA28 a Piper, BE35 a Bonanza, SR22 a Cirrus and M20 a Mooney.',
     ],
   },

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   getAdvisorySlots,
   trafficDrill,
@@ -58,5 +59,28 @@ test('draws a weak clock position more than twice as often as the average', () =
 test('never draws a clock position twice in succession', () => {
   expect(clocks.filter((clock, index) => clock === clocks[index - 1])).toEqual(
     [],
+  );
+});
+
+test('the distance tolerance applies to the unrounded distance', () => {
+  const item = { ...ITEM, target: { ...ITEM.target, distanceNm: 4.4 } };
+  expect(scoreText(item, SHORT_CALL).distance).toBe(false);
+});
+
+test('the model answer passes wherever the target has moved', () => {
+  const options = { callForm: 'full' };
+  fc.assert(
+    fc.property(fc.integer(), fc.nat(120), (seed, seconds) => {
+      const [initialItem] = generateItems(trafficDrill, {
+        count: 1,
+        seed,
+        options,
+      });
+      const item = trafficDrill.motion.moveItem(initialItem, seconds);
+      const { spoken } = trafficDrill.getModelAnswer(item);
+      expect(gradeText(trafficDrill, item, spoken, 'strict').correct).toBe(
+        true,
+      );
+    }),
   );
 });
