@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { addSeconds } from 'date-fns/addSeconds';
 import { setHours } from 'date-fns/setHours';
+import { MODE_ORDER } from '../src/atc/progress/sessions';
 import { createRandom } from '../src/atc/random';
 import { createRecordsService } from '../src/services/records/recordsService';
 import { createAttemptPools } from './sampleAttempts';
 
 const SEED = 7110;
-const MODES = ['alphabet', 'callsign', 'traffic', 'phrase', 'tower'];
 const ATTEMPTS_PER_SESSION = 20;
 const SESSIONS_PER_DAY = 2;
 const ATTEMPTS_PER_MONTH = 1040;
@@ -32,12 +32,12 @@ const getStartTime = (now, remainingSessionCount) => {
 /** Harder modes appear, and accuracy rises, as `fraction` goes from 0 to 1. */
 const planSession = (fraction, random) => {
   const highestIndex = Math.min(
-    MODES.length - 1,
-    Math.floor(fraction * 2 * MODES.length),
+    MODE_ORDER.length - 1,
+    Math.floor(fraction * 2 * MODE_ORDER.length),
   );
   const modeIndex = random.drawInteger(0, highestIndex);
   return {
-    mode: MODES[modeIndex],
+    mode: MODE_ORDER[modeIndex],
     accuracy:
       INITIAL_ACCURACY +
       ACCURACY_GAIN * fraction -
@@ -72,7 +72,7 @@ export const loadSampleHistory = async ({
   const now = clock.getNow();
   const random = createRandom(SEED);
   const poolsByMode = new Map(
-    MODES.map(mode => [mode, createAttemptPools(mode, random)]),
+    MODE_ORDER.map(mode => [mode, createAttemptPools(mode, random)]),
   );
   const sessionCount = Math.ceil(attemptCount / ATTEMPTS_PER_SESSION);
   let simulatedTime = now;

@@ -1,11 +1,16 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useServices } from './ServicesContext';
 import { useRecordValue } from './useRecordValue';
 
 const ProgressContext = createContext(null);
 
 export const ProgressProvider = ({ children }) => {
-  const progress = useRecordValue(useServices().records.getProgress);
+  const { appState, records } = useServices();
+  const progress = useRecordValue(records.getProgress);
+
+  // Retries a failed read or write when the app leaves or enters the foreground.
+  useEffect(() => appState.subscribe(records.syncRecords), [appState, records]);
+
   return (
     progress && <ProgressContext value={progress}>{children}</ProgressContext>
   );

@@ -1,7 +1,6 @@
-import { getOverallAccuracy } from './sessions';
+import { getOverallAccuracy, MODE_ORDER } from './sessions';
 import { getWeakestElements } from './weakestElements';
 
-const MODE_ORDER = ['alphabet', 'callsign', 'traffic', 'phrase', 'tower'];
 const PASSING_ACCURACY = 0.8;
 const SAMPLE_SESSION_COUNT = 3;
 

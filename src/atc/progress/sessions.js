@@ -1,3 +1,12 @@
+/** The values of a session's `mode`, from basic to advanced. */
+export const MODE_ORDER = [
+  'alphabet',
+  'callsign',
+  'traffic',
+  'phrase',
+  'tower',
+];
+
 export const RECENT_SESSION_COUNT = 30;
 
 export const createSession = ({

@@ -23,7 +23,7 @@ const getElementLabel = key => {
     case 'digit':
       return `Number ${value}`;
     case 'clock':
-      return `${value} o'clock`;
+      return `${value} o’clock`;
     default:
       return PHRASES[value]?.title;
   }

@@ -4,11 +4,11 @@ import { Banner } from '../common/Banner';
 
 const NOTICES = {
   write_failed: {
-    title: "Couldn't save your progress",
+    title: 'Couldn’t save your progress',
     message: 'Your phone may be full. Free some space before you close Niner.',
   },
   read_failed: {
-    title: "Couldn't read some saved data",
+    title: 'Couldn’t read some saved data',
     message: 'Nothing has been erased. New results join it once it opens.',
   },
   newer_version: {

@@ -1,6 +1,6 @@
-import { createSuccess } from '../result';
+import { captureResult, createSuccess } from '../result';
 import { readEnvelope, writeEnvelope } from './envelope';
-import { getPageKey, PAGE_SIZE, readPages } from './pages';
+import { getPageKey, PAGE_SIZE } from './pages';
 import { createListSanitizer } from './sanitizers';
 import { eventSchema } from './schemas';
 
@@ -22,17 +22,7 @@ export const createJournal = storage => {
       getPageKey(JOURNAL_KEY, index),
     );
 
-  const readEvents = async () => {
-    const head = await readEnvelope(storage, JOURNAL_KEY, JOURNAL_TYPE);
-    if (!head.success) {
-      return head;
-    }
-    pageCount = head.data.envelope.pageCount;
-    const pages = await readPages(storage, listPageKeys(), JOURNAL_TYPE);
-    return pages.success
-      ? createSuccess([...pages.data, ...head.data.envelope.data])
-      : pages;
-  };
+  const readPage = key => readEnvelope(storage, key, JOURNAL_TYPE);
 
   /** `events` must start with the events that are already in the journal. */
   const writeEvents = async events => {
@@ -55,6 +45,29 @@ export const createJournal = storage => {
     for (const pageKey of pageKeys) {
       await storage.removeItem(pageKey);
     }
+  };
+
+  /** Resolves a result with { events, wasRepaired }. */
+  const readEvents = async () => {
+    const head = await readPage(JOURNAL_KEY);
+    if (!head.success) {
+      return head;
+    }
+    pageCount = head.data.envelope.pageCount;
+    const pages = [...(await Promise.all(listPageKeys().map(readPage))), head];
+    const failure = pages.find(({ success }) => !success);
+    if (failure) {
+      return failure;
+    }
+    if (pages.some(({ data }) => data.wasRepaired)) {
+      // A record whose last event is missing would apply the others twice.
+      return captureResult(async () => {
+        await deleteEvents();
+        return { events: [], wasRepaired: true };
+      }, 'write_failed');
+    }
+    const events = pages.flatMap(({ data }) => data.envelope.data);
+    return createSuccess({ events, wasRepaired: false });
   };
 
   return { readEvents, writeEvents, deleteEvents };

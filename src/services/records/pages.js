@@ -1,5 +1,4 @@
-import { captureResult, createSuccess } from '../result';
-import { readEnvelope, writeEnvelope } from './envelope';
+import { writeEnvelope } from './envelope';
 
 export const PAGE_SIZE = 50;
 
@@ -23,34 +22,4 @@ export const writeFullPages = async (storage, key, envelope) => {
     pageCount += 1;
   }
   return { ...envelope, pageCount, data };
-};
-
-/** Resolves a result with the concatenated items of the lists under `keys`. */
-export const readPages = async (storage, keys, recordType) => {
-  const items = [];
-  for (const key of keys) {
-    const result = await readEnvelope(storage, key, recordType);
-    if (!result.success) {
-      return result;
-    }
-    items.push(...result.data.envelope.data);
-  }
-  return createSuccess(items);
-};
-
-/** Resolves a result with every stored item of a paged list, oldest first. */
-export const readPagedList = async (storage, recordType) => {
-  const allKeys = await captureResult(
-    () => storage.getAllKeys(),
-    'read_failed',
-  );
-  if (!allKeys.success) {
-    return allKeys;
-  }
-  const pageKeyPattern = new RegExp(`^${recordType.key}_(\\d+)$`);
-  const getPageIndex = key => Number(key.match(pageKeyPattern)[1]);
-  const pageKeys = allKeys.data
-    .filter(key => pageKeyPattern.test(key))
-    .sort((first, second) => getPageIndex(first) - getPageIndex(second));
-  return readPages(storage, [...pageKeys, recordType.key], recordType);
 };

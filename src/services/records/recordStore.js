@@ -8,7 +8,7 @@ import { RECORD_TYPES } from './recordTypes';
  * changed record with the id of its last event, and then deletes the journal. An
  * interrupted save is completed at the next launch, with no event applied twice.
  */
-export const createRecordStore = ({ storage, onChange }) => {
+export const createRecordStore = ({ storage, onLoad, onChange }) => {
   const journal = createJournal(storage);
   const recordsByName = Object.fromEntries(
     Object.entries(RECORD_TYPES).map(([name, recordType]) => [
@@ -28,22 +28,18 @@ export const createRecordStore = ({ storage, onChange }) => {
     const result = await journal.readEvents();
     if (result.success) {
       isJournalLoaded = true;
-      events = [...result.data, ...events];
+      events = [...result.data.events, ...events];
       records.forEach(record => record.revertToStored());
     }
-    return result;
-  };
-
-  const loadRecord = async record => {
-    const result = await record.loadEnvelope();
-    hasRepairNotice ||= result.success && result.data.wasRepaired;
     return result;
   };
 
   const loadUnreadValues = () =>
     Promise.all([
       ...(isJournalLoaded ? [] : [loadJournal()]),
-      ...records.filter(record => !record.isLoaded()).map(loadRecord),
+      ...records
+        .filter(record => !record.isLoaded())
+        .map(record => record.loadEnvelope()),
     ]);
 
   const saveEvents = async () => {
@@ -63,6 +59,11 @@ export const createRecordStore = ({ storage, onChange }) => {
   const runSync = async () => {
     isSyncQueued = false;
     const loadResults = await loadUnreadValues();
+    const hasLoaded = loadResults.some(({ success }) => success);
+    if (hasLoaded) {
+      hasRepairNotice ||= loadResults.some(({ data }) => data?.wasRepaired);
+      onLoad();
+    }
     const saveResult =
       isJournalLoaded && events.length > 0
         ? await captureResult(saveEvents, 'write_failed')
@@ -70,7 +71,7 @@ export const createRecordStore = ({ storage, onChange }) => {
     const result =
       [saveResult, ...loadResults].find(({ success }) => !success) ??
       createSuccess();
-    const hasChanged = loadResults.length > 0 || result.error !== syncError;
+    const hasChanged = hasLoaded || result.error !== syncError;
     syncError = result.error;
     if (hasChanged) {
       onChange();

@@ -46,10 +46,8 @@ export const createRecordsService = ({ storage, clock }) => {
 
   const store = createRecordStore({
     storage,
-    onChange: () => {
-      abandonOrphanedSessions();
-      notifyListeners();
-    },
+    onLoad: () => abandonOrphanedSessions(),
+    onChange: notifyListeners,
   });
 
   const dispatchEvent = (type, fields) => {
@@ -63,13 +61,15 @@ export const createRecordsService = ({ storage, clock }) => {
   const { abandonOrphanedSessions, deleteProgress, ...sessionActions } =
     createSessionActions({ getData: store.getData, dispatchEvent, clock });
 
-  // The second pass retries a failed read and saves what the first one dispatched.
-  const syncTwice = () => store.syncRecords().then(store.syncRecords);
+  const syncWithRetry = async () => {
+    const result = await store.syncRecords();
+    return result.success ? result : store.syncRecords();
+  };
 
   return {
     ...sessionActions,
     loadRecords: async () => {
-      const result = await syncTwice();
+      const result = await syncWithRetry();
       isReady = true;
       notifyListeners();
       return result;
@@ -91,7 +91,7 @@ export const createRecordsService = ({ storage, clock }) => {
     getProgress: createProgressSelector(store.getData),
     resetProgress: () => {
       deleteProgress();
-      return syncTwice();
+      return syncWithRetry();
     },
   };
 };

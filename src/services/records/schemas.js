@@ -1,9 +1,10 @@
 import * as v from 'valibot';
+import { MODE_ORDER } from '../../atc/progress/sessions';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
 const localDate = v.pipe(v.string(), v.isoDate());
-const mode = v.picklist(['alphabet', 'callsign', 'traffic', 'phrase', 'tower']);
+const mode = v.picklist(MODE_ORDER);
 
 export const settingsSchema = v.object({
   haptics: v.boolean(),

@@ -1,0 +1,46 @@
+import { expect, expectAccessible, openApp, test } from './fixtures';
+
+const openProgress = page =>
+  page.getByRole('tab', { name: 'Progress' }).click();
+
+test('the empty Progress tab leads to the alphabet', async ({ page }) => {
+  await openApp(page);
+  await openProgress(page);
+  await expect(page.getByText('Complete a session to see stats')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Start with the alphabet' }).click();
+  await expect(page.getByRole('radio', { name: 'Learn' })).toBeChecked();
+});
+
+test('Progress shows letters, charts, weakest elements and achievements', async ({
+  page,
+}) => {
+  await openApp(page, { access: true });
+  const reload = page.waitForEvent('load');
+  await page.getByText('Load sample history').dispatchEvent('click');
+  await reload;
+  await openProgress(page);
+
+  await expect(
+    page.getByRole('img', { name: /^Quebec: \d+ of \d+ right$/ }),
+  ).toBeVisible();
+  await expect(page.getByRole('img', { name: /accuracy over/ })).toHaveCount(5);
+  await expect(
+    page.getByText('Weakest', { exact: true }).first(),
+  ).toBeVisible();
+  await expect(page.getByText('6/7 days')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('a damaged record shows a notice that can be dismissed', async ({
+  page,
+}) => {
+  await page.addInitScript(() => localStorage.setItem('@attempts', '{'));
+  await openApp(page);
+  await expect(page.getByText('Some saved data was damaged')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(page.getByText('Some saved data was damaged')).toBeHidden();
+});
