@@ -43,6 +43,7 @@ test.each([
   ],
   ['extend_downwind', 'extend downwind, tower will call your base'],
   ['turn_base', 'turn base leg now'],
+  ['turn_base', 'turn right base'],
   ['turn_base', 'runway 27 right, base approved'],
   ['cleared_for_the_option', 'runway 27 right, option approved'],
   ['unable_option', 'unable option, make a full stop'],

@@ -82,11 +82,11 @@ export const PATTERN_SITUATIONS = {
     task: `Its usual turn would cut off the ${trafficName} on final. Keep it flying along this leg.`,
     instructions: { extend_downwind: {} },
   }),
-  turn_base: ({ runway, trafficName }) => ({
+  turn_base: ({ runway, side, trafficName }) => ({
     location: locateOnDownwind(runway, EXTENDED_DOWNWIND_X),
     traffic: locateOnFinal(runway, 1),
     task: `You kept it there for a ${trafficName}, which has now passed. Start it on the next leg.`,
-    instructions: { turn_base: {} },
+    instructions: { turn_base: { side } },
   }),
   make_short_approach: ({ runway, trafficName }) => ({
     location: locateOnDownwind(runway),

@@ -62,7 +62,8 @@ export const PATTERN_PHRASES = {
     title: 'Turn base',
     usage:
       'Ends an extended downwind: the pilot turns toward the final approach now. “Base approved” also allows the turn.',
-    controller: '(turn base [leg] [now]|[runway {runway}] base approved)',
+    controller:
+      '(turn base [leg] [now]|turn {side} base [leg] [now]|[runway {runway}] base approved)',
     pilot: '(turning|turn) base',
     reference: 'JO 7110.65 3-1-9',
   },

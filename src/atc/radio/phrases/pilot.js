@@ -80,7 +80,7 @@ export const PILOT_PHRASES = {
     usage:
       'Your first call to the tower on the way in, made about 15 miles out after listening to the ATIS. Stay outside its airspace until the tower answers with your callsign.',
     pilot:
-      '<(inbound for landing|inbound to land|[inbound] [for] [a] full stop|[(request|requesting)] landing|inbound)>',
+      '<(inbound for landing|[inbound] to land|[inbound] [for] [a] full stop|[(request|requesting)] landing|inbound)>',
     reference: 'AIM 4-3-2',
   }),
   located_midfield: {

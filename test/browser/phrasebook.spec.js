@@ -1,0 +1,62 @@
+import { expect, expectAccessible, openApp, test } from './fixtures';
+
+const openPhrasebook = async (page, options) => {
+  await openApp(page, options);
+  await page.getByRole('tab', { name: 'Phrasebook' }).click();
+  await expect(page.getByText('AL-fah')).toBeVisible();
+};
+
+test('a phrase has its example, readback and FAA paragraph', async ({
+  page,
+}) => {
+  await openPhrasebook(page, { access: true });
+  await page.getByRole('radio', { name: 'Landing' }).click();
+
+  const article = page
+    .getByRole('heading', { name: 'Cleared to land' })
+    .locator('..');
+  await expect(article).toContainText(
+    'Cessna two Charlie Papa, runway two seven right',
+  );
+  await expect(article).toContainText(
+    'Cleared to land runway two seven right, Cessna two Charlie Papa',
+  );
+  await expect(article).toContainText('JO 7110.65 3-10-5');
+  await expectAccessible(page);
+});
+
+test('the list follows the search text', async ({ page }) => {
+  await openPhrasebook(page, { access: true });
+  await page.getByRole('searchbox').fill('Wake Turbulance!');
+
+  await expect(
+    page.getByRole('heading', { name: 'Caution wake turbulence' }),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('helicopter');
+  await expect(page.getByRole('heading', { name: 'No match' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await expect(page.getByText('AL-fah')).toBeVisible();
+});
+
+test('without access, only the alphabet opens', async ({ page }) => {
+  await openPhrasebook(page);
+  const lockedArticle = page.getByRole('heading', { name: 'Hold short' });
+
+  await page.getByRole('radio', { name: 'Ground' }).click();
+  await expect(page.getByText('This section is locked')).toBeVisible();
+  await expect(lockedArticle).toHaveCount(0);
+  await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('hold short');
+  await expect(page.getByText('No match in the alphabet')).toBeVisible();
+  await expect(lockedArticle).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'See plans' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Buy lifetime access' }),
+  ).toBeVisible();
+});

@@ -1,0 +1,74 @@
+import { expect, expectAccessible, openApp, speakLine, test } from './fixtures';
+
+const startPhraseology = async (page, choices) => {
+  await openApp(page, { access: true });
+  await page.getByRole('button', { name: /^Phraseology,/ }).click();
+  for (const name of choices) {
+    await page.getByRole('radio', { name, exact: true }).click();
+  }
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+};
+
+const speakModelAnswer = async page => {
+  const parts = await page
+    .getByTestId('drill-content')
+    .getByTestId('answer-part')
+    .allTextContents();
+  await speakLine(page, parts.join(', '));
+  await expect(page.getByText('Correct', { exact: true })).toBeVisible();
+};
+
+const completeSession = async (page, itemCount, checkItem) => {
+  for (let itemNumber = 1; itemNumber <= itemCount; itemNumber += 1) {
+    await expect(page.getByText(`${itemNumber}/${itemCount}`)).toBeVisible();
+    await checkItem(itemNumber);
+    await speakModelAnswer(page);
+    await page.getByRole('button', { name: /^(Next|Finish)$/ }).click();
+  }
+  await expect(
+    page.getByRole('heading', { name: /Session complete/ }),
+  ).toBeVisible();
+};
+
+test("a session from the controller's seat ends in its summary", async ({
+  page,
+}) => {
+  await startPhraseology(page, ['Learn', 'Controller']);
+  await completeSession(page, 10, () =>
+    expect(page.getByText('Speak as the controller')).toBeVisible(),
+  );
+});
+
+test('an arrival runs from the ATIS to the taxi to parking', async ({
+  page,
+}) => {
+  const expectedLocations = [
+    /miles northwest/,
+    /miles northwest/,
+    /midfield right downwind/,
+    /on right downwind/,
+    /one mile final/,
+    /after landing on 27R/,
+    /between the runways/,
+    /just off 27L/,
+    /just off 27L/,
+  ];
+  await page.setViewportSize({ width: 430, height: 932 });
+  await startPhraseology(page, ['Learn', 'Whole flight', 'Arrival']);
+  await expect(page.getByText(/^Niner Airport information/)).toBeVisible();
+  await expectAccessible(page);
+  await completeSession(page, expectedLocations.length, itemNumber =>
+    expect(
+      page.getByRole('img', { name: expectedLocations[itemNumber - 1] }),
+    ).toBeAttached(),
+  );
+});
+
+test('an incomplete first call shows what is missing', async ({ page }) => {
+  await startPhraseology(page, ['Practice', 'Whole flight']);
+  await speakLine(page, 'Niner Ground, ready to taxi');
+
+  await expect(page.getByLabel(/^Who you call: correct/)).toBeVisible();
+  await expect(page.getByLabel(/^ATIS letter: missing/)).toBeVisible();
+  await expectAccessible(page);
+});

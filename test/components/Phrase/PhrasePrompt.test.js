@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createFlightItems } from '../../../src/atc/drills/flights';
+import { phraseDrill } from '../../../src/atc/drills/phraseDrill';
+import { pressButton, renderApp, startMode } from '../../app/renderApp';
+import { advanceTime, speakLine } from '../../fakes/talkButton';
+
+jest.useFakeTimers();
+
+const ITEM = createFlightItems('departure', 1)[1];
+const { cue: CUE } = ITEM;
+
+const renderPhraseApp = options =>
+  renderApp({ content: { createDrillItem: () => ITEM }, ...options });
+
+const startByEar = async (speed = 'Normal') => {
+  await startMode('Phraseology', ['Practice', speed]);
+  await advanceTime(100);
+};
+
+test('by ear, the instruction is spoken and hidden until the answer', async () => {
+  const { dependencies } = await renderPhraseApp();
+  await startByEar();
+  expect(dependencies.tts.spokenTexts).toHaveLength(1);
+  expect(screen.queryByText(CUE.written)).toBeNull();
+
+  await speakLine(dependencies.voice, phraseDrill.getModelAnswer(ITEM).spoken);
+  expect(screen.getByText(CUE.written)).toBeOnTheScreen();
+});
+
+test('by ear, the text shows when the pilot voice is off', async () => {
+  await renderPhraseApp({ preferences: { pilotVoice: false } });
+  await startByEar();
+  expect(screen.getByText(CUE.written)).toBeOnTheScreen();
+});
+
+test('by ear, the text shows when the pilot voice fails', async () => {
+  const { dependencies } = await renderPhraseApp();
+  dependencies.tts.speak.mockRejectedValue(new Error('Synthesis failed'));
+  await startByEar();
+  expect(screen.getByText(CUE.written)).toBeOnTheScreen();
+});
+
+test('the Say again button repeats the instruction', async () => {
+  const { dependencies } = await renderPhraseApp();
+  await startByEar();
+  await pressButton('Say again');
+  await advanceTime(100);
+  const [firstText] = dependencies.tts.spokenTexts;
+  expect(dependencies.tts.spokenTexts).toEqual([firstText, firstText]);
+});
+
+test('a spoken "say again" repeats the instruction and records no attempt', async () => {
+  const { dependencies } = await renderPhraseApp();
+  await startByEar();
+  await speakLine(dependencies.voice, 'Say again');
+  await advanceTime(100);
+  expect(dependencies.tts.spokenTexts).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
+});
