@@ -4,7 +4,7 @@ import { getDirection } from '../radio/trafficPosition';
 import { getPatternRunway } from './aircraft';
 import { getDistanceToGo } from './sequence';
 
-export const SHORT_FINAL_NM = 0.8;
+const SHORT_FINAL_NM = 0.8;
 
 const MAX_REPORTED_FINAL_NM = 6;
 

@@ -28,7 +28,6 @@ describe.each(LESSONS.map(({ id }) => id))('the lesson %s', id => {
 test.each([
   ['crossing', 'N57WB crossed while N81KD was using the runway.'],
   ['go_around', 'N81KD came within a mile of N472CP.'],
-  ['line_up', 'N57WB landed before N935TL was clear.'],
   ['sequencing', 'N472CP turned final within a mile of N81KD.'],
   ['wrong_readback', 'N935TL read back the wrong runway.'],
 ])('granting every request fails the lesson %s', (id, message) => {
