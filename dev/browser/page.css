@@ -3,18 +3,19 @@
   box-sizing: border-box;
 }
 
+/* Narrow window: the app, then the folded panel as a bar below it. */
 body {
+  display: grid;
+  grid-template: 1fr auto / 100%;
+  min-height: 100dvh;
   margin: 0;
   background: var(--backdrop);
 }
 
-/* Narrow window: the app, then the folded panel as a bar below it. */
 #app {
-  --bar-height: 53px;
   display: flex;
-  height: calc(100dvh - var(--bar-height));
   min-height: min(640px, 100dvh);
-  overflow: clip;
+  contain: strict;
   background: var(--page);
 }
 
@@ -30,18 +31,20 @@ html,
 /* Wide window: a phone-sized frame with the panel beside it. */
 @media (min-width: 900px) {
   body {
-    display: flex;
+    grid-template: auto / 390px 380px;
     align-items: center;
     justify-content: center;
-    gap: 56px;
-    min-height: 100dvh;
+    column-gap: 56px;
     padding: 24px;
   }
 
+  /* react-native-web renders a Modal in a div that it appends to the body. */
   #app,
-  #app.fullscreen {
-    width: 390px;
+  #app.fullscreen,
+  body > div:has([aria-modal]) {
+    grid-area: 1 / 1;
     height: clamp(640px, 100dvh - 48px, 844px);
+    contain: strict;
     border-radius: 28px;
     box-shadow: 0 0 0 8px var(--raised), 0 0 0 9px var(--border);
   }

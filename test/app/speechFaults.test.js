@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createShift } from '../../src/atc/tower/shift';
 import {
   advanceTime,
@@ -8,7 +9,7 @@ import {
 } from '../fakes/talkButton';
 import { pressButton, renderApp, startMode } from './renderApp';
 
-// Each test scripts a fault that users of a speech library have reported.
+// Most of these script a fault that users of a speech library have reported.
 jest.useFakeTimers();
 
 const ALPHABET = 'Phonetic alphabet';
@@ -132,6 +133,17 @@ test('Android error 13 offers the language download', async () => {
   await emitEvents(() => voice.emitError(13));
   await pressButton('Download');
   expect(voice.downloadOnDeviceModel).toHaveBeenCalledWith('en-US');
+});
+
+test("Android's back button discards the capture and asks before leaving", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { voice, getOutcomes } = await startLetterQ('android');
+  await pressTalkButton();
+  await emitEvents(() => voice.emitPartial('Quebec'));
+  const [, handleBackPress] = addListener.mock.calls[0];
+  await emitEvents(handleBackPress, 20000);
+  expect(screen.getByText('Keep going')).toBeVisible();
+  expect(await getOutcomes()).toEqual([]);
 });
 
 test.each([

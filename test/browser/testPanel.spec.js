@@ -46,6 +46,23 @@ test('the Space key holds the talk button for one transmission', async ({
   expect(await talkButton.textContent()).toBe('Hold to talk');
 });
 
+test('a hold that starts on the icon and slides off ends on release', async ({
+  page,
+}) => {
+  const answer = await startAlphabet(page);
+  await page.getByLabel('What you say').fill(answer);
+  await getButton(page, 'Hold to talk').locator('svg').hover({ force: true });
+  await page.mouse.down();
+  await expect(page.getByText(/^0:0[1-9]$/)).toBeVisible();
+  await page.mouse.move(100, 100);
+  await page.mouse.up();
+
+  // The timeout is shorter than the 15-second limit, which also ends a hold.
+  await expect(page.getByText('Correct', { exact: true })).toBeVisible({
+    timeout: 5000,
+  });
+});
+
 test('"Open settings" unfolds the panel at the permission', async ({
   page,
 }) => {

@@ -51,6 +51,7 @@ export const SpeechForm = ({ typedSpeech }) => {
         placeholder="Type what you say, then Enter"
         autoComplete="off"
         spellCheck={false}
+        onChange={() => setNotice(null)}
       />
       <p role="status">{notice?.message}</p>
       {!notice && (

@@ -99,7 +99,6 @@
   #panel {
     display: grid;
     gap: 16px;
-    width: 380px;
     max-height: max(640px, 100dvh - 48px);
     padding: 20px;
     overflow-y: auto;

@@ -109,6 +109,8 @@ export const TalkButton = memo(({ pushToTalk, disabled, notice, style }) => {
 
 const styles = StyleSheet.create({
   button: {
+    // The icon is replaced during a hold, so it must not be the touch target.
+    pointerEvents: 'box-only',
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
