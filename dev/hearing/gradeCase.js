@@ -27,11 +27,20 @@ const DRILL_ITEM_FACTORIES = new Map(
       ownHeading,
       target: { ...target, heading: targetHeading },
     }),
-    phrase: ({ seat = 'controller', phrase, callsign, type, ...slots }) => ({
+    phrase: ({
+      seat = 'controller',
+      phrase,
+      callsign,
+      type,
+      trafficType,
+      ...slots
+    }) => ({
       call: {
         seat,
         aircraft: { callsign, type },
-        instructions: [phrase].flat().map(id => ({ phrase: id, slots })),
+        instructions: [phrase]
+          .flat()
+          .map(id => ({ phrase: id, slots: { ...slots, type: trafficType } })),
       },
     }),
   }),

@@ -1,10 +1,16 @@
 import { ABBREVIATED_LENGTH, formatCallsign } from '../../radio/callsigns';
-import { isCallsign, isNearMiss } from '../../radio/reader/segments';
+import {
+  isCallsign,
+  isNearMiss,
+  isReliable,
+} from '../../radio/reader/segments';
 import { decodeCallsign } from '../../radio/reader/slotValues';
 import { couldBeMisheard, createCheck } from './checks';
 
-const isAccepted = ({ prefix, characters }, { callsign, type }) =>
+const isAccepted = ({ prefix, characters, steps }, { callsign, type }) =>
   (prefix === 'N' || prefix === type) &&
+  isReliable(steps.slice(1)) &&
+  !steps.slice(1).some(step => step.isDoubtful) &&
   [callsign.slice(1), callsign.slice(-ABBREVIATED_LENGTH)].includes(characters);
 
 /** Tells a second callsign from a false start or a stray number. */
@@ -19,7 +25,10 @@ const isClearGuess = ({ prefix, characters, steps }) =>
 export const checkCallsign = (reading, aircraft, form = 'abbreviated') => {
   const heard = reading.segments
     .filter(isCallsign)
-    .map(segment => ({ ...decodeCallsign(segment), steps: segment.steps }))
+    .map(segment => ({
+      ...decodeCallsign(segment),
+      steps: segment.steps.filter(step => step.slotName),
+    }))
     .sort((first, second) => second.steps.length - first.steps.length);
   const accepted = heard.find(callsign => isAccepted(callsign, aircraft));
   const wrong = accepted

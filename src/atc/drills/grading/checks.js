@@ -61,8 +61,8 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
   const { written, spoken } = formatSlot(slotName, value);
   const isEqual = heardValue =>
     formatSlot(slotName, heardValue).written === written;
-  const filled = segments.filter(
-    segment => getSlotSteps(segment, slotName).length > 0,
+  const filled = segments.filter(segment =>
+    getSlotSteps(segment, slotName).some(step => !step.isDoubtful),
   );
   const accepted = filled.filter(segment =>
     (isAccepted ?? isEqual)(decodeSlot(segment, slotName)),
@@ -91,7 +91,7 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
 export const applyWordingErrors = (reading, originalChecks, tips = []) => {
   const checks = [...originalChecks];
   const errors = findWordingErrors(reading);
-  for (const { steps, message, correction } of errors.filter(
+  for (const { id, steps, message, correction } of errors.filter(
     error => !error.isTolerated,
   )) {
     const failure = { correct: false, isGarbled: false, feedback: message };
@@ -102,7 +102,7 @@ export const applyWordingErrors = (reading, originalChecks, tips = []) => {
       checks.push({
         key: 'instruction',
         label: 'Wording',
-        expected: correction,
+        expected: id === 'group_form' ? 'one digit at a time' : correction,
         steps,
         ...failure,
       });

@@ -7,6 +7,7 @@ import { attachFavoredPattern } from '../../radio/reader/grammar/templatePattern
 import { isSameClause } from '../../radio/reader/instructions';
 import {
   isInstruction,
+  isReliable,
   listSteps,
   quoteSteps,
 } from '../../radio/reader/segments';
@@ -17,6 +18,19 @@ import { applyWordingErrors } from './checks';
 import { gradeTranscript } from './gradeTranscript';
 
 const FULL_CALLSIGN_TIP = 'Use the full callsign on first contact.';
+
+/** Instructions that may follow any other without being a second guess. */
+const FOLLOW_UP_PHRASES = new Set([
+  'contact_ground',
+  'fly_runway_heading',
+  'follow_traffic',
+  'make_right_traffic',
+  'report_position',
+  'taxi_to_parking',
+]);
+
+const isFailedInstruction = ({ key, correct }) =>
+  key === 'instruction' && !correct;
 
 const isAcknowledgment = ({ word }) => word === 'roger' || word === 'wilco';
 
@@ -36,29 +50,31 @@ const matchParts = (reading, phrase, seat) => {
       needsEssentialsOnly && !reading.hasNegation
         ? clause.isEssential
         : !clause.isOptional,
-    segments: reading.segments.filter(
-      segment =>
-        isSameClause(segment.clause, clause) ||
-        (clause.isHead && segment.clause.phrase === phrase),
+    segments: reading.segments.filter(segment =>
+      clause.isHead
+        ? (segment.clause.id === clause.id ||
+            segment.clause.phrase === phrase) &&
+          isReliable(segment.steps)
+        : isSameClause(segment.clause, clause),
     ),
   }));
 };
 
 /** Finds a clearly heard instruction that the call should not contain. */
-const findExtraInstruction = (reading, parts) =>
+const findExtraInstruction = (reading, parts, isMissing) =>
   reading.segments.find(
     segment =>
       isInstruction(segment) &&
       PHRASES[segment.clause.phrase].controller &&
+      (isMissing || !FOLLOW_UP_PHRASES.has(segment.clause.phrase)) &&
       segment.steps.every(step => step.cost === 0 && !isAcknowledgment(step)) &&
       segment.steps.some(step => !step.slotName) &&
       !parts.some(part => part.segments.includes(segment)),
   );
 
-/** Fails the first instruction check that is missing, or else the first one. */
+/** Shows an extra instruction in place of a missing one, or as its own element. */
 const reportExtraInstruction = (reading, checks, { steps }) => {
-  const instructionChecks = checks.filter(({ key }) => key === 'instruction');
-  const missing = instructionChecks.find(check => !check.correct);
+  const missing = checks.find(isFailedInstruction);
   const heard = quoteSteps(reading, steps);
   const failure = { steps, correct: false, isGarbled: false };
   if (!missing) {
@@ -112,7 +128,11 @@ const checkInstructions = (reading, call) => {
   const parts = partsByInstruction.flat();
   let checks = results.flatMap(result => result.checks);
   const tips = results.flatMap(result => result.tips);
-  const extraInstruction = findExtraInstruction(reading, parts);
+  const extraInstruction = findExtraInstruction(
+    reading,
+    parts,
+    checks.some(isFailedInstruction),
+  );
   if (extraInstruction) {
     checks = reportExtraInstruction(reading, checks, extraInstruction);
   } else if (listSteps(reading.segments).some(isAcknowledgment)) {

@@ -68,7 +68,8 @@ const alignSteps = (tokens, steps) => {
 };
 
 const checkToken = ({ words, ...token }, steps, hasGarbledWords) => {
-  const isRight = step => words.includes(step.word) && !isSubstitute(step);
+  const isRight = step =>
+    words.includes(step.word) && !isSubstitute(step) && !step.isDoubtful;
   const clearSteps = steps.filter(step => !isNearMiss(step));
   const check = {
     ...token,

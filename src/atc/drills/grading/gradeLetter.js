@@ -15,7 +15,9 @@ const checkLetter = (reading, letter) => {
   const steps = listSteps(reading.segments);
   const garbledSteps = findGarbledSteps(reading);
   const isAnswer = step =>
-    step.word === getCharacterWord(letter) && !isSubstitute(step);
+    step.word === getCharacterWord(letter) &&
+    !isSubstitute(step) &&
+    !step.isDoubtful;
   // "Q, Quebec" and "Q for Quebec" hold one guess.
   const isOtherGuess = step =>
     step.kind === 'wrong_code_word' ||

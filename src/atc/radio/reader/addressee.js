@@ -1,10 +1,14 @@
 import { ABBREVIATED_LENGTH } from '../callsigns';
 import { scoreCallsign } from './callsignScore';
-import { getSlotSteps, isCallsign, isNearMiss } from './segments';
+import { getSlotSteps, isCallsign, isNearMiss, listSteps } from './segments';
 import { decodeCallsign } from './slotValues';
 
 const MIN_SCORE = 0.74;
 const AMBIGUITY_MARGIN = 0.1;
+
+// A callsign that starts later than this token needs some clear characters.
+const MAX_OPENING_TOKENS = 2;
+const MIN_CLEAR_TOKENS = 2;
 
 // This much noise in a callsign's position was a callsign, but not understood.
 const MIN_GARBLED_CALLSIGN_PHONEMES = 8;
@@ -16,23 +20,27 @@ const describeCallsign = segment => {
     prefix,
     characters,
     isPrefixNearMiss: getSlotSteps(segment, 'prefix').some(isNearMiss),
-    tokens: characters.split('').map((character, index) => ({
-      character,
-      isNearMiss: isNearMiss(steps[index] ?? steps.at(-1)),
-    })),
+    tokens: characters.split('').map((character, index) => {
+      const step = steps[index] ?? steps.at(-1);
+      return { character, isNearMiss: isNearMiss(step), cost: step.cost };
+    }),
+
     firstIndex: segment.steps[0].firstToken.index,
     lastIndex: segment.steps.at(-1).lastToken.index,
   };
 };
 
-/** Tells a callsign from a stray number or letter. */
-const isPlausible = ({ prefix, characters }) =>
-  prefix ? characters.length > 0 : /.{3}|[A-Z]{2}/.test(characters);
+const countClearTokens = tokens =>
+  tokens.filter(token => !token.isNearMiss).length;
+
+/** Tells a callsign from a stray number, and from noise that resembles one. */
+const isPlausible = ({ prefix, characters, tokens, firstIndex }) =>
+  (prefix ? characters.length > 0 : /.{3}|[A-Z]{2}/.test(characters)) &&
+  (firstIndex <= MAX_OPENING_TOKENS ||
+    countClearTokens(tokens) >= MIN_CLEAR_TOKENS);
 
 const isUnmistakable = ({ prefix, isPrefixNearMiss, tokens }) =>
-  prefix &&
-  !isPrefixNearMiss &&
-  tokens.filter(token => !token.isNearMiss).length >= ABBREVIATED_LENGTH;
+  prefix && !isPrefixNearMiss && countClearTokens(tokens) >= ABBREVIATED_LENGTH;
 
 /**
  * Returns the callsigns that can name the addressee. One that follows an
@@ -43,26 +51,38 @@ const selectCandidates = segments => {
     .filter(isCallsign)
     .map(describeCallsign)
     .filter(isPlausible);
-  const firstHead = segments.find(({ clause }) => clause.isHead);
-  const maxIndex = Math.min(
-    firstHead?.steps[0].firstToken.index ?? Infinity,
-    (callsigns.find(isUnmistakable)?.lastIndex ?? Infinity) + 1,
+  const messageIndex =
+    segments.find(({ clause }) => clause.isHead)?.steps[0].firstToken.index ??
+    Infinity;
+  const leading = callsigns.filter(
+    ({ firstIndex }) => firstIndex < messageIndex,
   );
-  const leading = callsigns.filter(({ firstIndex }) => firstIndex <= maxIndex);
-  return leading.some(({ tokens }) => tokens.some(token => !token.isNearMiss))
+  const [first, second] = leading.filter(isUnmistakable);
+  if (first) {
+    return second?.firstIndex === first.lastIndex + 1
+      ? [first, second]
+      : leading.slice(0, leading.indexOf(first) + 1);
+  }
+  return leading.some(({ tokens }) => countClearTokens(tokens) > 0)
     ? leading
     : callsigns;
 };
 
+const startsMessage = ({ clause, steps }) =>
+  clause.kind === 'phrase' && steps.some(step => step.slotName !== 'type');
+
+/** Tells whether something that may be a callsign precedes the message. */
 const hasGarbledCallsign = ({ segments, noiseTokens }) => {
-  const firstPhrase = segments.find(({ clause }) => clause.kind === 'phrase');
-  const phraseStart = firstPhrase?.steps[0].firstToken.start ?? 0;
+  const messageIndex =
+    segments.find(startsMessage)?.steps[0].firstToken.index ?? 0;
   const noiseLength = noiseTokens
-    .filter(token => token.start < phraseStart)
+    .filter(token => token.index < messageIndex)
     .reduce((sum, token) => sum + token.phonemes.length, 0);
   return (
     noiseLength >= MIN_GARBLED_CALLSIGN_PHONEMES ||
-    segments.slice(0, 1).some(isCallsign)
+    listSteps(segments).some(
+      step => step.slotName && step.firstToken.index < messageIndex,
+    )
   );
 };
 

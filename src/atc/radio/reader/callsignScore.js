@@ -16,7 +16,8 @@ const SLIP_COSTS = {
 };
 
 // A token that was read by sound is weaker evidence both for and against.
-const NEAR_MISS_COSTS = { same: 0.15, different: 0.6, extra: 0.4 };
+// `different` is added to the cost of a match, which grows with the token's cost.
+const NEAR_MISS_COSTS = { perWordCost: 0.025, different: 0.35, extra: 0.4 };
 
 // Ranks a match that ignores a false start or a run-on below an exact one.
 const TRIM_PENALTY = 0.02;
@@ -24,7 +25,10 @@ const TRIM_PENALTY = 0.02;
 const compareCharacters = (token, character) => {
   const isSame = token.character === character;
   if (token.isNearMiss) {
-    return isSame ? NEAR_MISS_COSTS.same : NEAR_MISS_COSTS.different;
+    return (
+      token.cost * NEAR_MISS_COSTS.perWordCost +
+      (isSame ? 0 : NEAR_MISS_COSTS.different)
+    );
   }
   return isSame ? 0 : 1;
 };
@@ -99,9 +103,15 @@ const listTrimmings = (tokens, form) => {
 /**
  * Scores a heard callsign from 0 to 1 against the best of `aircraft`'s full and
  * shortened callsigns. `heard` is { prefix, isPrefixNearMiss, tokens }, and a
- * token is { character, isNearMiss }.
+ * token is { character, isNearMiss, cost }.
  */
 export const scoreCallsign = (heard, { callsign, type }) => {
+  const sharedTokens = heard.tokens.filter(({ character }) =>
+    callsign.includes(character, 1),
+  );
+  if (sharedTokens.length < ABBREVIATED_LENGTH - 1) {
+    return 0;
+  }
   const prefixWeight = getPrefixWeight(heard, type);
   const isWrongType =
     prefixWeight === TYPE_PREFIX_WEIGHT && heard.prefix !== type;

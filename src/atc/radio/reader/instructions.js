@@ -1,4 +1,5 @@
 import { getPhraseClauses } from './grammar/phraseClauses';
+import { isReliable } from './segments';
 import { decodeSlot } from './slotValues';
 
 // How far from its head, in segments, a clause of the same phrase may be.
@@ -12,6 +13,12 @@ export const isSameClause = (clause, expected) =>
     !clause.wording &&
     expected.slotNames.length > 0 &&
     String(clause.slotNames) === String(expected.slotNames));
+
+/** Tells an instruction from ordinary speech that resembles or mentions one. */
+const isConvincing = ({ clause, steps }, noiseTokens) => {
+  const isLoneVerb = steps.length === 1 && clause.slotNames.length > 0;
+  return isReliable(steps) && !(isLoneVerb && noiseTokens.length > 0);
+};
 
 const findNearest = (segments, headIndex, expected) => {
   for (let distance = 1; distance <= MAX_CLAUSE_DISTANCE; distance += 1) {
@@ -40,10 +47,10 @@ const decodeSlots = segments =>
  * without repeats. Each head clause collects the nearest other clauses of its
  * phrase.
  */
-export const assembleInstructions = segments => {
+export const assembleInstructions = ({ segments, noiseTokens }) => {
   const groups = segments.flatMap((head, index) => {
     const { phrase } = head.clause;
-    if (!phrase) {
+    if (!phrase || !isConvincing(head, noiseTokens)) {
       return [];
     }
     const details = getPhraseClauses(phrase, 'controller')

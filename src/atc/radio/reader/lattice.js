@@ -5,6 +5,8 @@ import { PROTECTED_WORDS } from './text/words';
 
 const MAX_JOINED_TOKENS = 3;
 const OPTIONAL_TOKEN_COST = 0.5;
+
+// Skipping a whole token is a little cheaper than absorbing its phonemes.
 const NOISE_COST_FACTOR = 0.9;
 const PROTECTED_NOISE_COST = 20;
 
@@ -13,12 +15,13 @@ const PROTECTED_NOISE_COST = 20;
  * word of the grammar, or null to skip the phonemes. `kind` is 'exact',
  * 'near_miss', a kind from variants.js, or for a skip 'noise' or 'optional'.
  */
-export const addEdge = (lattice, start, end, word, kind, cost) => {
+export const addEdge = (lattice, start, end, { word, kind, cost }) => {
   lattice.edges[start] ??= [];
   lattice.edges[start].push({
     word,
     kind,
     cost,
+    start,
     end,
     firstToken: lattice.tokenByOffset[start],
     lastToken: lattice.tokenByOffset[end - 1],
@@ -28,12 +31,12 @@ export const addEdge = (lattice, start, end, word, kind, cost) => {
 const addSkipEdge = (lattice, token) => {
   const { start, end } = token;
   if (token.isOptional) {
-    addEdge(lattice, start, end, null, 'optional', 0);
+    addEdge(lattice, start, end, { word: null, kind: 'optional', cost: 0 });
   } else {
     const cost = token.isProtected
       ? PROTECTED_NOISE_COST
       : NOISE_COST_FACTOR * sumGapCosts(token.phonemes);
-    addEdge(lattice, start, end, null, 'noise', cost);
+    addEdge(lattice, start, end, { word: null, kind: 'noise', cost });
   }
 };
 
@@ -47,13 +50,15 @@ const addWrittenWords = (lattice, firstToken, vocabulary) => {
     joinedWord += token.word;
     form += form ? ` ${token.word}` : token.word;
     if (vocabulary.has(joinedWord)) {
-      addEdge(lattice, start, token.end, joinedWord, 'exact', baseCost);
+      addEdge(lattice, start, token.end, {
+        word: joinedWord,
+        kind: 'exact',
+        cost: baseCost,
+      });
     }
     getVariantsByForm()
       .get(form)
-      ?.forEach(({ word, kind, cost }) =>
-        addEdge(lattice, start, token.end, word, kind, cost),
-      );
+      ?.forEach(variant => addEdge(lattice, start, token.end, variant));
   });
 };
 

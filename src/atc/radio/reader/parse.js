@@ -1,5 +1,5 @@
 // A hypothesis that costs this much more than the best one at its offset is dropped.
-const BEAM_WIDTH = 18;
+const BEAM_WIDTH = 20;
 
 // The cost of a favored word is multiplied by this. A clean word costs 0, so
 // no discount lets a near miss beat it.
@@ -12,19 +12,17 @@ const NOISE_IN_CLAUSE_PENALTY = 1;
 /** The state between two clauses. */
 const BOUNDARY = { exitCost: 0 };
 
-const getArcsByWord = state => {
-  if (!state.arcsByWord) {
-    const arcsByWord = new Map();
-    state.arcs.forEach(arc => {
-      if (arcsByWord.has(arc.word)) {
-        arcsByWord.get(arc.word).push(arc);
-      } else {
-        arcsByWord.set(arc.word, [arc]);
-      }
-    });
-    state.arcsByWord = arcsByWord;
-  }
-  return state.arcsByWord;
+/** Returns a Map from a word to the arcs or edges of `items` that have it. */
+const groupByWord = items => {
+  const groups = new Map();
+  items.forEach(item => {
+    if (groups.has(item.word)) {
+      groups.get(item.word).push(item);
+    } else {
+      groups.set(item.word, [item]);
+    }
+  });
+  return groups;
 };
 
 const createColumn = () => ({ hypotheses: new Map(), bestCost: Infinity });
@@ -56,15 +54,16 @@ const closeClauses = ({ hypotheses }) => {
   return best;
 };
 
-const followWords = (columns, hypothesis, state, wordEdges, isStrict) => {
-  const arcsByWord = getArcsByWord(state);
-  for (let edgeIndex = 0; edgeIndex < wordEdges.length; edgeIndex += 1) {
-    const edge = wordEdges[edgeIndex];
-    const arcs = arcsByWord.get(edge.word);
-    for (let arcIndex = 0; arcs && arcIndex < arcs.length; arcIndex += 1) {
-      const arc = arcs[arcIndex];
-      if (!(isStrict && arc.dropsWord)) {
-        const wordCost = arc.context.isFavored
+const followArcs = (columns, hypothesis, arcs, edges, isStrict) => {
+  for (let arcIndex = 0; arcIndex < arcs.length; arcIndex += 1) {
+    const arc = arcs[arcIndex];
+    const { isFavored, clause } = arc.context;
+    for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
+      const edge = edges[edgeIndex];
+      const isRefused =
+        (isStrict && arc.dropsWord) || edge.cost > clause.maxWordCost;
+      if (!isRefused) {
+        const wordCost = isFavored
           ? edge.cost * FAVORED_COST_FACTOR
           : edge.cost +
             (edge.kind === 'near_miss' ? UNEXPECTED_WORD_PENALTY : 0);
@@ -73,6 +72,20 @@ const followWords = (columns, hypothesis, state, wordEdges, isStrict) => {
       }
     }
   }
+};
+
+/** Extends `hypothesis` by each word that both leaves `state` and is in `edgesByWord`. */
+const followWords = (columns, hypothesis, state, edgesByWord, isStrict) => {
+  const arcsByWord = (state.arcsByWord ??= groupByWord(state.arcs));
+  const smallerMap =
+    arcsByWord.size < edgesByWord.size ? arcsByWord : edgesByWord;
+  smallerMap.forEach((_, word) => {
+    const arcs = arcsByWord.get(word);
+    const edges = arcs && edgesByWord.get(word);
+    if (edges) {
+      followArcs(columns, hypothesis, arcs, edges, isStrict);
+    }
+  });
 };
 
 /** Skips noise between clauses. It ignores the beam, so a complete path always exists. */
@@ -91,18 +104,21 @@ const skipBetweenClauses = (columns, boundary, edge) => {
 };
 
 const expandColumn = (columns, column, edges, grammar, isStrict) => {
-  const wordEdges = edges.filter(edge => edge.word);
-  const skipEdges = edges.filter(edge => !edge.word);
+  const edgesByWord = groupByWord(edges);
+  const skipEdges = edgesByWord.get(null) ?? [];
   const boundary = closeClauses(column);
   column.hypotheses.forEach((hypothesis, state) => {
-    if (hypothesis.cost > column.bestCost + BEAM_WIDTH) {
+    if (
+      state.arcs.length === 0 ||
+      hypothesis.cost > column.bestCost + BEAM_WIDTH
+    ) {
       return;
     }
-    followWords(columns, hypothesis, state, wordEdges, isStrict);
+    followWords(columns, hypothesis, state, edgesByWord, isStrict);
     skipEdges.forEach(edge => {
       if (edge.kind === 'optional') {
         addHypothesis(columns, state, hypothesis.cost, hypothesis, edge, null);
-      } else if (!edge.firstToken.isProtected && state.arcs.length > 0) {
+      } else if (!edge.firstToken.isProtected) {
         const cost = hypothesis.cost + edge.cost + NOISE_IN_CLAUSE_PENALTY;
         addHypothesis(columns, state, cost, hypothesis, edge, null);
       }
@@ -110,7 +126,7 @@ const expandColumn = (columns, column, edges, grammar, isStrict) => {
   });
   if (boundary) {
     grammar.startStates.forEach(state =>
-      followWords(columns, boundary, state, wordEdges, isStrict),
+      followWords(columns, boundary, state, edgesByWord, isStrict),
     );
     skipEdges.forEach(edge => skipBetweenClauses(columns, boundary, edge));
   }

@@ -1,3 +1,4 @@
+import { markDoubtfulSteps } from './doubtfulSteps';
 import { createLattice } from './lattice';
 import { addNearMisses } from './nearMisses';
 import { parseLattice } from './parse';
@@ -6,8 +7,6 @@ import { listSteps } from './segments';
 import { removeRepetition, tokenizeText } from './text/tokenize';
 
 const MAX_TEXT_LENGTH = 2000;
-
-const MIN_DISTINCT_PHONEMES = 4;
 
 /** Each alternative costs a whole reading, and later ones rarely help. */
 export const MAX_ALTERNATIVES = 3;
@@ -20,19 +19,18 @@ const findUncoveredTokens = (tokens, steps) => {
   return tokens.filter(token => !isCovered[token.index]);
 };
 
+/** Parses the words as written, and searches by sound only if that leaves some unexplained. */
 const findSegments = (lattice, grammar, strictness) => {
   const segments = parseLattice(lattice, grammar, strictness);
   const cleanSteps = listSteps(segments).filter(step => step.cost === 0);
-  const unclearTokens = findUncoveredTokens(lattice.tokens, cleanSteps).filter(
-    token =>
-      !token.isProtected &&
-      !(token.isRadioWord && token.phonemes.length >= MIN_DISTINCT_PHONEMES),
-  );
-  if (unclearTokens.length === 0) {
+  const unexplainedTokens = findUncoveredTokens(lattice.tokens, cleanSteps);
+  if (unexplainedTokens.length === 0) {
     return segments;
   }
-  addNearMisses(lattice, new Set(unclearTokens), grammar);
-  return parseLattice(lattice, grammar, strictness);
+  addNearMisses(lattice, unexplainedTokens, grammar);
+  const repairedSegments = parseLattice(lattice, grammar, strictness);
+  markDoubtfulSteps(repairedSegments, lattice, grammar);
+  return repairedSegments;
 };
 
 /**

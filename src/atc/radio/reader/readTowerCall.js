@@ -15,7 +15,7 @@ const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
 const interpretReading = (reading, aircraft) => ({
   status: reading.status,
   addressee: findAddressee(reading, aircraft),
-  instructions: assembleInstructions(reading.segments),
+  instructions: assembleInstructions(reading),
   isAcknowledgment: isAcknowledgment(reading),
   wordingErrors: findWordingErrors(reading).map(
     ({ id, heard, correction, message, reference }) => ({

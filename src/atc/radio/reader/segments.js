@@ -11,6 +11,8 @@ const INFORMATION_PHRASES = new Set([
   'not_in_sight',
 ]);
 
+const MAX_MEAN_WORD_COST = 7;
+
 export const isCallsign = ({ clause }) => clause.kind === 'callsign';
 
 export const isInstruction = ({ clause }) =>
@@ -22,6 +24,11 @@ export const listSteps = segments => segments.flatMap(({ steps }) => steps);
 
 export const getSlotSteps = (segment, slotName) =>
   segment.steps.filter(step => step.slotName === slotName);
+
+/** Tells whether `steps` as a whole are close enough to the text to rely on. */
+export const isReliable = steps =>
+  steps.reduce((sum, step) => sum + step.cost, 0) <=
+  MAX_MEAN_WORD_COST * steps.length;
 
 /** Tells whether `words` contains, in order, each of `steps` that is not a near miss. */
 export const containsClearWords = (words, steps) => {

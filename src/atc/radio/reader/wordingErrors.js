@@ -79,13 +79,26 @@ const DETECTORS = {
         !isNearMiss(step),
     ),
   altitude_in_hundreds: ({ segments }) =>
-    findSlotSteps(segments, 'altitude', steps => steps[2]?.word === 'hundred'),
+    findSlotSteps(
+      segments,
+      'altitude',
+      ([tens, , unit]) =>
+        unit?.word === 'hundred' &&
+        (tens.firstToken.isGroupForm ||
+          unit.firstToken.index === tens.firstToken.index + 2),
+    ),
   altimeter_point: (reading, steps) =>
     steps.filter(
       step => step.slotName === 'altimeter' && step.word === 'point',
     ),
-  degrees: (reading, steps) =>
-    steps.filter(step => step.word === 'degrees' && !isNearMiss(step)),
+  degrees: (reading, steps) => steps.filter(step => step.word === 'degrees'),
+  // Letters attached to digits ("N472CP") are the usual way to write a callsign.
+  letter_name: ({ text }, steps) =>
+    steps.filter(
+      ({ kind, firstToken: { textStart, textEnd } }) =>
+        kind === 'letter_name' &&
+        !/\d/.test(`${text[textStart - 1]}${text[textEnd]}`),
+    ),
 };
 
 /** Returns the WORDINGS rows that `reading` contains, with `id`, `heard` and `steps`. */

@@ -8,6 +8,7 @@ import {
   favorPattern,
   matchAny,
   matchOneOf,
+  matchOmissible,
   matchOptional,
   matchRepeated,
   matchSequence,
@@ -16,7 +17,7 @@ import {
 import { DIGIT, DIGIT_STRING, LETTER } from './slotPatterns';
 
 const MISSING_PREFIX_COST = 6;
-const MISSING_CHARACTERS_COST = 6;
+const MISSING_CHARACTERS_COST = 5;
 const IRREGULAR_FORMAT_COST = 6;
 
 export const getPrefixWords = type =>
@@ -55,7 +56,7 @@ export const createCallsignClause = (cost = CLAUSE_COSTS.standard) => {
   return createClause(
     cost,
     matchAny(
-      matchSequence(matchOptional(prefix, MISSING_PREFIX_COST), characters),
+      matchSequence(matchOmissible(prefix, MISSING_PREFIX_COST), characters),
       addCost(MISSING_CHARACTERS_COST, prefix),
     ),
   );
@@ -67,7 +68,7 @@ export const createKnownCallsignClause = (prefixWords, characters) =>
     CLAUSE_COSTS.favored,
     favorPattern(
       matchSequence(
-        matchOptional(
+        matchOmissible(
           captureSlot('prefix', matchOneOf(prefixWords)),
           MISSING_PREFIX_COST,
         ),

@@ -9,7 +9,7 @@ import {
   collectArcs,
   compileClauses,
   matchAny,
-  matchOptional,
+  matchOmissible,
   matchSequence,
   matchText,
 } from './patterns';
@@ -52,11 +52,26 @@ const ADVISORY_TEXTS = [
 
 // Exceeds the cost of a type and an altitude, so that "Cirrus 3000" is a
 // callsign only before the word "traffic".
-const UNANNOUNCED_CALLSIGN_COST = 6;
+const UNANNOUNCED_CALLSIGN_COST = 8;
+
+// The cost limit of a favored word's near miss, as a fraction of the cost of
+// losing the word. The longer the answer, the more its other words corroborate it.
+const FAVORED_WORD_LIMITS = {
+  alphabet: 0.45,
+  repeatRequest: 0.45,
+  callsign: 0.6,
+  traffic: 0.6,
+  controller: 0.7,
+  pilot: 0.7,
+};
+
+// These clauses reverse a meaning, so their words must be heard almost exactly.
+const MAX_WORD_COSTS = { negation: 4, withdrawal: 8, correction: 8 };
 
 const createTextClause = (kind, texts) => ({
   id: kind,
   kind,
+  maxWordCost: MAX_WORD_COSTS[kind],
   pattern: addCost(CLAUSE_COSTS.standard, matchText(...texts)),
 });
 
@@ -68,8 +83,8 @@ export const createCharacterClause = (cost, pattern) => ({
 });
 
 const createAdvisoryCallsignClause = () => {
-  const clause = createCallsignClause(CLAUSE_COSTS.head);
-  const traffic = matchOptional(
+  const clause = createCallsignClause(CLAUSE_COSTS.favored + 1);
+  const traffic = matchOmissible(
     matchText('traffic'),
     UNANNOUNCED_CALLSIGN_COST,
   );
@@ -126,6 +141,10 @@ const CLAUSE_FACTORIES = {
   ],
 };
 
+// A wording error or a negation counts only when the text proves it.
+const isSearched = ({ context: { clause, isOptional } }) =>
+  !isOptional && !clause.wording && !/negation|courtesy/.test(clause.kind);
+
 const listFavoredWords = arcs =>
   arcs.filter(arc => arc.context.isFavored).map(arc => arc.word);
 
@@ -138,20 +157,13 @@ export const getGrammar = memoize(name => {
     ),
   ]);
   const arcs = collectArcs(startArcs);
-  // A revision or a wording error changes the verdict, so it is never inferred by sound.
-  const searchedWords = arcs
-    .filter(
-      ({ context: { clause } }) =>
-        !clause.wording && !/negation|withdrawal|correction/.test(clause.kind),
-    )
-    .map(arc => arc.word);
+  const searchedWords = arcs.filter(isSearched).map(arc => arc.word);
   return {
     startStates: [{ arcs: startArcs }],
     vocabulary: new Set(arcs.map(arc => arc.word)),
     favoredWords: new Set(listFavoredWords(arcs)),
-    soundIndex: createSoundIndex([
-      ...new Set([...searchedWords, 'correction', 'disregard']),
-    ]),
+    favoredWordLimit: FAVORED_WORD_LIMITS[name],
+    soundIndex: createSoundIndex([...new Set(searchedWords)]),
   };
 });
 

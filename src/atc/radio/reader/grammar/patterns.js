@@ -44,11 +44,16 @@ export const addCost = (cost, pattern) => (next, context) => {
   };
 };
 
-export const matchOptional = (pattern, omissionCost = 0) =>
+/** Matches `pattern` or nothing. Its words are too minor to search for by sound. */
+export const matchOptional = pattern =>
   matchAny(
-    pattern,
-    omissionCost ? addCost(omissionCost, matchNothing) : matchNothing,
+    (next, context) => pattern(next, { ...context, isOptional: true }),
+    matchNothing,
   );
+
+/** Matches `pattern`, or nothing at `omissionCost`. */
+export const matchOmissible = (pattern, omissionCost) =>
+  matchAny(pattern, addCost(omissionCost, matchNothing));
 
 /** Matches `word`, or in lenient mode nothing. Another word must follow. */
 export const matchDroppable = (word, dropCost) =>

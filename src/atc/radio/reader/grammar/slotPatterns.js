@@ -11,6 +11,7 @@ import {
   favorPattern,
   matchAny,
   matchOneOf,
+  matchOmissible,
   matchOptional,
   matchRepeated,
   matchSequence,
@@ -55,8 +56,8 @@ const PATTERN_FACTORIES = {
       ...Object.keys(RUNWAYS).map(runway => matchValue('runway', runway)),
       matchSequence(
         DIGIT,
-        matchOptional(DIGIT, INCOMPLETE_VALUE_COST),
-        matchOptional(
+        matchOmissible(DIGIT, INCOMPLETE_VALUE_COST),
+        matchOmissible(
           matchText('left', 'right', 'center'),
           INCOMPLETE_VALUE_COST,
         ),
@@ -93,7 +94,7 @@ const PATTERN_FACTORIES = {
           matchWord('one'),
           DIGIT,
           DIGIT,
-          matchOptional(matchWord('point'), INCOMPLETE_VALUE_COST),
+          matchOmissible(matchWord('point'), INCOMPLETE_VALUE_COST),
         ),
       ),
       SMALL_NUMBER,
@@ -102,6 +103,7 @@ const PATTERN_FACTORIES = {
     digitCount === 1
       ? DIGIT
       : matchSequence(
+          DIGIT,
           DIGIT_STRING,
           matchOptional(matchSequence(matchWord('point'), DIGIT_STRING)),
           matchOptionalText('degrees', 'hundred'),

@@ -8,6 +8,7 @@ import {
   matchAny,
   matchDroppable,
   matchNothing,
+  matchOmissible,
   matchOptional,
   matchSequence,
   matchWord,
@@ -66,12 +67,12 @@ const matchNodes = (nodes, expectedSlots) => {
         namesNextSlot ||
         (hasEssential && !/essential|optional/.test(node.type))
       ) {
-        return matchOptional(pattern, OMITTED_WORD_COST);
+        return matchOmissible(pattern, OMITTED_WORD_COST);
       }
       // "Hold short" without its runway is still that instruction.
       const isFinalSlot = node.type === 'slot' && index === nodes.length - 1;
       return isFinalSlot && countKeywords(nodes) > 1
-        ? matchOptional(pattern, OMITTED_SLOT_COST)
+        ? matchOmissible(pattern, OMITTED_SLOT_COST)
         : pattern;
     }),
   );

@@ -1,6 +1,10 @@
 import { memoize } from '../memoize';
 import { PHONEMES } from './phonemes';
-import { IRREGULAR_WORDS, RESPELLINGS, SPELLING_RULES } from './spellingRules';
+import {
+  ALTERNATE_PRONUNCIATIONS,
+  IRREGULAR_WORDS,
+  SPELLING_RULES,
+} from './spellingRules';
 
 const PATTERN_MACROS = {
   V: '[aeiouy]',
@@ -18,7 +22,7 @@ const parseEntries = table =>
     return [key, phonemes.map(name => PHONEMES.indexOf(name))];
   });
 
-const getIrregularWords = memoize(() => new Map(parseEntries(IRREGULAR_WORDS)));
+const getPronunciations = memoize(table => new Map(parseEntries(table)));
 
 const getRules = memoize(letter =>
   parseEntries(SPELLING_RULES[letter]).map(([source, phonemes]) => ({
@@ -49,13 +53,14 @@ const applySpellingRules = word => {
 
 /** Returns the phonemes of a token's word, as one or more indexes in PHONEMES. */
 export const pronounceWord = word =>
-  getIrregularWords().get(word) ??
+  getPronunciations(IRREGULAR_WORDS).get(word) ??
   applySpellingRules(word.slice(0, MAX_WORD_LENGTH));
 
 /** The cached pronounceWord, for words of the grammar only. */
 export const pronounceRadioWord = memoize(pronounceWord);
 
 export const listPronunciations = radioWord =>
-  [radioWord, RESPELLINGS.get(radioWord)]
-    .filter(Boolean)
-    .map(pronounceRadioWord);
+  [
+    pronounceRadioWord(radioWord),
+    getPronunciations(ALTERNATE_PRONUNCIATIONS).get(radioWord),
+  ].filter(Boolean);

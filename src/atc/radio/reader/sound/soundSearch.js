@@ -4,7 +4,7 @@ import { listPronunciations } from './pronounce';
 // A cell packs a cost and the start offset of its match into one integer, so
 // that one comparison selects both. The offset is always less than this.
 const COST_SCALE = 1024;
-const UNREACHABLE = 1000 * COST_SCALE;
+const IMPOSSIBLE_COST = 1000;
 
 const countSharedPhonemes = (first, second) => {
   const index = first.findIndex((phoneme, at) => phoneme !== second[at]);
@@ -61,14 +61,19 @@ const fillRow = (row, previousRow, substitutions, insertions, deletion) => {
  * edit distance (Sellers' algorithm). A match starts and ends at offsets where
  * `isBoundary` is true, and costs at most `getCostLimit(entry)`. Returns
  * [{ word, weight, cost, start, end }]; `weight` is the cost of losing the word.
+ * No match spans an undefined entry of `heard`.
  */
 export const searchBySound = (heard, isBoundary, soundIndex, getCostLimit) => {
-  const insertions = heard.map(phoneme => GAP_COSTS[phoneme] * COST_SCALE);
+  const insertions = heard.map(
+    phoneme => (GAP_COSTS[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE,
+  );
   const substitutions = getSubstitutionCosts().map(costs =>
-    heard.map(phoneme => costs[phoneme] * COST_SCALE),
+    heard.map(phoneme => (costs[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE),
   );
   const rows = [
-    isBoundary.map((canStart, at) => (canStart ? at : UNREACHABLE)),
+    isBoundary.map((canStart, at) =>
+      canStart ? at : IMPOSSIBLE_COST * COST_SCALE,
+    ),
   ];
   const matches = [];
   soundIndex.forEach(entry => {

@@ -3,13 +3,13 @@ import { expandNumberWords, getDigitWords, ZERO_MINUTES } from './numbers';
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
 const LEXEME_PATTERN = new RegExp(
   [
-    '\\b1/2\\b|½',
+    '\\b1/2(?= ?(?:mi|nm|naut))|½',
     ':00(?!\\d)',
     '\\.(?=\\d)',
     '9-?[Ee][Rr]\\b',
     // An uppercase ordinal suffix is part of a callsign, as in N21ST.
     '\\d(?:(?:st|nd|rd|th)\\b)?',
-    '&',
+    '[&#@]',
     `[${LETTER}][${LETTER}\\u0300-\\u036f'’]*`,
   ].join('|'),
   'g',
@@ -25,6 +25,8 @@ const CANONICAL_SPELLINGS = new Map(
     '1/2': ['and', 'a', 'half'],
     '½': ['and', 'a', 'half'],
     '&': ['and'],
+    '#': ['number'],
+    '@': ['at'],
     '.': ['point'],
     [ZERO_MINUTES]: [ZERO_MINUTES],
     alpha: ['alfa'],
@@ -42,10 +44,11 @@ const CANONICAL_SPELLINGS = new Map(
 const MAX_PERIOD_TOKENS = 40;
 
 /** Tells "CP" in "472 CP" from a word; `precedingText` ends at the lexeme. */
-const isLetterPair = (word, precedingText) =>
-  word.length === 2 &&
+const isSpelled = (word, precedingText) =>
+  word.length <= 2 &&
   (/\d$/.test(precedingText) ||
-    (!TWO_LETTER_WORD_PATTERN.test(word) &&
+    (word.length === 2 &&
+      !TWO_LETTER_WORD_PATTERN.test(word) &&
       (/\d\W$/.test(precedingText) || !/[aeiouy]|^[hm]m/.test(word))));
 
 const normalizeLexeme = (lexeme, precedingText) => {
@@ -59,8 +62,9 @@ const normalizeLexeme = (lexeme, precedingText) => {
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z]/g, '');
-  if (isLetterPair(word, precedingText)) {
-    return word.split('');
+  if (isSpelled(word, precedingText)) {
+    // The token "a" would be the article.
+    return word.split('').map(letter => (letter === 'a' ? 'ay' : letter));
   }
   if (FILLER_PATTERN.test(word)) {
     return [];
