@@ -1,8 +1,10 @@
 import { DRILLS } from '../src/atc/drills';
+import { LETTERS } from '../src/atc/radio/alphabet';
 
 const POOL_SIZE = 120;
-// Few distinct mistakes give the sample trainee consistent weak elements.
-const MISTAKE_COUNT = 9;
+// Repeating a few mistakes gives the sample trainee consistent weak elements.
+const REPEATED_MISTAKE_COUNT = 5;
+const REPEAT_COUNT = 40;
 
 const DRILL_OPTIONS = {
   length: POOL_SIZE,
@@ -44,12 +46,16 @@ const gradeAttempt = (drill, item, heard) => {
   };
 };
 
-/** Replaces one part of the model answer with a word that is never valid. */
+/** Omits one part of the model answer, or guesses a random letter word. */
 const createWrongAnswer = (drill, item, random) => {
   const { parts } = drill.getModelAnswer(item);
-  const wrongPart = random.pickItem(parts);
+  if (parts.length === 1) {
+    return random.pickItem(Object.values(LETTERS)).word;
+  }
+  const omittedPart = random.pickItem(parts);
   return parts
-    .map(part => (part === wrongPart ? 'banana' : part.spoken))
+    .filter(part => part !== omittedPart)
+    .map(part => part.spoken)
     .join(' ');
 };
 
@@ -58,14 +64,19 @@ export const createAttemptPools = (mode, random) => {
   const drill = mode === 'tower' ? DRILLS.phrase : DRILLS[mode];
   const options = mode === 'tower' ? TOWER_OPTIONS : DRILL_OPTIONS;
   const items = createItems(drill, options, random);
+  const mistakes = items
+    .map(item =>
+      gradeAttempt(drill, item, createWrongAnswer(drill, item, random)),
+    )
+    .filter(attempt => !attempt.correct);
+  const repeatedMistakes = mistakes.slice(0, REPEATED_MISTAKE_COUNT);
   return {
     correctAttempts: items.map(item =>
       gradeAttempt(drill, item, drill.getModelAnswer(item).spoken),
     ),
-    wrongAttempts: items
-      .slice(0, MISTAKE_COUNT)
-      .map(item =>
-        gradeAttempt(drill, item, createWrongAnswer(drill, item, random)),
-      ),
+    wrongAttempts: [
+      ...mistakes,
+      ...Array(REPEAT_COUNT).fill(repeatedMistakes).flat(),
+    ],
   };
 };

@@ -14,9 +14,9 @@ const ATTEMPTS_PER_MONTH = 1040;
 const STREAK_LENGTH = 6;
 const FIRST_SESSION_HOUR = 18;
 const SECONDS_PER_ATTEMPT = 30;
-const INITIAL_ACCURACY = 0.74;
-const ACCURACY_GAIN = 0.23;
-const ACCURACY_LOSS_PER_MODE = 0.04;
+const INITIAL_ACCURACY = 0.85;
+const ACCURACY_GAIN = 0.14;
+const ACCURACY_LOSS_PER_MODE = 0.05;
 
 /** The last session is on the day before `now`, so the streak is alive. */
 const getStartTime = (now, remainingSessionCount) => {

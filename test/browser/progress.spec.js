@@ -39,8 +39,8 @@ test('a damaged record shows a notice that can be dismissed', async ({
 }) => {
   await page.addInitScript(() => localStorage.setItem('@attempts', '{'));
   await openApp(page);
-  await expect(page.getByText('Some saved data was damaged')).toBeVisible();
+  await expect(page.getByText('Saved data was damaged')).toBeVisible();
 
   await page.getByRole('button', { name: 'Dismiss' }).click();
-  await expect(page.getByText('Some saved data was damaged')).toBeHidden();
+  await expect(page.getByText('Saved data was damaged')).toBeHidden();
 });

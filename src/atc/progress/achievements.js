@@ -32,7 +32,7 @@ const updateLongestSafeShift = (longestSeconds, { session }) =>
 export const ACHIEVEMENTS = {
   alphabet_26: {
     title: 'Alphabet 26',
-    description: 'Every letter at 90% or better, over five tries or more',
+    description: '90% on every letter, after five tries each',
     target: 26,
     unit: 'letters',
     eventType: 'attempt_recorded',
@@ -53,7 +53,7 @@ export const ACHIEVEMENTS = {
   },
   seven_day_streak: {
     title: '7-day streak',
-    description: 'Finish a Practice session seven days running',
+    description: 'A Practice session seven days running',
     target: 7,
     unit: 'days',
     eventType: 'session_completed',
@@ -64,7 +64,7 @@ export const ACHIEVEMENTS = {
   },
   safe_shift: {
     title: 'Safe shift',
-    description: 'Work the tower for ten minutes with no conflict',
+    description: 'Ten minutes in the tower, no conflict',
     target: 10,
     unit: 'minutes',
     eventType: 'session_completed',

@@ -1,28 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import { getWeakestElements } from '../../atc/progress/weakestElements';
 import { MODES } from '../../constants/modes';
-import { formatPercent } from '../../utils/format';
+import { formatCount, formatPercent } from '../../utils/format';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
 import { SessionChart } from './SessionChart';
 import { WeakestElements } from './WeakestElements';
 
 const describeBest = (best, sessions) => {
   if (best) {
-    return `Best ${formatPercent(best.bestAccuracy)} · best run ${
-      best.bestRun
-    }`;
+    const accuracy = formatPercent(best.bestAccuracy);
+    return `Session bests: ${accuracy} · ${best.bestRun} in a row`;
   }
   return sessions.length > 0
     ? 'Ten answers in Practice set a best'
     : 'Finish a session to start this chart';
 };
 
+const describeShift = ({ score, handled, conflicts }) =>
+  [
+    formatCount(score, 'point'),
+    `${handled} handled`,
+    formatCount(conflicts, 'conflict'),
+  ].join(' · ');
+
 export const ModeCard = ({ mode, progress, onPress }) => {
   const { title, icon } = MODES[mode];
-  const sessions = (progress.recentSessions[mode] ?? []).filter(
-    session => session.itemCount > 0,
-  );
+  const recentSessions = progress.recentSessions[mode] ?? [];
+  const sessions = recentSessions.filter(session => session.itemCount > 0);
+  const lastShift = recentSessions.at(-1)?.shift;
   const weakestElements = getWeakestElements(progress, mode);
   return (
     <Card style={styles.card}>
@@ -37,8 +44,19 @@ export const ModeCard = ({ mode, progress, onPress }) => {
           <SessionChart title={title} sessions={sessions} />
         </View>
       )}
+      {lastShift && (
+        <View style={styles.part}>
+          <Text variant="kicker" tone="secondary">
+            Last shift
+          </Text>
+          <Text variant="bodySmall">{describeShift(lastShift)}</Text>
+        </View>
+      )}
       {weakestElements.length > 0 && (
         <View style={styles.part}>
+          <Text variant="kicker" tone="secondary">
+            Weakest
+          </Text>
           <WeakestElements elements={weakestElements} />
         </View>
       )}
@@ -48,5 +66,5 @@ export const ModeCard = ({ mode, progress, onPress }) => {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },
-  part: { paddingBottom: 12 },
+  part: { gap: 6, paddingBottom: 12 },
 });

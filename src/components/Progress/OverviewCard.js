@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import Award from 'lucide-react-native/icons/award';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flame from 'lucide-react-native/icons/flame';
-import Zap from 'lucide-react-native/icons/zap';
 import { getCurrentStreak } from '../../atc/progress/dailyStreak';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 export const OverviewCard = ({ progress, now }) => {
-  const { dailyStreak, personalBests } = progress;
-  const bestRuns = Object.values(personalBests).map(best => best.bestRun);
+  const { achievements, dailyStreak } = progress;
+  const unlocked = Object.values(achievements).filter(
+    ({ unlockedAt }) => unlockedAt,
+  );
   const metrics = [
     {
       label: 'Day streak',
@@ -21,7 +23,7 @@ export const OverviewCard = ({ progress, now }) => {
       value: dailyStreak.longest,
       icon: CalendarCheck,
     },
-    { label: 'Best run', value: Math.max(0, ...bestRuns), icon: Zap },
+    { label: 'Achievements', value: unlocked.length, icon: Award },
   ];
   return (
     <Card style={styles.card}>

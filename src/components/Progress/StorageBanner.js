@@ -4,20 +4,20 @@ import { Banner } from '../common/Banner';
 
 const NOTICES = {
   write_failed: {
-    title: 'Couldn’t save your progress',
-    message: 'Your phone may be full. Free some space before you close Niner.',
+    title: 'Couldn’t save',
+    message: 'Free some storage before you close Niner.',
   },
   read_failed: {
-    title: 'Couldn’t read some saved data',
-    message: 'Nothing has been erased. New results join it once it opens.',
+    title: 'Couldn’t read saved data',
+    message: 'Nothing is erased. Try again before you close Niner.',
   },
   newer_version: {
     title: 'Update Niner to see all your data',
     message: 'A newer version saved some of it. Nothing has been erased.',
   },
   data_repaired: {
-    title: 'Some saved data was damaged',
-    message: 'Niner set that part aside and kept the rest.',
+    title: 'Saved data was damaged',
+    message: 'Niner set the damaged part aside and kept the rest.',
   },
 };
 
@@ -33,5 +33,13 @@ export const StorageBanner = ({ style }) => {
     read_failed: retryAction,
     data_repaired: { label: 'Dismiss', onPress: records.dismissRepairNotice },
   };
-  return <Banner {...NOTICES[error]} action={actions[error]} style={style} />;
+  const action = actions[error];
+  return (
+    <Banner
+      {...NOTICES[error]}
+      action={action}
+      compact={Boolean(action)}
+      style={style}
+    />
+  );
 };

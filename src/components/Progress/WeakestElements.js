@@ -5,34 +5,28 @@ import { formatAccuracy, getAccuracyLevel } from './accuracyLevels';
 
 /** `elements` is a list of { key, label, accuracy }. */
 export const WeakestElements = ({ elements }) => (
-  <View style={styles.container}>
-    <Text variant="kicker" tone="secondary">
-      Weakest
-    </Text>
-    <View style={styles.chips}>
-      {elements.map(({ key, label, accuracy }) => {
-        const { tone, tint } = getAccuracyLevel(accuracy);
-        return (
-          <View
-            key={key}
-            accessible
-            style={[styles.chip, { backgroundColor: tint }]}
-          >
-            <Text variant="badge" style={styles.label}>
-              {label}
-            </Text>
-            <Text variant="monoSmall" tone={tone}>
-              {formatAccuracy(accuracy)}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
+  <View style={styles.chips}>
+    {elements.map(({ key, label, accuracy }) => {
+      const { tone, tint } = getAccuracyLevel(accuracy);
+      return (
+        <View
+          key={key}
+          accessible
+          style={[styles.chip, { backgroundColor: tint }]}
+        >
+          <Text variant="badge" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="monoSmall" tone={tone}>
+            {formatAccuracy(accuracy)}
+          </Text>
+        </View>
+      );
+    })}
   </View>
 );
 
 const styles = StyleSheet.create({
-  container: { gap: 6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexDirection: 'row',

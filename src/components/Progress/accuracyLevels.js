@@ -1,21 +1,25 @@
 import { MASTERY_ACCURACY } from '../../atc/progress/statistics';
 import { Palette } from '../../theme/Palette';
+import { formatPercent } from '../../utils/format';
 
 export const ACCURACY_LEVELS = [
   {
     minAccuracy: MASTERY_ACCURACY,
+    maxAccuracy: 1,
     label: '90% or more',
     tone: 'success',
     tint: Palette.success.tint,
   },
   {
     minAccuracy: 0.7,
+    maxAccuracy: 0.89,
     label: '70 to 89%',
     tone: 'warning',
     tint: Palette.warning.tint,
   },
   {
     minAccuracy: 0,
+    maxAccuracy: 0.69,
     label: 'Under 70%',
     tone: 'danger',
     tint: Palette.danger.tint,
@@ -25,6 +29,6 @@ export const ACCURACY_LEVELS = [
 export const getAccuracyLevel = accuracy =>
   ACCURACY_LEVELS.find(level => accuracy >= level.minAccuracy);
 
-/** Rounds down, so that 89.6% is not shown as the 90% that mastery requires. */
+/** Never rounds up into the next level: 89.6% is shown as 89%. */
 export const formatAccuracy = accuracy =>
-  `${Math.floor(Math.round(accuracy * 1e6) / 1e4)}%`;
+  formatPercent(Math.min(accuracy, getAccuracyLevel(accuracy).maxAccuracy));
