@@ -5,9 +5,9 @@ export const MIN_HOLD_MS = 300;
 export const MAX_HOLD_MS = 15000;
 export const FINAL_RESULT_TIMEOUT_MS = 1500;
 
-// These errors leave the text received so far intact.
-const HARMLESS_ERRORS = [null, 'no_speech'];
-const RETRYABLE_ERRORS = [...HARMLESS_ERRORS, 'interrupted', 'recognizer_busy'];
+// A session ends normally with a final result (null) or after silence.
+const NORMAL_END_CODES = [null, 'no_speech'];
+const RETRYABLE_CODES = [...NORMAL_END_CODES, 'interrupted', 'recognizer_busy'];
 
 /**
  * The push-to-talk state machine:
@@ -69,9 +69,10 @@ export const createPushToTalk = (
   const handleSessionEnd = errorCode => {
     if (status === 'finishing') {
       deliverTranscript(errorCode);
-    } else if (status === 'listening' && HARMLESS_ERRORS.includes(errorCode)) {
+    } else if (status === 'listening' && NORMAL_END_CODES.includes(errorCode)) {
+      capture.hasRetried = false;
       openSession();
-    } else if (!capture.hasRetried && RETRYABLE_ERRORS.includes(errorCode)) {
+    } else if (!capture.hasRetried && RETRYABLE_CODES.includes(errorCode)) {
       capture.hasRetried = true;
       recognizer.closeSession();
       openSession();

@@ -112,3 +112,18 @@ test('a recognizer that fails before every Start is not restarted in a loop', as
   }
   expect(voice.start).toHaveBeenCalledTimes(2);
 });
+
+test('each restart after a pause has its own retry', async () => {
+  const { voice, getState, holdButton } = createHarness('android');
+  await holdButton();
+  for (const text of ['November', '459']) {
+    voice.emitFinal(text);
+    await advanceTime();
+    voice.emitError(8);
+    await advanceTime();
+  }
+  expect(getState()).toEqual({
+    status: 'listening',
+    partialText: 'November 459',
+  });
+});
