@@ -20,6 +20,18 @@ const TOWER_OPTIONS = {
   seat: 'controller',
 };
 
+// Tower attempts are phrase drill items, scored with the tower's two elements.
+const TOWER_DRILL = {
+  ...DRILLS.phrase,
+  getElementScores: (_, { elements }) => {
+    const mistakes = elements.filter(element => !element.correct);
+    return {
+      callsign: mistakes.every(({ key }) => key !== 'callsign'),
+      instruction: mistakes.every(({ key }) => key === 'callsign'),
+    };
+  },
+};
+
 const createItems = (drill, options, random) => {
   const items = [];
   while (items.length < POOL_SIZE) {
@@ -61,7 +73,7 @@ const createWrongAnswer = (drill, item, random) => {
 
 /** Returns pools of attempts for `mode`, generated and graded by the real drills. */
 export const createAttemptPools = (mode, random) => {
-  const drill = mode === 'tower' ? DRILLS.phrase : DRILLS[mode];
+  const drill = mode === 'tower' ? TOWER_DRILL : DRILLS[mode];
   const options = mode === 'tower' ? TOWER_OPTIONS : DRILL_OPTIONS;
   const items = createItems(drill, options, random);
   const mistakes = items

@@ -28,11 +28,12 @@ const ProgressScreen = ({ navigation }) => {
   const now = useCurrentTime();
   const progress = useProgress();
   const { openMode } = useModeNavigation();
+  const showsStatistics = hasStatistics(progress);
 
   const listHeader = (
     <View style={styles.listHeader}>
       <StorageBanner />
-      {hasStatistics(progress) ? (
+      {showsStatistics ? (
         <Statistics progress={progress} now={now} onModePress={openMode} />
       ) : (
         <EmptyState
@@ -56,6 +57,8 @@ const ProgressScreen = ({ navigation }) => {
       header={<Header title="Progress" onMenu={navigation.openDrawer} />}
     >
       <FlashList
+        // A new key returns the list to the top after a reset.
+        key={showsStatistics ? 'statistics' : 'empty'}
         data={listAchievements(progress.achievements, now)}
         keyExtractor={achievement => achievement.id}
         renderItem={renderAchievement}

@@ -5,6 +5,10 @@ import { envelopeSchema } from './schemas';
 
 const FORMAT_VERSION = 1;
 
+// iOS replaces a value of this length or more atomically. It deletes one that
+// becomes shorter before rewriting it, so a kill in between would lose it.
+const MIN_VALUE_LENGTH = 1025;
+
 export const createEnvelope = (data, lastEventId = null) => ({
   lastEventId,
   pageCount: 0,
@@ -14,7 +18,9 @@ export const createEnvelope = (data, lastEventId = null) => ({
 export const writeEnvelope = (storage, key, envelope) =>
   storage.setItem(
     key,
-    JSON.stringify({ version: FORMAT_VERSION, ...envelope }),
+    JSON.stringify({ version: FORMAT_VERSION, ...envelope }).padEnd(
+      MIN_VALUE_LENGTH,
+    ),
   );
 
 const parseJson = text => {

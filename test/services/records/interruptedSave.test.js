@@ -93,3 +93,23 @@ describe.each(['android', 'ios'])('on %s', platform => {
     );
   });
 });
+
+test('on ios, a record that shrinks survives a kill after any write', async () => {
+  for (let writeCount = 0; writeCount < 12; writeCount += 1) {
+    const { records, storage } = await launchRecords(
+      createFakeStorage({ platform: 'ios' }),
+    );
+    const sessionId = recordAnswers(records, [true, true]);
+    records.recordAttempt(sessionId, {
+      ...createAnswer(false),
+      heard: 'uh '.repeat(150),
+    });
+    await records.syncRecords();
+    storage.faults.remainingWriteCount = writeCount;
+    records.replaceLastAttempt(sessionId, createAnswer(true));
+    await records.syncRecords();
+    storage.faults.remainingWriteCount = Infinity;
+
+    expect((await readStateAfterLaunch(storage)).attempts).toHaveLength(3);
+  }
+});
