@@ -68,6 +68,10 @@ export const needsCrossing = aircraft =>
   isOnGround(aircraft) &&
   aircraft.y - RUNWAYS[INNER_RUNWAY].y >= RUNWAY_HALF_WIDTH_NM;
 
+/** True for a pilot who is cleared to go again, but not to stay in the pattern. */
+export const needsClosedTraffic = ({ state, clearance, isClosedTraffic }) =>
+  state === 'cleared_land' && clearance !== 'full_stop' && !isClosedTraffic;
+
 /** Returns the runway on whose side of the field the aircraft is flying. */
 export const getPatternRunway = ({ y }) => RUNWAYS[y > 0 ? '27R' : '27L'];
 

@@ -1,4 +1,3 @@
-import { formatCall } from '../radio/formatCall';
 import { getAdvice } from './advice/suggestedCall';
 import { executeInstructions } from './commands';
 import { describeAircraft } from './display';
@@ -38,7 +37,7 @@ export const createExchange = (shift, aircraft, call, heard) => {
 };
 
 /** Returns a faultless call in its short written form, and any other as heard. */
-export const formatLoggedCall = ({ aircraft, call, heard, reply }) => {
+export const formatLoggedCall = ({ shift, aircraft, call, heard, reply }) => {
   const { addressee, instructions, wordingErrors } = call;
   const isFaultless =
     reply === 'readback' &&
@@ -50,12 +49,14 @@ export const formatLoggedCall = ({ aircraft, call, heard, reply }) => {
     return heard;
   }
   const namesFacility = !aircraft.isContacted && /tower/i.test(heard);
-  return formatCall({
-    seat: 'controller',
-    aircraft,
+  const isCorrection = /negative/i.test(heard);
+  const said = instructions.map(instruction => ({
+    ...instruction,
+    isCorrection,
+  }));
+  return formatControllerCall(shift, aircraft, said, {
     callsignForm: addressee.isAbbreviated ? 'abbreviated' : 'full',
     facility: namesFacility ? 'Tower' : undefined,
-    instructions,
   }).written;
 };
 

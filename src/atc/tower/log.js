@@ -48,13 +48,19 @@ export const canFormat = (seat, { phrase, slots }) => {
  * Returns the model wording of `instructions` as { written, spoken }. One that
  * corrects a readback has "negative" after the callsign.
  */
-export const formatControllerCall = (shift, aircraft, instructions) => {
+export const formatControllerCall = (
+  shift,
+  aircraft,
+  instructions,
+  overrides,
+) => {
   const { written, spoken } = formatCall({
     seat: 'controller',
     aircraft,
     callsignForm: getCallsignForm(shift, aircraft, aircraft.isContacted),
     facility: aircraft.isContacted ? undefined : 'Tower',
     instructions,
+    ...overrides,
   });
   const separator = instructions[0].isCorrection ? ', negative, ' : ', ';
   return {

@@ -112,6 +112,17 @@ describe('the log', () => {
     ]);
   });
 
+  test('keeps the "negative" of a correction', () => {
+    const shift = instructAircraft(
+      createTwoFinals(),
+      CESSNA,
+      `negative, ${CLEARANCE}`,
+    );
+    expect(getLogLines(shift, 'controller')).toEqual([
+      'Cessna 472CP, negative, runway 27L, cleared to land',
+    ]);
+  });
+
   test('has an unclear call as it was heard', () => {
     const shift = instructAircraft(
       createTwoFinals(),

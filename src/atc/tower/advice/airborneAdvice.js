@@ -1,5 +1,5 @@
 import { AIRCRAFT_TYPES } from '../../radio/aircraftTypes';
-import { getPatternRunway, isOnRunway } from '../aircraft';
+import { getPatternRunway, isOnRunway, needsClosedTraffic } from '../aircraft';
 import { BASE_X, RUNWAYS } from '../airport';
 import { getPosition } from '../positions';
 import { LANDING_SEPARATION_NM } from '../separation';
@@ -7,6 +7,7 @@ import {
   FINAL_LENGTH_NM,
   estimateArrival,
   getCommittedArrivals,
+  getDistanceToGo,
   getEarliestBaseX,
   planSequence,
 } from '../sequence';
@@ -51,11 +52,19 @@ const adviseGoAround = (shift, aircraft) => {
 
 const adviseClearance = (shift, aircraft) => {
   const { runway, intent, state } = aircraft;
-  if (
-    aircraft.clearance ||
-    (estimateArrival(aircraft).distanceNm > FINAL_LENGTH_NM &&
-      !aircraft.pendingCall)
-  ) {
+  const closedTraffic = {
+    closed_traffic_approved: { side: RUNWAYS[runway].patternSide },
+  };
+  if (needsClosedTraffic(aircraft)) {
+    return createAdvice(
+      PRIORITIES.reply,
+      'It wants to stay in the pattern',
+      closedTraffic,
+    );
+  }
+  const isDue =
+    aircraft.pendingCall || getDistanceToGo(aircraft) <= FINAL_LENGTH_NM;
+  if (aircraft.clearance || !isDue) {
     return null;
   }
   // JO 7110.65 3-9-4: no landing clearance while an aircraft is lined up.
@@ -75,7 +84,7 @@ const adviseClearance = (shift, aircraft) => {
     state === 'final' ? PRIORITIES.landing : PRIORITIES.clearance;
   return intent === 'touch_and_go'
     ? createAdvice(priority, 'It wants a touch-and-go', {
-        closed_traffic_approved: { side: RUNWAYS[runway].patternSide },
+        ...closedTraffic,
         cleared_touch_and_go: { runway },
       })
     : createAdvice(priority, 'It needs a landing clearance', {

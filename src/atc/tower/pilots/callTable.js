@@ -1,4 +1,4 @@
-import { isOnRunway } from '../aircraft';
+import { isOnRunway, needsClosedTraffic } from '../aircraft';
 import { getPosition, isOnShortFinal } from '../positions';
 
 const BASE_REQUEST_X = 4.5;
@@ -31,6 +31,11 @@ export const PILOT_CALLS = [
     isDue: ({ state, clearance }) => state === 'base' && !clearance,
     template: '{position} runway {runway}',
     statesIntent: true,
+  },
+  {
+    id: 'closed_traffic',
+    isDue: needsClosedTraffic,
+    template: 'request closed traffic, otherwise departing straight out',
   },
   {
     id: 'extended',

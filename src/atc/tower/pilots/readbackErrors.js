@@ -34,7 +34,10 @@ const findWrongRunway = (aircraft, instructions) => {
     correction: [
       { ...clearance, slots: { runway: aircraft.runway }, isCorrection: true },
     ],
-    readback: [{ ...clearance, slots: { runway } }],
+    readback: instructions.map(({ phrase, slots }) => ({
+      phrase,
+      slots: { ...slots, runway },
+    })),
   };
 };
 

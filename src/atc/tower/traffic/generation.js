@@ -7,7 +7,7 @@ import { getScenario } from '../scenarios';
 import { selectArrival, selectDeparture } from './entries';
 import { placeAircraft } from './placement';
 
-export const MAX_AIRCRAFT = 6;
+const MAX_AIRCRAFT = 6;
 
 const RETRY_SECONDS = 5;
 

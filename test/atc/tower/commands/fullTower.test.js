@@ -206,6 +206,16 @@ describe('the option', () => {
     );
   });
 
+  test('a pilot cleared without closed traffic asks for it', () => {
+    const cleared = instructCessna(
+      PRACTICE,
+      'runway two seven left, cleared touch-and-go',
+    );
+    expect(getLogLines(stepSeconds(cleared, 20), 'pilot').at(-1)).toContain(
+      'request closed traffic',
+    );
+  });
+
   test('a stop-and-go stops on the runway', () => {
     const cleared = instructCessna(
       PRACTICE,
