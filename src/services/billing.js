@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { entitlementSchema } from './records/schemas';
 import { createFailure, createSuccess } from './result';
+import { callWithTimeout } from './timeout';
 
 /**
  * The interface that a store implements. A method rejects when the store cannot
@@ -41,16 +42,10 @@ export const createBillingService = store => {
     if (!store) {
       return createFailure('store_unavailable');
     }
-    let timeoutId;
-    const timeout = new Promise((_, reject) => {
-      timeoutId = setTimeout(reject, STORE_TIMEOUT_MS);
-    });
     try {
-      return createSuccess(await Promise.race([request(), timeout]));
+      return createSuccess(await callWithTimeout(request, STORE_TIMEOUT_MS));
     } catch (error) {
       return createFailure(getErrorCode(error));
-    } finally {
-      clearTimeout(timeoutId);
     }
   };
 
