@@ -81,15 +81,18 @@ const DrillActions = ({ drill, learnMode, onSwitchToLearn }) => {
 /** The footer of a drill. `drill` is the value of useDrill. */
 export const DrillControls = props => {
   const { pushToTalk } = props.drill;
+  const isTalking = pushToTalk.status !== 'idle';
   return (
     <>
-      <View style={styles.row}>
-        {pushToTalk.status === 'idle' ? (
-          <DrillActions {...props} />
-        ) : (
-          <PartialTranscript text={pushToTalk.partialText} />
-        )}
+      {/* Hidden, not unmounted: mounting it again would delay the verdict. */}
+      <View style={[styles.row, isTalking && styles.hidden]}>
+        <DrillActions {...props} />
       </View>
+      {isTalking && (
+        <View style={styles.row}>
+          <PartialTranscript text={pushToTalk.partialText} />
+        </View>
+      )}
       <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(props.drill)} />
     </>
   );
@@ -102,5 +105,6 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: Metrics.touchTarget,
   },
+  hidden: { display: 'none' },
   cell: { flex: 1 },
 });

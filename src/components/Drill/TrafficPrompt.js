@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../common/Text';
@@ -15,11 +16,13 @@ export const TrafficPrompt = ({
   showsAnswer,
 }) => {
   useAnnouncement(describeScope(initialItem));
+  // The scope is redrawn after the verdict, but cleared at once for a new item.
+  const highlightsAnswer = useDeferredValue(showsAnswer) && showsAnswer;
   return (
     <>
       <TrafficScope
         item={item}
-        showsAnswer={showsAnswer}
+        showsAnswer={highlightsAnswer}
         style={styles.scope}
       />
       {!isAnswered && !showsAnswer && (

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { DrillContent } from '../../components/Drill/DrillContent';
@@ -42,6 +43,8 @@ const DrillScreen = ({ navigation, route }) => {
         options,
       }),
   });
+  // Deferred, so that the verdict is painted first.
+  const runLength = useDeferredValue(drill.runLength);
   // A parent's effect runs last, so no announcement of a child interrupts this.
   useAnnouncement(describeResult(drill));
 
@@ -57,7 +60,7 @@ const DrillScreen = ({ navigation, route }) => {
             title={MODES[mode].title}
             itemNumber={drill.index + 1}
             itemCount={drill.itemCount}
-            runLength={drill.runLength}
+            runLength={runLength}
             onClose={navigation.goBack}
           />
         }
