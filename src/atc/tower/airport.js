@@ -4,7 +4,6 @@
 export const FACILITY_NAME = 'Niner Tower';
 
 export const FREQUENCIES = {
-  tower: '118.3',
   ground: '121.7',
   departure: '125.35',
 };

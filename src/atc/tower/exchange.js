@@ -65,6 +65,16 @@ const isRepeat = ({ aircraft, changes, phrases, reply }) =>
   Object.keys(changes).every(field => changes[field] === aircraft[field]) &&
   phrases.every(phrase => aircraft.obeyedPhrases.includes(phrase));
 
+const scorePhrases = ({ accepted, failure }) =>
+  Object.fromEntries(
+    [...accepted, failure]
+      .filter(Boolean)
+      .map(({ instruction, reply, isFalse }) => [
+        `phrase:${instruction.phrase}`,
+        reply === 'readback' && !isFalse,
+      ]),
+  );
+
 /** Returns the graded attempt, or null if the call only repeats what is obeyed. */
 export const createAttempt = exchange => {
   const { accepted, aircraft, call, heard, modelCall, reply } = exchange;
@@ -80,7 +90,7 @@ export const createAttempt = exchange => {
     prompt: `${aircraft.callsign}: ${describeAircraft(aircraft)}`,
     expected: modelCall ?? 'No call needed',
     heard,
-    elementScores,
+    elementScores: { ...elementScores, ...scorePhrases(exchange) },
     correct: elementScores.callsign && elementScores.instruction,
   };
 };

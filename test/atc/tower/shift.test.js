@@ -144,6 +144,19 @@ describe('traffic', () => {
     expect(intents.filter(intent => intent === 'touch_and_go')).toHaveLength(3);
   });
 
+  test('a new aircraft has no conflict in 45 seconds of silence', () => {
+    const endangered = collectEntries('busy', CONTROLLERS.careless).filter(
+      shift => {
+        const { callsign } = shift.aircraft.at(-1);
+        const { encounters } = runShift(shift, CONTROLLERS.silent, {
+          untilSeconds: shift.elapsedSeconds + 45,
+        });
+        return encounters.some(({ callsigns }) => callsigns.includes(callsign));
+      },
+    );
+    expect(endangered).toHaveLength(0);
+  });
+
   test('no aircraft is added beyond six', () => {
     const entries = collectEntries('rush', CONTROLLERS.silent);
     expect(entries.map(shift => shift.aircraft.length)).toEqual([5, 6]);

@@ -67,6 +67,20 @@ describe('the attempt', () => {
     });
   });
 
+  test('scores each phrase for the progress statistics', () => {
+    const { outcome } = transmitTo(
+      createTwoFinals(),
+      CESSNA,
+      `${CLEARANCE}, contact ground`,
+    );
+    expect(outcome.attempt.elementScores).toEqual({
+      callsign: true,
+      instruction: false,
+      'phrase:cleared_to_land': true,
+      'phrase:contact_ground': false,
+    });
+  });
+
   test('is wrong without a callsign, although the pilot obeys', () => {
     const { outcome } = transmitText(
       createTwoFinals(),

@@ -98,11 +98,10 @@ export const executeInstructions = (shift, aircraft, instructions) => {
   for (const instruction of instructions
     .map(resolveSynonym)
     .sort(compareRanks)) {
-    const result = executeInstruction(
-      shift,
-      { ...aircraft, ...changes },
+    const result = {
+      ...executeInstruction(shift, { ...aircraft, ...changes }, instruction),
       instruction,
-    );
+    };
     if (result.reply === 'query') {
       return { changes: {}, accepted: [], failure: result };
     }
@@ -111,7 +110,6 @@ export const executeInstructions = (shift, aircraft, instructions) => {
       const slots = { ...instruction.slots, ...result.slots };
       accepted.push({
         ...result,
-        instruction,
         completed: { ...instruction, slots },
       });
     } else {
