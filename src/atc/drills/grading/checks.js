@@ -2,6 +2,7 @@ import {
   containsClearWords,
   getSlotSteps,
   isNearMiss,
+  isSubstitute,
 } from '../../radio/reader/segments';
 import { decodeSlot } from '../../radio/reader/slotValues';
 import { splitWords } from '../../radio/reader/text/tokenize';
@@ -9,10 +10,6 @@ import { getVariantsByForm } from '../../radio/reader/text/variants';
 import { findWordingErrors } from '../../radio/reader/wordingErrors';
 import { formatSlot } from '../../radio/slotFormats';
 import { SLOTS } from '../../radio/slots';
-
-/** Tells whether a step is a letter's name or a wrong code word. */
-export const isSubstitute = ({ kind }) =>
-  kind === 'letter_name' || kind === 'wrong_code_word';
 
 /** Returns the unexplained words that are not radio words at all, as steps. */
 export const findGarbledSteps = ({ noiseTokens }) =>
@@ -32,14 +29,16 @@ export const couldBeMisheard = (reading, steps, expected) =>
   (steps.some(isNearMiss) || findGarbledSteps(reading).length > 0) &&
   containsClearWords(splitWords(expected), steps);
 
-/** Completes { key, label, expected, steps, correct } with the standard feedback. */
-export const createCheck = (
-  reading,
-  check,
-  noun = `the ${check.label.replace(/^[A-Z](?=[a-z])/, letter =>
+/** Converts "Runway" to "the runway", and "Who you are" to "who you are". */
+const formatLabel = label => {
+  const lowercaseLabel = label.replace(/^[A-Z](?=[a-z])/, letter =>
     letter.toLowerCase(),
-  )}`,
-) => {
+  );
+  return label.includes(' you ') ? lowercaseLabel : `the ${lowercaseLabel}`;
+};
+
+/** Completes { key, label, expected, steps, correct } with the standard feedback. */
+export const createCheck = (reading, check) => {
   if (check.correct) {
     return check;
   }
@@ -49,7 +48,9 @@ export const createCheck = (
   return {
     ...check,
     isGarbled,
-    feedback: `${problem} ${noun}. Say “${check.expected}”.`,
+    feedback: `${problem} ${formatLabel(check.label)}. Say “${
+      check.expected
+    }”.`,
   };
 };
 
@@ -62,7 +63,9 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
   const isEqual = heardValue =>
     formatSlot(slotName, heardValue).written === written;
   const filled = segments.filter(segment =>
-    getSlotSteps(segment, slotName).some(step => !step.isDoubtful),
+    getSlotSteps(segment, slotName)
+      .slice(-1)
+      .some(step => !step.isDoubtful),
   );
   const accepted = filled.filter(segment =>
     (isAccepted ?? isEqual)(decodeSlot(segment, slotName)),

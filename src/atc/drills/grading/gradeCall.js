@@ -4,7 +4,7 @@ import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
 import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
-import { isSameClause } from '../../radio/reader/instructions';
+import { fillsClause } from '../../radio/reader/instructions';
 import {
   isInstruction,
   isReliable,
@@ -20,14 +20,14 @@ import { gradeTranscript } from './gradeTranscript';
 const FULL_CALLSIGN_TIP = 'Use the full callsign on first contact.';
 
 /** Instructions that may follow any other without being a second guess. */
-const FOLLOW_UP_PHRASES = new Set([
+const FOLLOW_UP_PHRASES = [
   'contact_ground',
   'fly_runway_heading',
   'follow_traffic',
   'make_right_traffic',
   'report_position',
   'taxi_to_parking',
-]);
+];
 
 const isFailedInstruction = ({ key, correct }) =>
   key === 'instruction' && !correct;
@@ -55,18 +55,18 @@ const matchParts = (reading, phrase, seat) => {
         ? (segment.clause.id === clause.id ||
             segment.clause.phrase === phrase) &&
           isReliable(segment.steps)
-        : isSameClause(segment.clause, clause),
+        : fillsClause(segment, clause),
     ),
   }));
 };
 
 /** Finds a clearly heard instruction that the call should not contain. */
-const findExtraInstruction = (reading, parts, isMissing) =>
+const findExtraInstruction = (reading, parts, allowedPhrases) =>
   reading.segments.find(
     segment =>
       isInstruction(segment) &&
       PHRASES[segment.clause.phrase].controller &&
-      (isMissing || !FOLLOW_UP_PHRASES.has(segment.clause.phrase)) &&
+      !allowedPhrases.includes(segment.clause.phrase) &&
       segment.steps.every(step => step.cost === 0 && !isAcknowledgment(step)) &&
       segment.steps.some(step => !step.slotName) &&
       !parts.some(part => part.segments.includes(segment)),
@@ -128,11 +128,10 @@ const checkInstructions = (reading, call) => {
   const parts = partsByInstruction.flat();
   let checks = results.flatMap(result => result.checks);
   const tips = results.flatMap(result => result.tips);
-  const extraInstruction = findExtraInstruction(
-    reading,
-    parts,
-    checks.some(isFailedInstruction),
-  );
+  const extraInstruction = findExtraInstruction(reading, parts, [
+    ...(call.allowedPhrases ?? []),
+    ...(checks.some(isFailedInstruction) ? [] : FOLLOW_UP_PHRASES),
+  ]);
   if (extraInstruction) {
     checks = reportExtraInstruction(reading, checks, extraInstruction);
   } else if (listSteps(reading.segments).some(isAcknowledgment)) {

@@ -5,10 +5,14 @@ import {
   getPrefixWords,
 } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
-import { isNearMiss, listSteps } from '../../radio/reader/segments';
+import {
+  isNearMiss,
+  isSubstitute,
+  listSteps,
+} from '../../radio/reader/segments';
 import { ZERO_MINUTES } from '../../radio/reader/text/numbers';
 import { getCharacterWord } from '../../radio/reader/text/words';
-import { applyWordingErrors, findGarbledSteps, isSubstitute } from './checks';
+import { applyWordingErrors, findGarbledSteps } from './checks';
 import { gradeTranscript } from './gradeTranscript';
 
 const MAX_FORGIVEN_TOKENS = 1;
@@ -31,7 +35,9 @@ const describeCharacter = character => {
     label: character,
     expected,
     words: [getCharacterWord(character)],
-    feedback: `${character} is ${expected}.`,
+    feedback: LETTERS[character]
+      ? `${character} is ${expected}.`
+      : `Check the digits. Say “${expected}” for ${character}.`,
   };
 };
 
@@ -65,6 +71,15 @@ const alignSteps = (tokens, steps) => {
     aligned[0].unshift(...extraSteps);
   }
   return aligned;
+};
+
+/** Tells whether garbled words lie between the steps around `aligned[index]`. */
+const isGapGarbled = (reading, aligned, index) => {
+  const start = aligned.slice(0, index).flat().at(-1)?.end ?? 0;
+  const end = aligned.slice(index + 1).flat()[0]?.start ?? Infinity;
+  return findGarbledSteps(reading).some(
+    ({ firstToken }) => firstToken.start >= start && firstToken.end <= end,
+  );
 };
 
 const checkToken = ({ words, ...token }, steps, hasGarbledWords) => {
@@ -109,10 +124,10 @@ const checkTokens = (reading, prefix, characters) => {
   );
   const prefixSteps = steps[0]?.slotName === 'prefix' ? steps.splice(0, 1) : [];
   const aligned = [prefixSteps, ...alignSteps(characters, steps)];
-  const hasGarbledWords = findGarbledSteps(reading).length > 0;
+
   const checks = limitForgiveness(
     [prefix, ...characters].map((token, index) =>
-      checkToken(token, aligned[index], hasGarbledWords),
+      checkToken(token, aligned[index], isGapGarbled(reading, aligned, index)),
     ),
   );
   // A wrong token's own feedback is more specific than a wording's.

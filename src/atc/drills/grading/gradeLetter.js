@@ -6,9 +6,13 @@ import {
   getGrammar,
 } from '../../radio/reader/grammar/grammars';
 import { favorPattern, matchWord } from '../../radio/reader/grammar/patterns';
-import { isNearMiss, listSteps } from '../../radio/reader/segments';
+import {
+  isNearMiss,
+  isSubstitute,
+  listSteps,
+} from '../../radio/reader/segments';
 import { getCharacterWord } from '../../radio/reader/text/words';
-import { findGarbledSteps, isSubstitute } from './checks';
+import { findGarbledSteps } from './checks';
 import { gradeTranscript } from './gradeTranscript';
 
 const checkLetter = (reading, letter) => {

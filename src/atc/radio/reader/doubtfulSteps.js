@@ -6,9 +6,9 @@ import { pronounceRadioWord } from './sound/pronounce';
 const PENALTY_ALLOWANCE = 5;
 
 /**
- * Sets `isDoubtful` on each step that is within its cost limit only because the
- * rest of its token was skipped, like Quebec in "cupcake". A drill gives no
- * credit for such a letter or value.
+ * Makes each step that explains only a part of its token a near miss. If the
+ * rest puts it over the cost limit, like Oscar in "banana split", the step also
+ * gets `isDoubtful`, and a drill gives no credit for it.
  */
 export const markDoubtfulSteps = (segments, lattice, { favoredWordLimit }) => {
   const allSteps = listSteps(segments);
@@ -26,8 +26,9 @@ export const markDoubtfulSteps = (segments, lattice, { favoredWordLimit }) => {
       sumGapCosts(lattice.phonemes.slice(step.end, end));
     const costLimit =
       favoredWordLimit * sumGapCosts(pronounceRadioWord(step.word));
-    step.isDoubtful =
-      skippedCost > 0 &&
-      step.cost + skippedCost > costLimit + PENALTY_ALLOWANCE;
+    if (skippedCost > 0) {
+      step.kind = 'near_miss';
+      step.isDoubtful = step.cost + skippedCost > costLimit + PENALTY_ALLOWANCE;
+    }
   });
 };

@@ -5,11 +5,11 @@ import { decodeSlot } from './slotValues';
 // How far from its head, in segments, a clause of the same phrase may be.
 const MAX_CLAUSE_DISTANCE = 6;
 
-/** Tells whether the heard `clause` can stand for the template's `expected` one. */
-export const isSameClause = (clause, expected) =>
+/** Tells whether a segment can stand for `expected`, a clause that is not a head. */
+export const fillsClause = ({ clause, steps }, expected) =>
   clause.id === expected.id ||
+  steps.map(({ word }) => word).join(' ') === expected.id ||
   (!clause.isHead &&
-    !expected.isHead &&
     !clause.wording &&
     expected.slotNames.length > 0 &&
     String(clause.slotNames) === String(expected.slotNames));
@@ -25,7 +25,7 @@ const findNearest = (segments, headIndex, expected) => {
     const segment = [
       segments[headIndex - distance],
       segments[headIndex + distance],
-    ].find(neighbor => neighbor && isSameClause(neighbor.clause, expected));
+    ].find(neighbor => neighbor && fillsClause(neighbor, expected));
     if (segment) {
       return [segment];
     }

@@ -8,7 +8,9 @@ import { findWordingErrors } from './wordingErrors';
 
 const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
   segments.some(({ clause }) => clause.kind === 'acknowledgment') &&
-  segments.every(({ clause }) => clause.kind !== 'phrase') &&
+  segments.every(
+    ({ clause, steps }) => clause.kind !== 'phrase' && !steps.every(isNearMiss),
+  ) &&
   noiseTokens.length === 0 &&
   !hasNegation;
 

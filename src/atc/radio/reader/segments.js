@@ -20,6 +20,10 @@ export const isInstruction = ({ clause }) =>
 
 export const isNearMiss = step => step.kind === 'near_miss';
 
+/** Tells whether a step is a letter's name or a wrong code word. */
+export const isSubstitute = ({ kind }) =>
+  kind === 'letter_name' || kind === 'wrong_code_word';
+
 export const listSteps = segments => segments.flatMap(({ steps }) => steps);
 
 export const getSlotSteps = (segment, slotName) =>

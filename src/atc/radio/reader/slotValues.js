@@ -14,7 +14,7 @@ const SIDE_LETTERS = { left: 'L', right: 'R', center: 'C' };
 const joinContentWords = words =>
   words.filter(word => word !== 'the').join(' ');
 
-const normalizeText = memoize(text => joinContentWords(splitWords(text)));
+const getComparableText = memoize(text => joinContentWords(splitWords(text)));
 
 const decodeCharacters = words =>
   words
@@ -33,7 +33,7 @@ const decodeAircraftType = words => {
   return AIRCRAFT_TYPE_CODES.find(code => {
     const { name, aliases, designators } = AIRCRAFT_TYPES[code];
     return [name, ...aliases, ...designators].some(form =>
-      text.startsWith(normalizeText(form)),
+      text.startsWith(getComparableText(form)),
     );
   });
 };
@@ -73,7 +73,7 @@ const DECODERS = {
   },
   aircraftType: decodeAircraftType,
   choice: (words, { values }) =>
-    values.find(value => normalizeText(value) === joinContentWords(words)),
+    values.find(value => getComparableText(value) === joinContentWords(words)),
 };
 
 const getSlotWords = (segment, slotName) =>

@@ -1,12 +1,14 @@
+import { LETTERS } from '../alphabet';
 import {
   getSlotSteps,
   isInstruction,
   isNearMiss,
+  isSubstitute,
   listSteps,
   quoteSteps,
 } from './segments';
 import { decodeSlot } from './slotValues';
-import { DIGIT_WORDS } from './text/words';
+import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
 import { WORDINGS } from './wordings';
 
 const DIGIT_BY_DIGIT_SLOTS = new Set([
@@ -60,8 +62,9 @@ const findMultipleCrossings = ({ segments }) => {
 const DETECTORS = {
   cleared_to_taxi: reading => findMisplacedCleared(reading, /^taxi_/),
   cleared_to_cross: reading => findMisplacedCleared(reading, /^cross_/),
-  conditional_instruction: ({ segments }) =>
-    selectPhrases(segments, RUNWAY_ENTRY_PATTERN).length > 0
+  conditional_instruction: ({ segments, noiseTokens }) =>
+    selectPhrases(segments, RUNWAY_ENTRY_PATTERN).length > 0 ||
+    noiseTokens.some(({ word }) => word === 'line')
       ? selectWording(segments, 'conditional_instruction')
       : [],
   multiple_crossings: findMultipleCrossings,
@@ -101,6 +104,16 @@ const DETECTORS = {
     ),
 };
 
+/** Names the letter in a spelling error's message: "P is Papa." */
+const describeLetter = (id, step) => {
+  if (id !== step.kind || !isSubstitute(step)) {
+    return {};
+  }
+  const letter = CHARACTERS_BY_WORD.get(step.word);
+  const { word } = LETTERS[letter];
+  return { correction: word, message: `${letter} is ${word}.` };
+};
+
 /** Returns the WORDINGS rows that `reading` contains, with `id`, `heard` and `steps`. */
 export const findWordingErrors = reading => {
   const allSteps = listSteps(reading.segments);
@@ -117,7 +130,13 @@ export const findWordingErrors = reading => {
         ...allSteps.filter(({ kind }) => kind === id),
       ];
       return steps.length > 0
-        ? { id, ...WORDINGS[id], steps, heard: quoteSteps(reading, steps) }
+        ? {
+            id,
+            ...WORDINGS[id],
+            ...describeLetter(id, steps[0]),
+            steps,
+            heard: quoteSteps(reading, steps),
+          }
         : [];
     });
 };

@@ -36,10 +36,19 @@ export const WORDINGS = {
     phrase: 'cleared_for_takeoff',
   },
   cleared_to_taxi: {
-    example: 'cleared to taxi',
-    correction: 'taxi',
+    example: 'cleared to taxi to parking',
+    correction: 'taxi to parking',
     message: 'Just say “taxi”. “Cleared” is for takeoffs and landings.',
     reference: 'JO 7110.65 3-7-1',
+  },
+  taxi_to_runway: {
+    example: 'taxi to runway two seven left via Alfa',
+    correction: 'runway two seven left, taxi via Alfa',
+    message: 'Name the runway first, then say “taxi via” and the route.',
+    reference: 'JO 7110.65 3-7-2',
+    template: 'taxi to runway {runway} (via {route}|)',
+    phrase: 'taxi_to_runway',
+    seat: 'controller',
   },
   cleared_to_cross: {
     example: 'cleared to cross',
@@ -65,7 +74,7 @@ export const WORDINGS = {
     template: 'proceed as requested',
   },
   multiple_crossings: {
-    example: 'cross runways two seven left and two seven right',
+    example: 'cross runway two seven left and runway two seven right',
     correction: 'cross runway two seven left',
     message: 'Give one runway crossing at a time.',
     reference: 'JO 7110.65 3-7-2',

@@ -22,7 +22,7 @@ import { DIGIT, LETTER } from './slotPatterns';
 import { attachFavoredPattern, attachPattern } from './templatePatterns';
 
 const REVISION_TEXTS = {
-  correction: ['correction', 'I mean', 'sorry', 'make that'],
+  correction: ['correction', 'I mean', 'make that'],
   withdrawal: ['disregard', 'never mind', 'scratch that', 'cancel that'],
 };
 
@@ -57,8 +57,8 @@ const UNANNOUNCED_CALLSIGN_COST = 8;
 // The cost limit of a favored word's near miss, as a fraction of the cost of
 // losing the word. The longer the answer, the more its other words corroborate it.
 const FAVORED_WORD_LIMITS = {
-  alphabet: 0.45,
-  repeatRequest: 0.45,
+  alphabet: 0.42,
+  repeatRequest: 0.42,
   callsign: 0.6,
   traffic: 0.6,
   controller: 0.7,

@@ -19,7 +19,7 @@ import {
   matchWord,
 } from './patterns';
 
-const INCOMPLETE_VALUE_COST = 6;
+const UNLIKELY_VALUE_COST = 6;
 
 // Makes "2.5 miles" cheaper than the 25 miles that skipping its point gives.
 const SECOND_DIGIT_COST = 1;
@@ -30,9 +30,16 @@ export const DIGIT_STRING = matchRepeated(
   matchOneOf([...DIGIT_WORDS, ZERO_MINUTES]),
 );
 
-const SMALL_NUMBER = matchSequence(
+export const SMALL_NUMBER = matchSequence(
   DIGIT,
   matchOptional(addCost(SECOND_DIGIT_COST, DIGIT)),
+);
+
+// A stray "to" or "for" before a distance or altitude is likelier than 20 or 40.
+const QUANTITY = matchAny(
+  DIGIT,
+  addCost(SECOND_DIGIT_COST, matchSequence(matchWord('one'), DIGIT)),
+  addCost(UNLIKELY_VALUE_COST, matchSequence(DIGIT, DIGIT)),
 );
 
 const matchOptionalText = (...texts) => matchOptional(matchText(...texts));
@@ -56,10 +63,10 @@ const PATTERN_FACTORIES = {
       ...Object.keys(RUNWAYS).map(runway => matchValue('runway', runway)),
       matchSequence(
         DIGIT,
-        matchOmissible(DIGIT, INCOMPLETE_VALUE_COST),
+        matchOmissible(DIGIT, UNLIKELY_VALUE_COST),
         matchOmissible(
           matchText('left', 'right', 'center'),
-          INCOMPLETE_VALUE_COST,
+          UNLIKELY_VALUE_COST,
         ),
       ),
     ),
@@ -94,7 +101,7 @@ const PATTERN_FACTORIES = {
           matchWord('one'),
           DIGIT,
           DIGIT,
-          matchOmissible(matchWord('point'), INCOMPLETE_VALUE_COST),
+          matchOmissible(matchWord('point'), UNLIKELY_VALUE_COST),
         ),
       ),
       SMALL_NUMBER,
@@ -117,7 +124,7 @@ const PATTERN_FACTORIES = {
     matchSequence(
       matchAny(
         matchSequence(
-          SMALL_NUMBER,
+          QUANTITY,
           matchOptionalText('and a half', 'and one half', 'point five'),
         ),
         matchText('less than one', 'less than a', 'half', 'half a', 'one half'),
@@ -130,7 +137,7 @@ const PATTERN_FACTORIES = {
       matchAny(
         matchSequence(SMALL_NUMBER, matchText('hundred', '00')),
         matchSequence(
-          SMALL_NUMBER,
+          QUANTITY,
           matchWord('thousand'),
           matchOptional(matchSequence(DIGIT, matchText('hundred', '00'))),
         ),

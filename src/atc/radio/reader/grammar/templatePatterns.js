@@ -14,7 +14,7 @@ import {
   matchWord,
 } from './patterns';
 import { countKeywords, splitTemplate } from './phraseClauses';
-import { matchSlot, matchValue } from './slotPatterns';
+import { matchSlot, matchValue, SMALL_NUMBER } from './slotPatterns';
 
 const UNSTRESSED_WORDS = new Set(['to', 'for', 'the', 'and', 'of']);
 const DROPPED_WORD_COST = 3;
@@ -68,6 +68,13 @@ const matchNodes = (nodes, expectedSlots) => {
         (hasEssential && !/essential|optional/.test(node.type))
       ) {
         return matchOmissible(pattern, OMITTED_WORD_COST);
+      }
+      // A position report may omit "miles": "one zero northwest".
+      if (node.name === 'distance' && nodes.at(-1).name === 'compassPoint') {
+        return matchAny(
+          pattern,
+          addCost(OMITTED_WORD_COST, captureSlot(node.name, SMALL_NUMBER)),
+        );
       }
       // "Hold short" without its runway is still that instruction.
       const isFinalSlot = node.type === 'slot' && index === nodes.length - 1;

@@ -6,8 +6,8 @@ const LEXEME_PATTERN = new RegExp(
     '\\b1/2(?= ?(?:mi|nm|naut))|½',
     ':00(?!\\d)',
     '\\.(?=\\d)',
-    '9-?[Ee][Rr]\\b',
-    // An uppercase ordinal suffix is part of a callsign, as in N21ST.
+    // An uppercase suffix is part of a callsign, as in N59ER and N21ST.
+    '9-?er\\b',
     '\\d(?:(?:st|nd|rd|th)\\b)?',
     '[&#@]',
     `[${LETTER}][${LETTER}\\u0300-\\u036f'’]*`,

@@ -10,7 +10,7 @@ const HOMOPHONES = {
   four: 'for, fore',
   eight: 'ate',
   niner: 'nine or, niner or, nine er, nine are',
-  kilo: 'k g',
+
   mike: 'mic',
   to: 'two, too',
   for: 'four',
@@ -29,7 +29,7 @@ const MISHEARINGS = {
   november: 'number, no, never mind, remember, member',
   cirrus: 'sierra, sierras',
   lima: 'leave in',
-  papa: 'proper',
+  papa: 'proper, a par, apart, the par',
   around: 'out and',
   tango: 'one zero go',
   runway: 'right way, wrong way, one way',
@@ -70,6 +70,8 @@ const createSubstitute = (form, letter, kind) => ({
 const listVariants = () => [
   ...listTable(HOMOPHONES, 'exact', 0),
   ...listTable(MISHEARINGS, 'near_miss', MISHEARING_COST),
+  // The unit in "8kg" costs as much as the two letter names in "N8KG".
+  { form: 'k g', word: 'kilo', kind: 'exact', cost: 2 * SUBSTITUTE_COST },
   // These kinds are ids in WORDINGS.
   { form: 'nine', word: 'niner', kind: 'nine', cost: 0 },
   { form: 'decimal', word: 'point', kind: 'decimal', cost: 0 },

@@ -1,0 +1,70 @@
+import {
+  classifyCase,
+  listCaseFiles,
+  loadCases,
+  scoreCases,
+} from '../../../../dev/hearing/speechCases';
+
+test.each(listCaseFiles('rules').flatMap(loadCases))(
+  '$id: $mode, "$heard"',
+  speechCase => {
+    expect(classifyCase(speechCase)).toMatchObject({
+      rightFailed: false,
+      wrongPassed: false,
+      misdirected: false,
+    });
+  },
+);
+
+// The counts that the reader has reached. Lower one when the reader improves.
+describe.each([
+  {
+    name: 'practice-whisper-small-hinted',
+    rightFailed: 99,
+    wrongPassed: 9,
+    lostCalls: 9,
+    absentAnswered: 9,
+  },
+  {
+    name: 'practice-whisper-base',
+    rightFailed: 99,
+    wrongPassed: 9,
+    lostCalls: 9,
+    absentAnswered: 9,
+  },
+  {
+    name: 'practice-pocketsphinx',
+    rightFailed: 199,
+    wrongPassed: 9,
+    lostCalls: 9,
+    absentAnswered: 9,
+  },
+])('$name', limits => {
+  let counts;
+
+  beforeAll(() => {
+    counts = scoreCases(loadCases(limits.name));
+  });
+
+  test('fails few right answers', () => {
+    expect(counts.rightFailed).toBeLessThanOrEqual(limits.rightFailed);
+  });
+
+  test('passes few wrong answers', () => {
+    expect(counts.wrongPassed).toBeLessThanOrEqual(limits.wrongPassed);
+  });
+
+  test('finds the addressed aircraft', () => {
+    expect(counts.rightCalls - counts.aircraftFound).toBeLessThanOrEqual(
+      limits.lostCalls,
+    );
+  });
+
+  test('rarely answers for an absent aircraft', () => {
+    expect(counts.absentAnswered).toBeLessThanOrEqual(limits.absentAnswered);
+  });
+
+  test('misdirects no call', () => {
+    expect(counts).toMatchObject({ misdirected: 0, otherAircraftFound: 0 });
+  });
+});
