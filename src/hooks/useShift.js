@@ -92,7 +92,7 @@ export const useShift = ({
     },
   });
   const isTalking = pushToTalk.status !== 'idle';
-  useShiftAudio({ shift, isRunning, isTalking });
+  useShiftAudio({ shift, isEnabled: isRunning && !isTalking });
 
   useEffect(() => {
     prepareReader('tower');

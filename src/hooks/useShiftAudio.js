@@ -25,18 +25,19 @@ export const findNextCallIndex = ({ log, elapsedSeconds }, startIndex) => {
 
 /**
  * Speaks the pilots' log entries one at a time, each in its pilot's voice. A
- * call that cannot be spoken goes to the screen reader instead.
+ * call that cannot be spoken goes to the screen reader instead. A call that is
+ * cut off by `isEnabled` becoming false is not repeated.
  */
-export const useShiftAudio = ({ shift, isRunning, isTalking }) => {
+export const useShiftAudio = ({ shift, isEnabled }) => {
   const { speak, stop } = usePilotVoice();
   const nextIndex = useRef(0);
   const isSpeaking = useRef(false);
 
-  useEffect(() => (isRunning ? stop : undefined), [isRunning, stop]);
+  useEffect(() => (isEnabled ? stop : undefined), [isEnabled, stop]);
 
   // Runs on every step, which also starts the call after a finished one.
   useEffect(() => {
-    if (!isRunning || isTalking || isSpeaking.current) {
+    if (!isEnabled || isSpeaking.current) {
       return;
     }
     const index = findNextCallIndex(shift, nextIndex.current);
@@ -52,5 +53,5 @@ export const useShiftAudio = ({ shift, isRunning, isTalking }) => {
         AccessibilityInfo.announceForAccessibility(spoken);
       }
     });
-  }, [shift, isRunning, isTalking, speak]);
+  }, [shift, isEnabled, speak]);
 };

@@ -35,15 +35,18 @@ describe('the radio', () => {
     expect(getRemainingTime()).toBe('09:58');
   });
 
-  test('speaks the readback', async () => {
+  test('speaks the readback without repeating an interrupted call', async () => {
     const { voice, tts } = await startShift();
+    tts.finishesImmediately = false;
+    await advanceTime(3000);
 
     await speakLine(voice, LANDING_CLEARANCE);
     await advanceTime(500);
 
-    expect(tts.spokenTexts.at(-1)).toMatch(
-      /^Cleared to land runway two seven left/i,
-    );
+    expect(tts.spokenTexts).toEqual([
+      expect.stringMatching(/^Niner Tower/),
+      expect.stringMatching(/^Cleared to land/),
+    ]);
   });
 
   test('the selected strip answers a call with no callsign', async () => {

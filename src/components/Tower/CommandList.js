@@ -1,4 +1,5 @@
 import { createPhraseArticle } from '../../atc/phrasebook/phraseArticle';
+import { formatCall } from '../../atc/radio/formatCall';
 import { TOPICS } from '../../atc/radio/phrases';
 import { getCommandIds } from '../../atc/tower/commands';
 import { ListCard } from '../common/ListCard';
@@ -11,7 +12,12 @@ const findTopic = phrase =>
 
 const CommandRow = ({ phrase }) => {
   const { title, examples } = createPhraseArticle(phrase);
-  const [{ written, spoken }] = examples;
+  // Some examples name Niner Ground, and the trainee is always the tower.
+  const { written, spoken } = formatCall({
+    ...examples[0].call,
+    facility: undefined,
+    callsignForm: 'abbreviated',
+  });
   return (
     <ListRow
       title={title}

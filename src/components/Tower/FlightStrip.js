@@ -42,11 +42,11 @@ export const FlightStrip = memo(
         </Text>
         <Text
           variant="monoSmall"
-          tone="secondary"
+          tone={warning ? 'danger' : 'secondary'}
           numberOfLines={1}
           style={styles.shrinking}
         >
-          {type}
+          {warning?.toUpperCase() ?? type}
         </Text>
         <Text variant="monoSmall">{runway}</Text>
       </View>
@@ -58,7 +58,7 @@ export const FlightStrip = memo(
           numberOfLines={1}
           style={styles.shrinking}
         >
-          {warning ? `${warning} · ${description}` : description}
+          {description}
         </Text>
       </View>
     </Card>
@@ -69,12 +69,12 @@ const styles = StyleSheet.create({
   strip: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 7,
     paddingVertical: 0,
     borderRadius: Metrics.radius.inset,
   },
   warning: { backgroundColor: Palette.danger.fill },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   callsign: { flexGrow: 1 },
   shrinking: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import {
 } from '../Radar/GroundLayer';
 import { Scope } from '../Radar/Scope';
 import { TrafficLayer } from '../Radar/TrafficLayer';
+import { formatTagTitle } from './aircraftView';
 
 // A symbol is far larger than its aircraft, and at a hold line it would overlap
 // the runway. This exaggerates the distance from the centerline, in NM.
@@ -29,11 +30,7 @@ const createTarget = view => ({
   ...view,
   y: getSymbolY(view.y),
   id: view.callsign,
-  tagLines: [
-    view.warning
-      ? `${view.callsign} ${view.warning.toUpperCase()}`
-      : view.callsign,
-  ],
+  tagLines: [formatTagTitle(view)],
 });
 
 const describePosition = ({ callsign, warning, description }) =>
@@ -68,6 +65,7 @@ export const GroundDiagram = ({ aircraftViews }) => {
 const styles = StyleSheet.create({
   diagram: {
     flexGrow: 1,
+    flexShrink: 0.4,
     flexBasis: 74,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: Palette.line.border,

@@ -4,6 +4,9 @@ import { FlashList } from '@shopify/flash-list';
 import { Palette } from '../../theme/Palette';
 import { LogLine } from './LogLine';
 
+// Each new entry moves every mounted one, so few are mounted off screen.
+const DRAW_DISTANCE = 60;
+
 const OPENING_HINT = {
   id: 'opening',
   speaker: 'hint',
@@ -20,6 +23,7 @@ const LogList = memo(({ log }) => (
     role="log"
     aria-label="Radio log"
     tabIndex={0}
+    drawDistance={DRAW_DISTANCE}
     data={[OPENING_HINT, ...log].reverse()}
     maintainVisibleContentPosition={{ disabled: true }}
     keyExtractor={getEntryKey}
@@ -30,7 +34,9 @@ const LogList = memo(({ log }) => (
 /** The transmissions so far, then `partialText` while the trainee speaks. */
 export const RadioLog = memo(({ log, partialText }) => (
   <View style={styles.log}>
-    <LogList log={log} />
+    <View style={styles.list}>
+      <LogList log={log} />
+    </View>
     {partialText ? (
       <LogLine isPartial speaker="controller" written={`${partialText}…`} />
     ) : null}
@@ -45,6 +51,8 @@ const styles = StyleSheet.create({
     marginTop: 2,
     overflow: 'hidden',
   },
+  // The partial text pushes the list up; resizing it would render it again.
+  list: { height: '100%' },
   topFade: {
     position: 'absolute',
     top: -1,

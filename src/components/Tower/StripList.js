@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
-import { clampValue } from '../../atc/geometry';
 import { useStableValue } from '../../hooks/useStableValue';
 import { Metrics } from '../../theme/Metrics';
 import { TypeScale } from '../../theme/TypeScale';
@@ -12,13 +11,9 @@ const COLUMN_COUNT = 2;
 const CELL_PADDING = 2;
 const TEXT_HEIGHT = TypeScale.mono.lineHeight + TypeScale.caption.lineHeight;
 
-const StripGrid = memo(({ strips, onSelect }) => {
-  const { fontScale } = useWindowDimensions();
-  const textGrowth = clampValue(fontScale, 1, Metrics.fixedLayoutFontScale) - 1;
-  const rowHeight =
-    Metrics.touchTarget +
-    Math.ceil(textGrowth * TEXT_HEIGHT) +
-    2 * CELL_PADDING;
+const StripGrid = memo(({ strips, textScale, onSelect }) => {
+  const textGrowth = Math.ceil((textScale - 1) * TEXT_HEIGHT);
+  const rowHeight = Metrics.touchTarget + textGrowth + 2 * CELL_PADDING;
   const rowCount = Math.max(1, Math.ceil(strips.length / COLUMN_COUNT));
   return (
     <View style={[styles.grid, { height: rowCount * rowHeight }]}>
@@ -59,11 +54,8 @@ const getStrip = view => ({
 });
 
 /** One strip for each of `aircraftViews`. Movement alone renders nothing. */
-export const StripList = ({ aircraftViews, onSelect }) => (
-  <StripGrid
-    strips={useStableValue(aircraftViews.map(getStrip))}
-    onSelect={onSelect}
-  />
+export const StripList = ({ aircraftViews, ...props }) => (
+  <StripGrid strips={useStableValue(aircraftViews.map(getStrip))} {...props} />
 );
 
 const styles = StyleSheet.create({

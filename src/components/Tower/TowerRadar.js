@@ -10,6 +10,8 @@ import { Scope } from '../Radar/Scope';
 import { SvgLayer } from '../Radar/SvgLayer';
 import { Sweep } from '../Radar/Sweep';
 import { TrafficLayer } from '../Radar/TrafficLayer';
+import { formatTagTitle } from './aircraftView';
+import { getStatusLightBox } from './StatusLight';
 
 // A short screen keeps its scale and crops the map's north and south edges.
 const BOUNDS = { ...MAP_BOUNDS, minY: -1.75, maxY: 1.75 };
@@ -30,8 +32,7 @@ const getHundredsOfFeet = view => Math.round(view.altitudeFt / 100);
 
 const createTarget = view => {
   const altitude = padNumber(getHundredsOfFeet(view), 3);
-  const detail = view.warning?.toUpperCase() ?? view.type;
-  const tagLines = [view.callsign, `${altitude} ${detail}`];
+  const tagLines = [formatTagTitle(view), `${altitude} ${view.type}`];
   return { ...view, id: view.callsign, tagLines };
 };
 
@@ -64,7 +65,10 @@ export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
           <TrafficLayer
             projection={projection}
             targets={views.map(createTarget)}
-            reservedBoxes={[getRunwaysBox(projection)]}
+            reservedBoxes={[
+              getRunwaysBox(projection),
+              getStatusLightBox(projection),
+            ]}
           />
         </>
       )}

@@ -23,3 +23,7 @@ export const getAircraftViews = (shift, selectedCallsign) =>
       isSelected: callsign === selectedCallsign,
     };
   });
+
+/** Returns the first line of a data tag. */
+export const formatTagTitle = ({ callsign, warning }) =>
+  warning ? `${callsign} ${warning.toUpperCase()}` : callsign;

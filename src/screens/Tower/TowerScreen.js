@@ -1,19 +1,14 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { SCENARIOS } from '../../atc/tower/scenarios';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
-import { StorageBanner } from '../../components/Progress/StorageBanner';
 import { getAircraftViews } from '../../components/Tower/aircraftView';
 import { GroundDiagram } from '../../components/Tower/GroundDiagram';
-import { LessonGoal } from '../../components/Tower/LessonGoal';
 import { NextCall } from '../../components/Tower/NextCall';
-import { RadioLog } from '../../components/Tower/RadioLog';
+import { ShiftConsole } from '../../components/Tower/ShiftConsole';
 import { ShiftFooter } from '../../components/Tower/ShiftFooter';
 import { ShiftHeader } from '../../components/Tower/ShiftHeader';
 import { StatusLight } from '../../components/Tower/StatusLight';
-import { StripList } from '../../components/Tower/StripList';
 import { TowerRadar } from '../../components/Tower/TowerRadar';
 import { ROUTES } from '../../constants/routes';
 import { useMicrophone } from '../../context/MicrophoneContext';
@@ -31,7 +26,6 @@ const describeWarnings = aircraftViews =>
 const TowerScreen = ({ navigation, route }) => {
   const { learnMode, options, resume } = route.params;
   const { scenarioId } = options;
-  const { goal } = SCENARIOS[scenarioId];
   const isFocused = useIsFocused();
   const microphoneStatus = useMicrophone().status;
   const isMicrophoneBlocked = !['ready', 'checking'].includes(microphoneStatus);
@@ -72,6 +66,13 @@ const TowerScreen = ({ navigation, route }) => {
       onEnd={controls.endShift}
     />
   );
+  const nextCall = learnMode && (
+    <NextCall
+      shift={shift}
+      isTalking={controls.isTalking}
+      onSend={isMicrophoneBlocked && isRunning ? controls.sendText : null}
+    />
+  );
   const footer = (
     <ShiftFooter
       pushToTalk={pushToTalk}
@@ -90,33 +91,16 @@ const TowerScreen = ({ navigation, route }) => {
           isTransmitting={pushToTalk.status === 'listening'}
         />
         <GroundDiagram aircraftViews={aircraftViews} />
-        <View style={styles.console}>
-          {goal && <LessonGoal goal={goal} />}
-          <StripList
-            aircraftViews={aircraftViews}
-            onSelect={controls.toggleSelection}
-          />
-          <StorageBanner style={styles.banner} />
-          <RadioLog log={shift.log} partialText={pushToTalk.partialText} />
-          {learnMode && (
-            <NextCall
-              shift={shift}
-              isTalking={controls.isTalking}
-              onSend={
-                isMicrophoneBlocked && isRunning ? controls.sendText : null
-              }
-            />
-          )}
-        </View>
+        <ShiftConsole
+          shift={shift}
+          aircraftViews={aircraftViews}
+          partialText={pushToTalk.partialText}
+          nextCall={nextCall}
+          onSelect={controls.toggleSelection}
+        />
       </Page>
     </MaxFontScaleContext>
   );
 };
-
-const styles = StyleSheet.create({
-  // Independent of its content, so the radar keeps its size as strips come and go.
-  console: { flexGrow: 5, flexBasis: 282 },
-  banner: { marginTop: 4, marginHorizontal: Metrics.gutter },
-});
 
 export default TowerScreen;

@@ -9,7 +9,7 @@ const RADAR = {
     height: 138,
     reservedBoxes: [{ x: 95, y: 69, width: 36, height: 42 }],
   },
-  tagWidths: [52, 82],
+  tagWidths: [52, 94],
   tagHeight: 24,
 };
 const GROUND = {
