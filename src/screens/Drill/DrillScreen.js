@@ -27,7 +27,7 @@ const DrillScreen = ({ navigation, route }) => {
   const isConfirmingExit = useExitConfirmation({
     title: 'Leave this session?',
     message:
-      'Your answers so far are saved, but the session will count for no best or streak.',
+      'Your answers so far are saved, but the session will count for no best or daily streak.',
   });
   const drill = useDrill({
     mode,
