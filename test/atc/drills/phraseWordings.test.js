@@ -128,6 +128,7 @@ test.each([
   ['follow_traffic', 'number 2, following the Piper, traffic in sight'],
   ['cancel_takeoff_clearance', 'cancelling takeoff clearance'],
   ['fly_runway_heading', 'fly runway heading'],
+  ['turn_base', 'turning right base'],
   ['stand_by', 'roger'],
   ['remain_outside', 'remain outside Delta airspace and standby'],
   ['caution_wake_turbulence', 'caution wake turbulence'],

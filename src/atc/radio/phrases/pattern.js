@@ -64,7 +64,7 @@ export const PATTERN_PHRASES = {
       'Ends an extended downwind: the pilot turns toward the final approach now. “Base approved” also allows the turn.',
     controller:
       '(turn base [leg] [now]|turn {side} base [leg] [now]|[runway {runway}] base approved)',
-    pilot: '(turning|turn) base',
+    pilot: '(turning|turn) (base|{side} base)',
     reference: 'JO 7110.65 3-1-9',
   },
   make_short_approach: {
