@@ -69,7 +69,7 @@ describe('the display', () => {
 
     await advanceTime(1000);
 
-    expect(getStrip('N935TL')).toHaveTextContent(/Conflict/);
+    expect(getStrip('N935TL')).toHaveTextContent(/CONFLICT/);
     expect(
       screen.getByLabelText(/^Radar\. N472CP, Conflict, 2 miles east/),
     ).toBeOnTheScreen();

@@ -22,7 +22,7 @@ const ROTATION = {
  * The beam around the origin. It is drawn once and its view is rotated by a
  * declarative animation, so no JavaScript runs per frame.
  */
-export const Sweep = memo(({ projection, radiusNm, isPaused = false }) => {
+export const Sweep = memo(({ projection, radiusNm }) => {
   if (useReducedMotion()) {
     return null;
   }
@@ -32,11 +32,7 @@ export const Sweep = memo(({ projection, radiusNm, isPaused = false }) => {
     movePoint(ORIGIN, angle, radius),
   );
   const width = trailEnds[0].x;
-  const frame = {
-    left: center.x - width,
-    top: center.y - radius,
-    animationPlayState: isPaused ? 'paused' : 'running',
-  };
+  const frame = { left: center.x - width, top: center.y - radius };
   return (
     <Animated.View style={[styles.sweep, ROTATION, frame]}>
       <Svg width={width} height={radius}>

@@ -7,16 +7,10 @@ import { LogLine } from './LogLine';
 // Each new entry moves every mounted one, so few are mounted off screen.
 const DRAW_DISTANCE = 60;
 
-const OPENING_HINT = {
-  id: 'opening',
-  speaker: 'hint',
-  written: 'Callsign first. Tap ? to see what you can say.',
-};
-
 const renderEntry = ({ item }) => <LogLine {...item} />;
 const getEntryKey = entry => String(entry.id);
 
-const LogList = memo(({ log }) => (
+const LogList = memo(({ log, openingHint }) => (
   // Inverted, so that the newest entry stays in view as the list is resized.
   <FlashList
     inverted
@@ -24,18 +18,21 @@ const LogList = memo(({ log }) => (
     aria-label="Radio log"
     tabIndex={0}
     drawDistance={DRAW_DISTANCE}
-    data={[OPENING_HINT, ...log].reverse()}
+    data={[
+      { id: 'opening', speaker: 'hint', written: openingHint },
+      ...log,
+    ].reverse()}
     maintainVisibleContentPosition={{ disabled: true }}
     keyExtractor={getEntryKey}
     renderItem={renderEntry}
   />
 ));
 
-/** The transmissions so far, then `partialText` while the trainee speaks. */
-export const RadioLog = memo(({ log, partialText }) => (
+/** `openingHint`, the log so far, then `partialText` while the trainee speaks. */
+export const RadioLog = memo(({ log, openingHint, partialText }) => (
   <View style={styles.log}>
     <View style={styles.list}>
-      <LogList log={log} />
+      <LogList log={log} openingHint={openingHint} />
     </View>
     {partialText ? (
       <LogLine isPartial speaker="controller" written={`${partialText}…`} />

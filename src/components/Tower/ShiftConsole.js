@@ -34,7 +34,11 @@ export const ShiftConsole = ({
         onSelect={onSelect}
       />
       <StorageBanner style={styles.banner} />
-      <RadioLog log={shift.log} partialText={partialText} />
+      <RadioLog
+        log={shift.log}
+        openingHint="Callsign first. Tap ? to see what you can say."
+        partialText={partialText}
+      />
       {nextCall}
     </View>
   );

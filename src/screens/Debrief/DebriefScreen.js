@@ -77,7 +77,10 @@ const DebriefScreen = ({ navigation, route }) => {
         />
         <View style={styles.list}>
           {isLogShown ? (
-            <RadioLog log={shift.log} />
+            <RadioLog
+              log={shift.log}
+              openingHint="Calls appear here as the replay reaches them."
+            />
           ) : (
             <EventTimeline
               events={events}
