@@ -25,6 +25,7 @@ const MIN_COASTING_SPEED_KT = 45;
 const TOUCH_AND_GO_SPEED_KT = 45;
 const STEERING_DEGREES_PER_SECOND = 45;
 const QUEUE_GAP_NM = 0.04;
+const DEPARTURE_QUEUE_GAP_NM = 0.07;
 const QUEUE_BEARING_DEGREES = 30;
 const LIFTOFF_ALTITUDE_FT = 1;
 
@@ -34,6 +35,12 @@ export const getBrakingSpeed = (distanceNm, endSpeedKt) =>
     endSpeedKt ** 2 +
       2 * BRAKING_KT_PER_SECOND * SECONDS_PER_HOUR * Math.max(distanceNm, 0),
   );
+
+// Departures have the whole parallel taxiway to queue on; an exit is short.
+const getQueueGap = leader =>
+  leader.leg === 'outbound' || leader.leg === 'to_runway'
+    ? DEPARTURE_QUEUE_GAP_NM
+    : QUEUE_GAP_NM;
 
 const getClearDistance = (aircraft, bearing, traffic) => {
   let distanceNm = Infinity;
@@ -46,10 +53,13 @@ const getClearDistance = (aircraft, bearing, traffic) => {
       Math.abs(getTurnAngle(bearing, getBearing(aircraft, other))) <
         QUEUE_BEARING_DEGREES
     ) {
-      distanceNm = Math.min(distanceNm, getDistance(aircraft, other));
+      distanceNm = Math.min(
+        distanceNm,
+        getDistance(aircraft, other) - getQueueGap(other),
+      );
     }
   }
-  return distanceNm - QUEUE_GAP_NM;
+  return distanceNm;
 };
 
 const getUnbrakedSpeed = (aircraft, bearing, traffic) => {

@@ -24,7 +24,7 @@ const FULL_TOWER_ENTRIES = [
 ];
 
 const MIN_ENTRY_DISTANCE_NM = 1.3;
-const MIN_TAXI_DISTANCE_NM = 0.1;
+const MIN_TAXI_DISTANCE_NM = 0.07;
 
 // Beyond this x, a downwind aircraft is under 45 seconds from its base turn.
 const LATE_DOWNWIND_X = 0.5;

@@ -87,6 +87,14 @@ describe('a departure', () => {
     ).toBe('unable');
   });
 
+  test('queues on the parallel taxiway behind another', () => {
+    const shift = createFullTower(
+      { ...CIRRUS, ...DEPARTURE },
+      { ...CESSNA, ...DEPARTURE, state: 'taxi_out' },
+    );
+    expect(getCessnaAfter(shift, 90).y).toBeCloseTo(-0.245);
+  });
+
   test('cannot pass the departure ahead of it', () => {
     const shift = createFullTower(
       { ...CESSNA, ...DEPARTURE },
