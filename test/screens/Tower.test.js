@@ -168,7 +168,8 @@ describe('pausing', () => {
 
 describe('Learn', () => {
   test('sends the next call by button when there is no microphone', async () => {
-    await startShift({ choices: ['Learn'], modelStatus: 'unsupported' });
+    await startShift({ modelStatus: 'unsupported' });
+    await pressButton('Use Learn instead');
     await advanceTime(3000);
 
     await pressButton('Send this call');

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import { EXPECTED_HANDOFFS } from '../../atc/tower/rubric';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
@@ -39,6 +40,11 @@ export const ShiftResultCard = ({
           value={`${evaluation.total}/100`}
           tone="accent"
         />
+        {handled < EXPECTED_HANDOFFS && (
+          <Text variant="caption" centered style={styles.note}>
+            {`Every line is scaled down: you handed off ${handled} of the ${EXPECTED_HANDOFFS} aircraft expected.`}
+          </Text>
+        )}
       </Card>
     )}
     <Card style={styles.figures}>
@@ -61,5 +67,6 @@ export const ShiftResultCard = ({
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  note: { marginTop: 8 },
   figure: { flexGrow: 1, alignItems: 'center' },
 });

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { SCENARIOS } from '../../atc/tower/scenarios';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { getAircraftViews } from '../../components/Tower/aircraftView';
@@ -55,6 +56,10 @@ const TowerScreen = ({ navigation, route }) => {
     [navigation, scenarioId],
   );
 
+  const canSwitchToLearn = !learnMode && SCENARIOS[scenarioId].allowsLearn;
+  const handleSwitchToLearn = () =>
+    navigation.replace(ROUTES.Tower, { ...route.params, learnMode: true });
+
   const header = (
     <ShiftHeader
       remainingSeconds={Math.ceil(shift.durationSeconds - shift.elapsedSeconds)}
@@ -79,6 +84,7 @@ const TowerScreen = ({ navigation, route }) => {
       isPaused={isPaused}
       isMicrophoneBlocked={isMicrophoneBlocked}
       onResume={controls.togglePause}
+      onSwitchToLearn={canSwitchToLearn ? handleSwitchToLearn : null}
     />
   );
 
