@@ -2,8 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RUNWAYS } from '../../atc/tower/airport';
 import { Palette } from '../../theme/Palette';
-import { AirportLayer } from '../Radar/AirportLayer';
-import { GROUND_BOUNDS, GroundLayer } from '../Radar/GroundLayer';
+import { AirportLayer, getRunwaysBox } from '../Radar/AirportLayer';
+import {
+  getRunwayLabelsBox,
+  GROUND_BOUNDS,
+  GroundLayer,
+} from '../Radar/GroundLayer';
 import { RangeRings } from '../Radar/RangeRings';
 import { Scope } from '../Radar/Scope';
 import { SvgLayer } from '../Radar/SvgLayer';
@@ -51,6 +55,7 @@ const AirLayer = memo(({ projection }) => (
 
 const MapTraffic = ({ projection, map, layout }) => {
   const position = useTrackAnimation(map.track, map.aircraft);
+  const getLabelsBox = map.isOnGround ? getRunwayLabelsBox : getRunwaysBox;
   const targets = [
     { ...map.aircraft, ...position, status: 'controlled' },
     ...(map.traffic ? [{ ...map.traffic, status: 'traffic' }] : []),
@@ -63,6 +68,7 @@ const MapTraffic = ({ projection, map, layout }) => {
     <TrafficLayer
       projection={projection}
       targets={targets}
+      reservedBoxes={[getLabelsBox(projection)]}
       symbolSize={layout.symbolSize}
     />
   );
