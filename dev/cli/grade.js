@@ -1,5 +1,5 @@
-// Reads one speech case a line from standard input, and writes one verdict a line.
-// The formats are in docs/hearing.md.
+// Reads one speech case a line from standard input, and writes one verdict a
+// line. The formats are in docs/hearing.md.
 import { createInterface } from 'node:readline';
 import { gradeCase } from '../hearing/gradeCase';
 

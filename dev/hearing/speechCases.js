@@ -4,7 +4,10 @@ import { gradeCase } from './gradeCase';
 
 const CASE_DIRECTORY = path.join(__dirname, '../../test/fixtures/speech');
 
-/** Returns the names, without extension, of the case files that start with `prefix`. */
+/**
+ * Returns the names, without extension, of the case files that start with
+ * `prefix`.
+ */
 export const listCaseFiles = prefix =>
   readdirSync(CASE_DIRECTORY)
     .filter(fileName => fileName.startsWith(prefix))

@@ -10,7 +10,7 @@ import { couldBeMisheard, createCheck } from './checks';
 const isAccepted = ({ prefix, characters, steps }, { callsign, type }) =>
   (prefix === 'N' || prefix === type) &&
   isReliable(steps.slice(1)) &&
-  !steps.slice(1).some(step => step.isDoubtful) &&
+  !steps.some(step => step.isDoubtful) &&
   [callsign.slice(1), callsign.slice(-ABBREVIATED_LENGTH)].includes(characters);
 
 /** Tells a second callsign from a false start or a stray number. */
@@ -18,9 +18,9 @@ const isClearGuess = ({ prefix, characters, steps }) =>
   prefix && characters.length >= ABBREVIATED_LENGTH && !steps.some(isNearMiss);
 
 /**
- * Checks the callsign of a whole call. The full callsign, the type with the full
- * number, and either prefix with the last three characters all pass; the check
- * has `isAbbreviated` for the last.
+ * Checks the callsign of a whole call. The full callsign, the type with the
+ * full number, and either prefix with the last three characters all pass; the
+ * check has `isAbbreviated` for the last.
  */
 export const checkCallsign = (reading, aircraft, form = 'abbreviated') => {
   const heard = reading.segments

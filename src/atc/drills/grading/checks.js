@@ -37,7 +37,10 @@ const formatLabel = label => {
   return label.includes(' you ') ? lowercaseLabel : `the ${lowercaseLabel}`;
 };
 
-/** Completes { key, label, expected, steps, correct } with the standard feedback. */
+/**
+ * Completes { key, label, expected, steps, correct } with the standard
+ * feedback.
+ */
 export const createCheck = (reading, check) => {
   if (check.correct) {
     return check;
@@ -54,19 +57,22 @@ export const createCheck = (reading, check) => {
   };
 };
 
+// Every wind under 3 knots is written the same way.
+const serializeValue = (slotName, value) =>
+  slotName === 'wind' ? formatSlot(slotName, value).written : String(value);
+
 /**
  * Checks a slot in each of `segments`, so that several guesses are wrong.
  * `isAccepted(heardValue)` defaults to equality with `value`.
  */
 export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
-  const { written, spoken } = formatSlot(slotName, value);
+  const { spoken } = formatSlot(slotName, value);
   const isEqual = heardValue =>
-    formatSlot(slotName, heardValue).written === written;
-  const filled = segments.filter(segment =>
-    getSlotSteps(segment, slotName)
-      .slice(-1)
-      .some(step => !step.isDoubtful),
-  );
+    serializeValue(slotName, heardValue) === serializeValue(slotName, value);
+  const filled = segments.filter(segment => {
+    const steps = getSlotSteps(segment, slotName);
+    return steps.length > 0 && !steps.some(step => step.isDoubtful);
+  });
   const accepted = filled.filter(segment =>
     (isAccepted ?? isEqual)(decodeSlot(segment, slotName)),
   );
@@ -89,7 +95,8 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
 
 /**
  * Returns { checks, tips } with the non-standard wordings of `reading` applied.
- * One that is not tolerated fails the check that contains it, or a check of its own.
+ * One that is not tolerated fails the check that contains it, or a check of its
+ * own.
  */
 export const applyWordingErrors = (reading, originalChecks, tips = []) => {
   const checks = [...originalChecks];

@@ -35,8 +35,9 @@ const isFailedInstruction = ({ key, correct }) =>
 const isAcknowledgment = ({ word }) => word === 'roger' || word === 'wilco';
 
 /**
- * Pairs each clause of `phrase` with the segments heard for it. A readback needs
- * its essential clauses; if it has none, "roger" or "wilco" can replace it.
+ * Pairs each clause of `phrase` with the segments heard for it. A readback
+ * needs its essential clauses; if it has none, "roger" or "wilco" can replace
+ * it.
  */
 const matchParts = (reading, phrase, seat) => {
   const clauses = getPhraseClauses(phrase, seat);
@@ -72,7 +73,9 @@ const findExtraInstruction = (reading, parts, allowedPhrases) =>
       !parts.some(part => part.segments.includes(segment)),
   );
 
-/** Shows an extra instruction in place of a missing one, or as its own element. */
+/**
+ * Shows an extra instruction in place of a missing one, or as its own element.
+ */
 const reportExtraInstruction = (reading, checks, { steps }) => {
   const missing = checks.find(isFailedInstruction);
   const heard = quoteSteps(reading, steps);
@@ -96,7 +99,9 @@ const reportExtraInstruction = (reading, checks, { steps }) => {
   );
 };
 
-/** Explains the missing elements of a call in which "roger" took their place. */
+/**
+ * Explains the missing elements of a call in which "roger" took their place.
+ */
 const reportAcknowledgment = (checks, { seat, instructions }) => {
   const isApproval = instructions.some(({ phrase }) =>
     phrase.endsWith('approved'),

@@ -19,7 +19,8 @@ const createTolerances = ({ clock, distanceNm }) => ({
 
 /**
  * Grades an advisory. `expected` is { clock, distanceNm, direction, type,
- * callForm }; the 'full' form also needs `altitudeFt` and the addressed `aircraft`.
+ * callForm }; the 'full' form also needs `altitudeFt` and the addressed
+ * `aircraft`.
  */
 export const gradeTrafficCall = (expected, transcript, strictness) => {
   const { clock, distanceNm, direction, type, altitudeFt, callForm } = expected;

@@ -3,7 +3,7 @@ import { scoreCallsign } from './callsignScore';
 import { getSlotSteps, isCallsign, isNearMiss, listSteps } from './segments';
 import { decodeCallsign } from './slotValues';
 
-const MIN_SCORE = 0.74;
+const MIN_SCORE = 0.72;
 const AMBIGUITY_MARGIN = 0.1;
 
 // A callsign that starts later than this token needs some clear characters.
@@ -22,7 +22,12 @@ const describeCallsign = segment => {
     isPrefixNearMiss: getSlotSteps(segment, 'prefix').some(isNearMiss),
     tokens: characters.split('').map((character, index) => {
       const step = steps[index] ?? steps.at(-1);
-      return { character, isNearMiss: isNearMiss(step), cost: step.cost };
+      return {
+        character,
+        isNearMiss: isNearMiss(step),
+        cost: step.cost,
+        followsNoise: step.start > steps[index - 1]?.end,
+      };
     }),
 
     firstIndex: segment.steps[0].firstToken.index,
@@ -44,7 +49,8 @@ const isUnmistakable = ({ prefix, isPrefixNearMiss, tokens }) =>
 
 /**
  * Returns the callsigns that can name the addressee. One that follows an
- * instruction or a complete callsign names other traffic, unless it restates it.
+ * instruction or a complete callsign names other traffic, unless it restates
+ * it.
  */
 const selectCandidates = segments => {
   const callsigns = segments

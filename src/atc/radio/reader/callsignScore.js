@@ -3,11 +3,12 @@ import { ABBREVIATED_LENGTH } from '../callsigns';
 const MAX_CALLSIGN_LENGTH = 5;
 
 // Each of the last three characters weighs 1.
-const LEADING_CHARACTER_WEIGHT = 0.75;
+const LEADING_CHARACTER_WEIGHT = 0.9;
 const TYPE_PREFIX_WEIGHT = 1;
 const NOVEMBER_PREFIX_WEIGHT = 0.5;
 
-// The cost of a slip, as a fraction of the token's weight. A substitution costs 1.
+// The cost of a slip, as a fraction of the token's weight. A substitution costs
+// 1.
 const SLIP_COSTS = {
   dropped: 0.75,
   doubled: 0.5,
@@ -16,11 +17,14 @@ const SLIP_COSTS = {
 };
 
 // A token that was read by sound is weaker evidence both for and against.
-// `different` is added to the cost of a match, which grows with the token's cost.
+// `different` is added to the cost of a match, which grows with the token's
+// cost.
 const NEAR_MISS_COSTS = { perWordCost: 0.025, different: 0.35, extra: 0.4 };
 
 // Ranks a match that ignores a false start or a run-on below an exact one.
 const TRIM_PENALTY = 0.02;
+
+const SUFFIXED_CALLSIGN_PATTERN = /^(?=.{3,5}$)\d+[A-Z]{1,2}$/;
 
 const compareCharacters = (token, character) => {
   const isSame = token.character === character;
@@ -40,7 +44,10 @@ const getInsertionCost = (token, previousCharacter) => {
   return token.character === previousCharacter ? SLIP_COSTS.doubled : 1;
 };
 
-/** Returns the weighted Damerau-Levenshtein distance from `tokens` to the string `form`. */
+/**
+ * Returns the weighted Damerau-Levenshtein distance from `tokens` to the string
+ * `form`.
+ */
 const measureSlips = (tokens, form) => {
   const rows = [[0]];
   tokens.forEach((token, at) =>
@@ -82,7 +89,10 @@ const getPrefixWeight = ({ prefix, isPrefixNearMiss }, type) => {
 const joinCharacters = tokens =>
   tokens.map(({ character }) => character).join('');
 
-/** Returns the parts of `tokens` that could be `form` without the words around it. */
+/**
+ * Returns the parts of `tokens` that could be `form` without the words around
+ * it.
+ */
 const listTrimmings = (tokens, form) => {
   const characters = joinCharacters(tokens);
   const runOnIndex = characters.search(/[A-Z]\d/) + 1;
@@ -90,9 +100,16 @@ const listTrimmings = (tokens, form) => {
   const falseStart = characters.slice(0, -form.length);
   const hasFalseStart =
     characters.endsWith(form) && (isMalformed || form.startsWith(falseStart));
+  // N127 must not answer for N127KS because its letters were garbled.
+  const mayContinue = SUFFIXED_CALLSIGN_PATTERN.test(
+    characters.slice(0, form.length + 1),
+  );
+  const nextToken = tokens[form.length];
   const hasRunOn =
-    (isMalformed && characters.startsWith(form)) ||
-    tokens[form.length]?.isNearMiss;
+    !mayContinue &&
+    (nextToken?.isNearMiss ||
+      ((isMalformed || nextToken?.followsNoise) &&
+        characters.startsWith(form)));
   return [
     falseStart && hasFalseStart && tokens.slice(-form.length),
     hasRunOn && tokens.slice(0, form.length),
@@ -103,7 +120,7 @@ const listTrimmings = (tokens, form) => {
 /**
  * Scores a heard callsign from 0 to 1 against the best of `aircraft`'s full and
  * shortened callsigns. `heard` is { prefix, isPrefixNearMiss, tokens }, and a
- * token is { character, isNearMiss, cost }.
+ * token is { character, isNearMiss, cost, followsNoise }.
  */
 export const scoreCallsign = (heard, { callsign, type }) => {
   const sharedTokens = heard.tokens.filter(({ character }) =>
@@ -123,7 +140,8 @@ export const scoreCallsign = (heard, { callsign, type }) => {
       (form.length - ABBREVIATED_LENGTH) * LEADING_CHARACTER_WEIGHT;
     const cost =
       measureSlips(tokens, form) + (isWrongType ? SLIP_COSTS.wrongType : 0);
-    // A number with no prefix is too common to name an aircraft unless it is exact.
+    // A number with no prefix is too common to name an aircraft unless it is
+    // exact.
     const isBareNumber =
       prefixWeight === 0 && !/[A-Z]/.test(joinCharacters(tokens));
     return isBareNumber &&

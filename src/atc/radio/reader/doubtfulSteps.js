@@ -1,34 +1,49 @@
 import { listSteps } from './segments';
 import { sumGapCosts } from './sound/phonemes';
 import { pronounceRadioWord } from './sound/pronounce';
+import { PROTECTED_WORDS } from './text/words';
 
 // A step's cost includes fixed penalties, which the cost limit does not.
 const PENALTY_ALLOWANCE = 5;
 
+/** Returns the token that holds the middle of `step`. */
+const getMainToken = ({ start, end }, lattice) =>
+  lattice.tokenByOffset[Math.floor((start + end - 1) / 2)];
+
+/**
+ * Returns the cost of the part of its main token that `steps[index]` leaves
+ * unexplained.
+ */
+const measureRemainder = (steps, index, lattice) => {
+  const step = steps[index];
+  const token = getMainToken(step, lattice);
+  const measureGap = (start, end, isShared) =>
+    sumGapCosts(lattice.phonemes.slice(start, end)) / (isShared ? 2 : 1);
+  const start = Math.max(token.start, steps[index - 1]?.end ?? 0);
+  const end = Math.min(token.end, steps[index + 1]?.start ?? Infinity);
+  return (
+    measureGap(start, step.start, start > token.start) +
+    measureGap(step.end, end, end < token.end)
+  );
+};
+
 /**
  * Makes each step that explains only a part of its token a near miss. If the
- * rest puts it over the cost limit, like Oscar in "banana split", the step also
- * gets `isDoubtful`, and a drill gives no credit for it.
+ * rest puts a value over the cost limit, like Oscar in "banana split", the step
+ * also gets `isDoubtful`, and a drill gives no credit for it.
  */
 export const markDoubtfulSteps = (segments, lattice, { favoredWordLimit }) => {
-  const allSteps = listSteps(segments);
-  allSteps.forEach((step, index) => {
-    const start = Math.max(
-      step.firstToken.start,
-      allSteps[index - 1]?.end ?? 0,
-    );
-    const end = Math.min(
-      step.lastToken.end,
-      allSteps[index + 1]?.start ?? Infinity,
-    );
-    const skippedCost =
-      sumGapCosts(lattice.phonemes.slice(start, step.start)) +
-      sumGapCosts(lattice.phonemes.slice(step.end, end));
-    const costLimit =
-      favoredWordLimit * sumGapCosts(pronounceRadioWord(step.word));
-    if (skippedCost > 0) {
+  listSteps(segments).forEach((step, index, steps) => {
+    const remainderCost = measureRemainder(steps, index, lattice);
+    if (remainderCost > 0) {
+      const costLimit =
+        favoredWordLimit * sumGapCosts(pronounceRadioWord(step.word));
       step.kind = 'near_miss';
-      step.isDoubtful = step.cost + skippedCost > costLimit + PENALTY_ALLOWANCE;
+      step.cost += remainderCost;
+      step.isDoubtful =
+        PROTECTED_WORDS.has(step.word) &&
+        step.slotName !== 'prefix' &&
+        step.cost > costLimit + PENALTY_ALLOWANCE;
     }
   });
 };

@@ -49,7 +49,10 @@ const listModeHints = memoize(mode => {
   }
 });
 
-/** Returns the recognizer's hints: the callsigns of `aircraft`, then the vocabulary of `mode`. */
+/**
+ * Returns the recognizer's hints: the callsigns of `aircraft`, then the
+ * vocabulary of `mode`.
+ */
 export const getVocabularyHints = (mode, aircraft = []) => {
   const callsigns = aircraft.flatMap(entry =>
     ['full', 'abbreviated'].map(form => formatCallsign(entry, form).spoken),

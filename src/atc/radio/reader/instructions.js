@@ -1,11 +1,17 @@
 import { getPhraseClauses } from './grammar/phraseClauses';
-import { isReliable } from './segments';
+import { isCallsign, isNearMiss, isReliable, listSteps } from './segments';
 import { decodeSlot } from './slotValues';
 
 // How far from its head, in segments, a clause of the same phrase may be.
 const MAX_CLAUSE_DISTANCE = 6;
 
-/** Tells whether a segment can stand for `expected`, a clause that is not a head. */
+// More noise than this means that the message is outside the phrase table.
+const MAX_NOISE_COUNT = 2;
+
+/**
+ * Tells whether a segment can stand for `expected`, a clause that is not a
+ * head.
+ */
 export const fillsClause = ({ clause, steps }, expected) =>
   clause.id === expected.id ||
   steps.map(({ word }) => word).join(' ') === expected.id ||
@@ -15,9 +21,14 @@ export const fillsClause = ({ clause, steps }, expected) =>
     String(clause.slotNames) === String(expected.slotNames));
 
 /** Tells an instruction from ordinary speech that resembles or mentions one. */
-const isConvincing = ({ clause, steps }, noiseTokens) => {
+const isConvincing = ({ clause, steps }, noiseCount) => {
   const isLoneVerb = steps.length === 1 && clause.slotNames.length > 0;
-  return isReliable(steps) && !(isLoneVerb && noiseTokens.length > 0);
+  if (isLoneVerb && noiseCount > 0) {
+    return false;
+  }
+  return noiseCount > MAX_NOISE_COUNT
+    ? !steps.some(isNearMiss)
+    : isReliable(steps);
 };
 
 const findNearest = (segments, headIndex, expected) => {
@@ -48,9 +59,13 @@ const decodeSlots = segments =>
  * phrase.
  */
 export const assembleInstructions = ({ segments, noiseTokens }) => {
+  // Unrecognized speech is often read as further callsigns.
+  const noiseCount =
+    noiseTokens.length +
+    listSteps(segments.filter(isCallsign).slice(1)).filter(isNearMiss).length;
   const groups = segments.flatMap((head, index) => {
     const { phrase } = head.clause;
-    if (!phrase || !isConvincing(head, noiseTokens)) {
+    if (!phrase || !isConvincing(head, noiseCount)) {
       return [];
     }
     const details = getPhraseClauses(phrase, 'controller')

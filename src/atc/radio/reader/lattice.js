@@ -40,7 +40,9 @@ const addSkipEdge = (lattice, token) => {
   }
 };
 
-/** Adds the words that start at `firstToken`, including split ones ("fox trot"). */
+/**
+ * Adds the words that start at `firstToken`, including split ones ("fox trot").
+ */
 const addWrittenWords = (lattice, firstToken, vocabulary) => {
   const { start, index, isOptional } = firstToken;
   const baseCost = isOptional ? OPTIONAL_TOKEN_COST : 0;

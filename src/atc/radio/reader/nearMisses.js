@@ -1,11 +1,14 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import { addEdge } from './lattice';
-import { GAP_COSTS } from './sound/phonemes';
+import { GAP_COSTS, selectConsonants } from './sound/phonemes';
+import { pronounceRadioWord } from './sound/pronounce';
 import { searchBySound } from './sound/soundSearch';
 import { PROTECTED_WORDS } from './text/words';
 
 // Limits on the cost of a match, as a fraction of the cost of losing the word.
 const SAME_SOUND_LIMIT = 0.14;
+// Spelling rules are least reliable for vowels, which also vary with accent.
+const SAME_CONSONANTS_LIMIT = 0.25;
 const JOINED_WORD_LIMIT = 0.35;
 const NEAR_MISS_LIMIT = 0.4;
 
@@ -36,7 +39,9 @@ const limitToEnds = tokens => {
   });
 };
 
-/** Returns the offsets of the phonemes of `tokens`, with SEPARATOR between runs. */
+/**
+ * Returns the offsets of the phonemes of `tokens`, with SEPARATOR between runs.
+ */
 const listOffsets = tokens =>
   tokens.flatMap(({ start, phonemes }, index) => {
     const offsets = phonemes.map((_, phonemeIndex) => start + phonemeIndex);
@@ -44,6 +49,12 @@ const listOffsets = tokens =>
       ? [SEPARATOR, ...offsets]
       : offsets;
   });
+
+const soundsTheSame = (word, heard, relativeCost) =>
+  relativeCost <= SAME_SOUND_LIMIT ||
+  (relativeCost <= SAME_CONSONANTS_LIMIT &&
+    String(selectConsonants(heard)) ===
+      String(selectConsonants(pronounceRadioWord(word))));
 
 const addSoundMatches = (lattice, searchedTokens, garbledTokens, grammar) => {
   const { soundIndex, favoredWords, favoredWordLimit } = grammar;
@@ -58,12 +69,16 @@ const addSoundMatches = (lattice, searchedTokens, garbledTokens, grammar) => {
   tokens.forEach((token, index) =>
     clearCounts.push(clearCounts[index] + (garbledTokens.has(token) ? 0 : 1)),
   );
-  const getCostLimit = ({ word, weight }) =>
-    weight * (favoredWords.has(word) ? favoredWordLimit : NEAR_MISS_LIMIT);
+  const getCostLimit = ({ word, weight, isAlternate }) =>
+    weight *
+    (favoredWords.has(word) && !isAlternate
+      ? favoredWordLimit
+      : NEAR_MISS_LIMIT);
 
   searchBySound(heard, isBoundary, soundIndex, getCostLimit).forEach(
     ({ word, weight, cost, start, end }) => {
-      // A clear word may be a part of another ("nine air"), but never all of it.
+      // A clear word may be a part of another ("nine air"), but never all of
+      // it.
       const clearCount = clearCounts[end] - clearCounts[start];
       if (
         clearCount < end - start &&
@@ -73,7 +88,9 @@ const addSoundMatches = (lattice, searchedTokens, garbledTokens, grammar) => {
           Number(isInsideToken(start)) + Number(isInsideToken(end));
         addEdge(lattice, offsets[start], offsets[end - 1] + 1, {
           word,
-          kind: cost <= weight * SAME_SOUND_LIMIT ? 'exact' : 'near_miss',
+          kind: soundsTheSame(word, heard.slice(start, end), cost / weight)
+            ? 'exact'
+            : 'near_miss',
           cost: cost + NEAR_MISS_PENALTY + splitCount * SPLIT_TOKEN_PENALTY,
         });
       }
@@ -81,7 +98,9 @@ const addSoundMatches = (lattice, searchedTokens, garbledTokens, grammar) => {
   );
 };
 
-/** A clear word can stand only for a fixed word of a phrase: "nine up and wait". */
+/**
+ * A clear word can stand only for a fixed word of a phrase: "nine up and wait".
+ */
 const addSpellingMatches = (lattice, token, isGarbled, favoredWords) => {
   favoredWords.forEach(word => {
     if (

@@ -1,4 +1,5 @@
-// A hypothesis that costs this much more than the best one at its offset is dropped.
+// A hypothesis that costs this much more than the best one at its offset is
+// dropped.
 const BEAM_WIDTH = 20;
 
 // The cost of a favored word is multiplied by this. A clean word costs 0, so
@@ -74,7 +75,10 @@ const followArcs = (columns, hypothesis, arcs, edges, isStrict) => {
   }
 };
 
-/** Extends `hypothesis` by each word that both leaves `state` and is in `edgesByWord`. */
+/**
+ * Extends `hypothesis` by each word that both leaves `state` and is in
+ * `edgesByWord`.
+ */
 const followWords = (columns, hypothesis, state, edgesByWord, isStrict) => {
   const arcsByWord = (state.arcsByWord ??= groupByWord(state.arcs));
   const smallerMap =
@@ -88,7 +92,10 @@ const followWords = (columns, hypothesis, state, edgesByWord, isStrict) => {
   });
 };
 
-/** Skips noise between clauses. It ignores the beam, so a complete path always exists. */
+/**
+ * Skips noise between clauses. It ignores the beam, so a complete path always
+ * exists.
+ */
 const skipBetweenClauses = (columns, boundary, edge) => {
   const { hypotheses } = (columns[edge.end] ??= createColumn());
   const cost = boundary.cost + edge.cost;

@@ -19,7 +19,10 @@ const findUncoveredTokens = (tokens, steps) => {
   return tokens.filter(token => !isCovered[token.index]);
 };
 
-/** Parses the words as written, and searches by sound only if that leaves some unexplained. */
+/**
+ * Parses the words as written, and searches by sound only if that leaves some
+ * unexplained.
+ */
 const findSegments = (lattice, grammar, strictness) => {
   const segments = parseLattice(lattice, grammar, strictness);
   const cleanSteps = listSteps(segments).filter(step => step.cost === 0);

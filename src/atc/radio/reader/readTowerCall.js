@@ -38,7 +38,9 @@ const isGarbled = ({ segments, noiseTokens, hasNegation }) =>
   (noiseTokens.some(token => !token.isRadioWord) ||
     listSteps(segments).some(isNearMiss));
 
-/** Tells whether `alternative` keeps every clear word of `reading`, in order. */
+/**
+ * Tells whether `alternative` keeps every clear word of `reading`, in order.
+ */
 const isRepairOf = (alternative, reading) =>
   containsClearWords(
     listSteps(alternative.segments).map(({ word }) => word),
@@ -46,9 +48,10 @@ const isRepairOf = (alternative, reading) =>
   );
 
 /**
- * Reads a controller's transmission to one of `aircraft` ([{ callsign, type }]).
- * Returns { status, addressee, instructions, isAcknowledgment, wordingErrors }.
- * The recognizer's alternatives can repair a garbled word, and nothing else.
+ * Reads a controller's transmission to one of `aircraft` ([{ callsign, type
+ * }]). Returns { status, addressee, instructions, isAcknowledgment,
+ * wordingErrors }. The recognizer's alternatives can repair a garbled word, and
+ * nothing else.
  */
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
   const options = {

@@ -11,7 +11,7 @@ const INFORMATION_PHRASES = new Set([
   'not_in_sight',
 ]);
 
-const MAX_MEAN_WORD_COST = 7;
+const MAX_MEAN_WORD_COST = 8;
 
 export const isCallsign = ({ clause }) => clause.kind === 'callsign';
 
@@ -34,7 +34,10 @@ export const isReliable = steps =>
   steps.reduce((sum, step) => sum + step.cost, 0) <=
   MAX_MEAN_WORD_COST * steps.length;
 
-/** Tells whether `words` contains, in order, each of `steps` that is not a near miss. */
+/**
+ * Tells whether `words` contains, in order, each of `steps` that is not a near
+ * miss.
+ */
 export const containsClearWords = (words, steps) => {
   let nextIndex = 0;
   return steps
@@ -45,7 +48,10 @@ export const containsClearWords = (words, steps) => {
     });
 };
 
-/** Returns the ranges of the transcript that `steps` came from, as [{ start, end }]. */
+/**
+ * Returns the ranges of the transcript that `steps` came from, as [{ start, end
+ * }].
+ */
 export const getTextRanges = steps => {
   const ranges = [];
   steps.forEach(({ firstToken, lastToken }, index) => {

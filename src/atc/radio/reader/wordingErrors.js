@@ -35,7 +35,10 @@ const findSlotSteps = (segments, slotName, predicate) =>
     .map(segment => getSlotSteps(segment, slotName))
     .find(steps => steps.length > 0 && predicate(steps)) ?? [];
 
-/** Finds an unexplained "cleared" just before an instruction that matches `pattern`. */
+/**
+ * Finds an unexplained "cleared" just before an instruction that matches
+ * `pattern`.
+ */
 const findMisplacedCleared = ({ segments }, pattern) =>
   selectPhrases(segments, pattern).flatMap(segment => {
     const previous = segments[segments.indexOf(segment) - 1];
@@ -95,7 +98,8 @@ const DETECTORS = {
       step => step.slotName === 'altimeter' && step.word === 'point',
     ),
   degrees: (reading, steps) => steps.filter(step => step.word === 'degrees'),
-  // Letters attached to digits ("N472CP") are the usual way to write a callsign.
+  // Letters attached to digits ("N472CP") are the usual way to write a
+  // callsign.
   letter_name: ({ text }, steps) =>
     steps.filter(
       ({ kind, firstToken: { textStart, textEnd } }) =>
@@ -114,7 +118,10 @@ const describeLetter = (id, step) => {
   return { correction: word, message: `${letter} is ${word}.` };
 };
 
-/** Returns the WORDINGS rows that `reading` contains, with `id`, `heard` and `steps`. */
+/**
+ * Returns the WORDINGS rows that `reading` contains, with `id`, `heard` and
+ * `steps`.
+ */
 export const findWordingErrors = reading => {
   const allSteps = listSteps(reading.segments);
   const ids = new Set([

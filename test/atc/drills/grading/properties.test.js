@@ -11,7 +11,9 @@ import { createRandom } from '../../../../src/atc/random';
 
 const MODES = Object.keys(DRILLS);
 
-/** Asserts `predicate(random, value)` for many seeds and values of `arbitrary`. */
+/**
+ * Asserts `predicate(random, value)` for many seeds and values of `arbitrary`.
+ */
 const assertProperty = (predicate, arbitrary = fc.constant(null)) =>
   fc.assert(
     fc.property(fc.noBias(fc.integer()), arbitrary, (seed, value) =>
@@ -64,7 +66,10 @@ const changeCharacter = (
   );
 };
 
-/** Each function returns a value of its slot type that is outside the tolerances. */
+/**
+ * Each function returns a value of its slot type that is outside the
+ * tolerances.
+ */
 const VALUE_CHANGERS = {
   runway: (random, runway) =>
     pickOther(random, ['27L', '27R', '9L', '17R'], runway),

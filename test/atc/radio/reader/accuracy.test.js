@@ -20,24 +20,24 @@ test.each(listCaseFiles('rules').flatMap(loadCases))(
 describe.each([
   {
     name: 'practice-whisper-small-hinted',
-    rightFailed: 99,
-    wrongPassed: 9,
-    lostCalls: 9,
-    absentAnswered: 9,
+    rightFailed: 8,
+    wrongPassed: 1,
+    lostCalls: 0,
+    absentAnswered: 0,
   },
   {
     name: 'practice-whisper-base',
-    rightFailed: 99,
-    wrongPassed: 9,
-    lostCalls: 9,
-    absentAnswered: 9,
+    rightFailed: 35,
+    wrongPassed: 1,
+    lostCalls: 2,
+    absentAnswered: 0,
   },
   {
     name: 'practice-pocketsphinx',
-    rightFailed: 199,
-    wrongPassed: 9,
-    lostCalls: 9,
-    absentAnswered: 9,
+    rightFailed: 112,
+    wrongPassed: 1,
+    lostCalls: 4,
+    absentAnswered: 0,
   },
 ])('$name', limits => {
   let counts;

@@ -23,10 +23,16 @@ import { attachFavoredPattern, attachPattern } from './templatePatterns';
 
 const REVISION_TEXTS = {
   correction: ['correction', 'I mean', 'make that'],
-  withdrawal: ['disregard', 'never mind', 'scratch that', 'cancel that'],
+  withdrawal: [
+    'disregard',
+    'never mind',
+    'scratch that',
+    'cancel that',
+    'cancel landing clearance',
+  ],
 };
 
-const COURTESY_TEXTS = [
+const UNGRADED_TEXTS = [
   'good day',
   'good morning',
   'good afternoon',
@@ -36,6 +42,7 @@ const COURTESY_TEXTS = [
   'thank you',
   'see you',
   'negative',
+  'not a factor',
 ];
 
 // JO 7110.65 2-1-21: valid in an advisory, and not graded.
@@ -55,18 +62,24 @@ const ADVISORY_TEXTS = [
 const UNANNOUNCED_CALLSIGN_COST = 8;
 
 // The cost limit of a favored word's near miss, as a fraction of the cost of
-// losing the word. The longer the answer, the more its other words corroborate it.
+// losing the word. The longer the answer, the more its other words corroborate
+// it.
 const FAVORED_WORD_LIMITS = {
-  alphabet: 0.42,
-  repeatRequest: 0.42,
+  alphabet: 0.48,
+  repeatRequest: 0.48,
   callsign: 0.6,
   traffic: 0.6,
   controller: 0.7,
   pilot: 0.7,
 };
 
-// These clauses reverse a meaning, so their words must be heard almost exactly.
-const MAX_WORD_COSTS = { negation: 4, withdrawal: 8, correction: 8 };
+// These clauses override the rest, so their words must be heard almost exactly.
+const MAX_WORD_COSTS = {
+  repeat_request: 3,
+  negation: 4,
+  withdrawal: 8,
+  correction: 8,
+};
 
 const createTextClause = (kind, texts) => ({
   id: kind,
@@ -110,8 +123,8 @@ const listCallClauses = seat => [
   ...listWordingClauses(seat),
   createTextClause('negation', [...NEGATION_WORDS, 'no need']),
   createTextClause('cleared', ['cleared to', 'cleared for']),
-  createTextClause('courtesy', [
-    ...COURTESY_TEXTS,
+  createTextClause('ungraded', [
+    ...UNGRADED_TEXTS,
     ...(seat === 'controller' ? ['Niner Tower', 'Niner Ground', 'tower'] : []),
   ]),
 ];
@@ -127,12 +140,12 @@ const CLAUSE_FACTORIES = {
     ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
       attachFavoredPattern(clause),
     ),
-    createTextClause('courtesy', ADVISORY_TEXTS),
+    createTextClause('ungraded', ADVISORY_TEXTS),
   ],
   controller: () => listCallClauses('controller'),
   pilot: () => listCallClauses('pilot'),
   repeatRequest: () => [
-    createTextClause('courtesy', ['I say again', 'I repeat']),
+    createTextClause('ungraded', ['I say again', 'I repeat']),
     createTextClause('repeat_request', [
       'say again',
       'say that again',
@@ -143,12 +156,14 @@ const CLAUSE_FACTORIES = {
 
 // A wording error or a negation counts only when the text proves it.
 const isSearched = ({ context: { clause, isOptional } }) =>
-  !isOptional && !clause.wording && !/negation|courtesy/.test(clause.kind);
+  !isOptional && !clause.wording && !/negation|ungraded/.test(clause.kind);
 
 const listFavoredWords = arcs =>
   arcs.filter(arc => arc.context.isFavored).map(arc => arc.word);
 
-/** Returns everything that can be said in a situation, by CLAUSE_FACTORIES key. */
+/**
+ * Returns everything that can be said in a situation, by CLAUSE_FACTORIES key.
+ */
 export const getGrammar = memoize(name => {
   const startArcs = compileClauses([
     ...CLAUSE_FACTORIES[name](),
@@ -167,7 +182,9 @@ export const getGrammar = memoize(name => {
   };
 });
 
-/** Returns `grammar` with favored `clauses`, whose words it already contains. */
+/**
+ * Returns `grammar` with favored `clauses`, whose words it already contains.
+ */
 export const extendGrammar = (grammar, clauses) => {
   const startArcs = compileClauses(clauses);
   return {

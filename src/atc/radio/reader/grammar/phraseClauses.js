@@ -57,7 +57,8 @@ const splitNodes = (nodes, isOptional) => {
     }
   };
   nodes.forEach((node, index) => {
-    // An optional group between required words ("traffic [{type}] on final") stays in place.
+    // An optional group between required words ("traffic [{type}] on final")
+    // stays in place.
     const isEmbedded =
       pendingNodes.length > 0 &&
       /word|slot|alternatives/.test(nodes[index + 1]?.type);

@@ -35,7 +35,8 @@ export const SMALL_NUMBER = matchSequence(
   matchOptional(addCost(SECOND_DIGIT_COST, DIGIT)),
 );
 
-// A stray "to" or "for" before a distance or altitude is likelier than 20 or 40.
+// A stray "to" or "for" before a distance or altitude is likelier than 20 or
+// 40.
 const QUANTITY = matchAny(
   DIGIT,
   addCost(SECOND_DIGIT_COST, matchSequence(matchWord('one'), DIGIT)),

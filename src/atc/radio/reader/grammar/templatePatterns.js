@@ -98,7 +98,9 @@ export const attachPattern = clause => ({
   pattern: addCost(getStartCost(clause), matchNodes(clause.nodes)),
 });
 
-/** Like attachPattern, but favors the clause's words and the values of `slots`. */
+/**
+ * Like attachPattern, but favors the clause's words and the values of `slots`.
+ */
 export const attachFavoredPattern = (clause, slots = {}) => ({
   ...clause,
   pattern: addCost(CLAUSE_COSTS.favored, matchNodes(clause.nodes, slots)),

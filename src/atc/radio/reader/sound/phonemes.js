@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
 
-// Phonemes have ARPAbet names. AH is any unstressed vowel, and RR is the r after
-// a vowel, which many accents omit. Unrelated consonants cost 10 to substitute.
+// Phonemes have ARPAbet names. AH is any unstressed vowel, and RR is the r
+// after a vowel, which many accents omit. Costs are integers.
 
 /** [height, backness] at the start of the vowel, then at its end. */
 const VOWELS = {
@@ -49,6 +49,16 @@ const CONSONANTS = {
 
 const OBSTRUENTS = ['stop', 'fricative', 'sibilant'];
 const SEMIVOWEL_PAIRS = ['IY Y', 'IH Y', 'UW W', 'OW W', 'OW L', 'AH RR'];
+
+const VOWEL_DISTANCE_COST = 1.3;
+const MAX_VOWEL_COST = 6;
+const MANNER_COST = 3;
+// Between an obstruent and a nasal or approximant.
+const CLASS_COST = 6;
+const PLACE_COST = 2;
+const MAX_PLACE_COST = 3;
+const VOICING_COST = 2;
+const MAX_CONSONANT_COST = 10;
 const SEMIVOWEL_COST = 4;
 const VOWEL_FOR_CONSONANT_COST = 12;
 
@@ -75,20 +85,30 @@ export const GAP_COSTS = PHONEMES.map(
 export const sumGapCosts = phonemes =>
   phonemes.reduce((sum, phoneme) => sum + GAP_COSTS[phoneme], 0);
 
+/** Omits the vowels, with the Y and RR that color them. */
+export const selectConsonants = phonemes =>
+  phonemes.filter(
+    phoneme =>
+      !VOWELS[PHONEMES[phoneme]] && !/^(Y|RR)$/.test(PHONEMES[phoneme]),
+  );
+
 const compareVowels = (first, second) => {
   const offsets = first.map((value, index) => value - second[index]);
-  return Math.min(6, Math.round(1.4 * Math.hypot(...offsets)));
+  return Math.min(
+    MAX_VOWEL_COST,
+    Math.round(VOWEL_DISTANCE_COST * Math.hypot(...offsets)),
+  );
 };
 
 const compareConsonants = (first, second) => {
   const isSameClass =
     OBSTRUENTS.includes(first[0]) === OBSTRUENTS.includes(second[0]);
-  const mannerCost = isSameClass ? 3 : 6;
+  const mannerCost = isSameClass ? MANNER_COST : CLASS_COST;
   const cost =
     (first[0] === second[0] ? 0 : mannerCost) +
-    Math.min(3, 2 * Math.abs(first[1] - second[1])) +
-    2 * Math.abs(first[2] - second[2]);
-  return Math.min(10, cost);
+    Math.min(MAX_PLACE_COST, PLACE_COST * Math.abs(first[1] - second[1])) +
+    VOICING_COST * Math.abs(first[2] - second[2]);
+  return Math.min(MAX_CONSONANT_COST, cost);
 };
 
 const comparePhonemes = (first, second) => {

@@ -51,7 +51,9 @@ const applySpellingRules = word => {
   return phonemes.length > 0 ? phonemes : [PHONEMES.indexOf('HH')];
 };
 
-/** Returns the phonemes of a token's word, as one or more indexes in PHONEMES. */
+/**
+ * Returns the phonemes of a token's word, as one or more indexes in PHONEMES.
+ */
 export const pronounceWord = word =>
   getPronunciations(IRREGULAR_WORDS).get(word) ??
   applySpellingRules(word.slice(0, MAX_WORD_LENGTH));

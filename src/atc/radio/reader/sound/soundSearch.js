@@ -5,6 +5,7 @@ import { listPronunciations } from './pronounce';
 // that one comparison selects both. The offset is always less than this.
 const COST_SCALE = 1024;
 const IMPOSSIBLE_COST = 1000;
+const MAX_FINAL_INSERTION_COST = 1;
 
 const countSharedPhonemes = (first, second) => {
   const index = first.findIndex((phoneme, at) => phoneme !== second[at]);
@@ -18,16 +19,18 @@ const countSharedPhonemes = (first, second) => {
 export const createSoundIndex = words =>
   words
     .flatMap(word =>
-      listPronunciations(word).map(phonemes => ({
+      listPronunciations(word).map((phonemes, index) => ({
         word,
         phonemes,
+        isAlternate: index > 0,
         sortKey: String.fromCharCode(...phonemes),
       })),
     )
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ word, phonemes }, index, entries) => ({
+    .map(({ word, phonemes, isAlternate }, index, entries) => ({
       word,
       phonemes,
+      isAlternate,
       weight: sumGapCosts(phonemes),
       sharedCount: countSharedPhonemes(
         phonemes,
@@ -35,11 +38,15 @@ export const createSoundIndex = words =>
       ),
     }));
 
-/** Computes one row of the edit-distance table. This is the reader's hot loop. */
+/**
+ * Computes one row of the edit-distance table and returns its lowest cell. This
+ * is the reader's hot loop.
+ */
 const fillRow = (row, previousRow, substitutions, insertions, deletion) => {
   const length = insertions.length;
   let diagonal = previousRow[0];
   let cell = diagonal + deletion;
+  let lowestCell = cell;
   row[0] = cell;
   for (let offset = 0; offset < length; ) {
     cell += insertions[offset];
@@ -52,49 +59,83 @@ const fillRow = (row, previousRow, substitutions, insertions, deletion) => {
     if (diagonal + deletion < cell) {
       cell = diagonal + deletion;
     }
+    if (cell < lowestCell) {
+      lowestCell = cell;
+    }
     row[offset] = cell;
   }
+  return lowestCell;
 };
+
+const createTable = (heard, isBoundary) => {
+  const scaleCosts = costs =>
+    heard.map(phoneme => (costs[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE);
+  return {
+    insertions: scaleCosts(GAP_COSTS),
+    substitutions: getSubstitutionCosts().map(scaleCosts),
+    rows: [
+      isBoundary.map((canStart, offset) =>
+        canStart ? offset : IMPOSSIBLE_COST * COST_SCALE,
+      ),
+    ],
+    lowestCells: [0],
+    filledDepth: 0,
+  };
+};
+
+/** Returns the last row for `entry`, or null once no cell is under `cellLimit`. */
+const fillRows = (table, { phonemes, sharedCount }, cellLimit) => {
+  const { rows, lowestCells, substitutions, insertions } = table;
+  let depth = Math.min(sharedCount, table.filledDepth);
+  while (depth < phonemes.length && lowestCells[depth] < cellLimit) {
+    const phoneme = phonemes[depth];
+    depth += 1;
+    rows[depth] ??= rows[0].slice();
+    lowestCells[depth] = fillRow(
+      rows[depth],
+      rows[depth - 1],
+      substitutions[phoneme],
+      insertions,
+      GAP_COSTS[phoneme] * COST_SCALE,
+    );
+  }
+  table.filledDepth = depth;
+  return lowestCells[depth] < cellLimit ? rows[depth] : null;
+};
+
+/** Such a match would let a word absorb the noise after it. */
+const endsWithInsertion = ({ insertions }, row, end) =>
+  insertions[end - 1] > MAX_FINAL_INSERTION_COST * COST_SCALE &&
+  row[end] === row[end - 1] + insertions[end - 1];
 
 /**
  * Finds the words of `soundIndex` anywhere in the phonemes `heard`, by weighted
  * edit distance (Sellers' algorithm). A match starts and ends at offsets where
- * `isBoundary` is true, and costs at most `getCostLimit(entry)`. Returns
- * [{ word, weight, cost, start, end }]; `weight` is the cost of losing the word.
- * No match spans an undefined entry of `heard`.
+ * `isBoundary` is true, spans no undefined entry of `heard`, and costs at most
+ * `getCostLimit(entry)`. Returns [{ word, weight, cost, start, end }]; `weight`
+ * is the cost of losing the word.
  */
 export const searchBySound = (heard, isBoundary, soundIndex, getCostLimit) => {
-  const insertions = heard.map(
-    phoneme => (GAP_COSTS[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE,
-  );
-  const substitutions = getSubstitutionCosts().map(costs =>
-    heard.map(phoneme => (costs[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE),
-  );
-  const rows = [
-    isBoundary.map((canStart, at) =>
-      canStart ? at : IMPOSSIBLE_COST * COST_SCALE,
-    ),
-  ];
+  const table = createTable(heard, isBoundary);
   const matches = [];
   soundIndex.forEach(entry => {
-    const { word, weight, phonemes } = entry;
-    for (let depth = entry.sharedCount; depth < phonemes.length; depth += 1) {
-      rows[depth + 1] ??= rows[0].slice();
-      fillRow(
-        rows[depth + 1],
-        rows[depth],
-        substitutions[phonemes[depth]],
-        insertions,
-        GAP_COSTS[phonemes[depth]] * COST_SCALE,
-      );
-    }
-    const lastRow = rows[phonemes.length];
     const cellLimit = (Math.floor(getCostLimit(entry)) + 1) * COST_SCALE;
-    for (let end = heard.length; end > 0; end -= 1) {
-      if (lastRow[end] < cellLimit && isBoundary[end]) {
-        const start = lastRow[end] % COST_SCALE;
-        const cost = (lastRow[end] - start) / COST_SCALE;
-        matches.push({ word, weight, cost, start, end });
+    const row = fillRows(table, entry, cellLimit);
+    for (let end = heard.length; row && end > 0; end -= 1) {
+      if (
+        row[end] < cellLimit &&
+        isBoundary[end] &&
+        !endsWithInsertion(table, row, end)
+      ) {
+        const start = row[end] % COST_SCALE;
+        const cost = (row[end] - start) / COST_SCALE;
+        matches.push({
+          word: entry.word,
+          weight: entry.weight,
+          cost,
+          start,
+          end,
+        });
       }
     }
   });

@@ -1,8 +1,8 @@
 /**
- * English letter-to-sound rules, by first letter, as `pattern=phonemes`. At each
- * offset in a word the first matching pattern consumes its letters. In a pattern,
- * V is a vowel, C is a consonant, and E is a consonant followed by an ending
- * that lengthens the preceding vowel, as in "time" or "timing".
+ * English letter-to-sound rules, by first letter, as `pattern=phonemes`. At
+ * each offset in a word the first matching pattern consumes its letters. In a
+ * pattern, V is a vowel, C is a consonant, and E is a consonant followed by an
+ * ending that lengthens the preceding vowel, as in "time" or "timing".
  */
 export const SPELLING_RULES = {
   a: 'air|are$=EH RR, a[iy]=EY, augh|a[uw](?!a)|al(?=k)=AO, a(?=ll)=AO, (?<=VC+)ar(?=s?$)=AH RR, ar(?![aeiouyr])=AA RR, a(?=E|tion)=EY, ah?(?=s?$)(?<=V.*ah?)|^a(?=CV)=AH, ah=AA, a=AE',

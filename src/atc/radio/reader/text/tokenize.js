@@ -10,6 +10,7 @@ const LEXEME_PATTERN = new RegExp(
     '9-?er\\b',
     '\\d(?:(?:st|nd|rd|th)\\b)?',
     '[&#@]',
+    'X-ray',
     `[${LETTER}][${LETTER}\\u0300-\\u036f'’]*`,
   ].join('|'),
   'g',

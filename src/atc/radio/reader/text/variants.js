@@ -12,6 +12,8 @@ const HOMOPHONES = {
   niner: 'nine or, niner or, nine er, nine are',
 
   mike: 'mic',
+  // "ten go", after its number is expanded.
+  tango: 'one zero go',
   to: 'two, too',
   for: 'four',
   left: 'l',
@@ -31,7 +33,7 @@ const MISHEARINGS = {
   lima: 'leave in',
   papa: 'proper, a par, apart, the par',
   around: 'out and',
-  tango: 'one zero go',
+
   runway: 'right way, wrong way, one way',
 };
 
@@ -87,7 +89,10 @@ const listVariants = () => [
   ),
 ];
 
-/** Returns a Map from a form (tokens joined by spaces) to [{ word, kind, cost }]. */
+/**
+ * Returns a Map from a form (tokens joined by spaces) to [{ word, kind, cost
+ * }].
+ */
 export const getVariantsByForm = memoize(() => {
   const variantsByForm = new Map();
   for (const { form, ...variant } of listVariants()) {

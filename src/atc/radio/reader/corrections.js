@@ -1,0 +1,136 @@
+import { ABBREVIATED_LENGTH } from '../callsigns';
+import { isCallsign, isInstruction, isNearMiss, listSteps } from './segments';
+import { decodeCallsign } from './slotValues';
+import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
+
+const MAX_REPLACED_CHARACTERS = 6;
+
+const isCharacter = step =>
+  CHARACTERS_BY_WORD.has(step.word) && step.slotName !== 'prefix';
+const isDigit = step => DIGIT_WORDS.includes(step.word);
+const isSide = step => step.word === 'left' || step.word === 'right';
+
+const replaceSteps = (segment, start, end, steps) => ({
+  ...segment,
+  steps: [
+    ...segment.steps.slice(0, start),
+    ...steps.map(step => ({
+      ...step,
+      slotName: segment.steps[start].slotName,
+    })),
+    ...segment.steps.slice(end),
+  ],
+});
+
+/**
+ * Handles "four seven three, correction, two Charlie Papa". The text does not
+ * say how many characters are replaced, so a count that gives one of
+ * `knownCallsigns` is preferred to the count that was restated.
+ */
+const correctCharacters = (segment, { steps }, knownCallsigns) => {
+  const end = segment.steps.findLastIndex(isCharacter) + 1;
+  const start =
+    segment.steps.slice(0, end).findLastIndex(step => !isCharacter(step)) + 1;
+  const candidates = Array.from(
+    { length: Math.min(end - start, MAX_REPLACED_CHARACTERS) },
+    (_, index) => replaceSteps(segment, end - 1 - index, end, steps),
+  );
+  const isKnown = candidate => {
+    const { characters } = decodeCallsign(candidate);
+    return (
+      characters.length >= ABBREVIATED_LENGTH &&
+      knownCallsigns.some(callsign => callsign.endsWith(characters))
+    );
+  };
+  return (
+    candidates.find(isKnown) ??
+    candidates[steps.length - 1] ??
+    candidates.at(-1)
+  );
+};
+
+const restatesCharacters = (restated, previous) => {
+  const lastCharacter = previous?.steps.findLast(isCharacter);
+  return (
+    lastCharacter &&
+    restated.steps.every(step => step.slotName === 'characters') &&
+    (isCallsign(previous) ||
+      restated.steps.every(step => isDigit(step) === isDigit(lastCharacter)))
+  );
+};
+
+/**
+ * Replaces the latest value of the restated slot. Returns that segment's index,
+ * or -1.
+ */
+const correctSlot = (segments, restated) => {
+  const steps = restated.steps.filter(step => step.slotName);
+  const slotName = steps[0]?.slotName;
+  const isReplaced =
+    slotName === 'side' ? isSide : step => step.slotName === slotName;
+  const index = slotName
+    ? segments.findLastIndex(segment => segment.steps.some(isReplaced))
+    : -1;
+  if (index >= 0) {
+    const target = segments[index];
+    segments[index] = replaceSteps(
+      target,
+      target.steps.findIndex(isReplaced),
+      target.steps.findLastIndex(isReplaced) + 1,
+      steps.filter(step => step.slotName === slotName),
+    );
+  }
+  return index;
+};
+
+/** Replaces the element that `restated` repeats. Returns its index, or -1. */
+const correctElement = (segments, restated) => {
+  if (!restated.clause.isHead && !isCallsign(restated)) {
+    return correctSlot(segments, restated);
+  }
+  const index = segments.findLastIndex(
+    ({ clause }) => clause.id === restated.clause.id,
+  );
+  if (index >= 0) {
+    segments[index] = restated;
+  }
+  return index;
+};
+
+/** Merges the segments before a "correction" with those after it. */
+export const applyCorrection = (original, restatedSegments, knownCallsigns) => {
+  const segments = [...original];
+  const additions = [];
+  // A new instruction replaces the latest one after the point where the speaker
+  // restarted.
+  let restartIndex = -1;
+  restatedSegments.forEach((restated, order) => {
+    let index = segments.length - 1;
+    if (order === 0 && restatesCharacters(restated, segments[index])) {
+      segments[index] = correctCharacters(
+        segments[index],
+        restated,
+        knownCallsigns,
+      );
+    } else {
+      index = correctElement(segments, restated);
+    }
+    if (index < 0) {
+      additions.push(restated);
+    } else if (order === 0 || isInstruction(restated)) {
+      restartIndex = index;
+    }
+  });
+  const replacedIndex = segments.findLastIndex(isInstruction);
+  // An instruction whose correction was not understood must not stand.
+  const isUnresolved =
+    additions.length === restatedSegments.length &&
+    listSteps(additions).every(isNearMiss);
+  if (
+    (additions.some(isInstruction) || isUnresolved) &&
+    replacedIndex > restartIndex
+  ) {
+    segments.splice(replacedIndex, 1);
+  }
+  return [...segments, ...additions];
+};
