@@ -1,6 +1,6 @@
 import { isHandedOff, needsCrossing } from '../../src/atc/tower/aircraft';
 import { INNER_RUNWAY } from '../../src/atc/tower/airport';
-import { formatControllerCall } from '../../src/atc/tower/log';
+import { formatControllerCall } from '../../src/atc/tower/formatting';
 
 const getLandingPhrases = ({ intent }) =>
   intent === 'touch_and_go'
@@ -26,7 +26,7 @@ const getGrantedPhrases = (shift, aircraft) => {
   }
 };
 
-/** Grants each request at once, without a look at the other traffic. */
+/** Grants each request at once, without checking the other traffic. */
 export const getCarelessCall = shift => {
   const aircraft = shift.aircraft.find(
     other => other.pendingCall && !isHandedOff(other),

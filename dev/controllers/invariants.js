@@ -69,13 +69,13 @@ export const findInvariantViolations = ({ seed, scenarioId, minutes }) => {
   const violations = [];
   const onStep = (previous, next) =>
     violations.push(...findStepViolations(previous, next));
-  const disordered = runShift(
+  const randomized = runShift(
     createShift({ seed, scenarioId, minutes: minutes + RECOVERY_MINUTES }),
     createRandomController(seed),
     { untilSeconds: minutes * 60, onStep },
   );
   const recovered = runShift(
-    { ...disordered, nextEntry: null },
+    { ...randomized, nextEntry: null },
     CONTROLLERS.expert,
     { onStep },
   );

@@ -2,7 +2,7 @@ import { applyTransmission, stepShift } from '../../src/atc/tower/shift';
 
 /**
  * Runs `start` under a controller until `untilSeconds` or the end of the shift.
- * The controller looks once a second, and pauses for `intervalSeconds` after
+ * `getCall` is polled once a second, and not for `intervalSeconds` after
  * each transmission. `onStep(previous, next)` observes each simulation step.
  */
 export const runShift = (
@@ -11,11 +11,11 @@ export const runShift = (
   { untilSeconds = Infinity, intervalSeconds = 6, onStep } = {},
 ) => {
   let shift = start;
-  let nextLookSeconds = 0;
+  let nextPollSeconds = 0;
   while (!shift.isComplete && shift.elapsedSeconds < untilSeconds) {
-    if (shift.elapsedSeconds >= nextLookSeconds) {
+    if (shift.elapsedSeconds >= nextPollSeconds) {
       const text = getCall(shift);
-      nextLookSeconds = shift.elapsedSeconds + (text ? intervalSeconds : 1);
+      nextPollSeconds = shift.elapsedSeconds + (text ? intervalSeconds : 1);
       if (text) {
         const transcript = { text, alternatives: [] };
         shift = applyTransmission(shift, { transcript }).shift;

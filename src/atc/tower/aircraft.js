@@ -47,7 +47,6 @@ export const createAircraft = fields => ({
   // The call that awaits an answer: { id, callCount }.
   pendingCall: null,
   nextCallSeconds: 0,
-
   ...fields,
 });
 

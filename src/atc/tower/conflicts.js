@@ -1,7 +1,8 @@
 import { getBearing } from '../geometry';
 import { getClockPosition } from '../radio/trafficPosition';
 import { recordEvent } from './debrief';
-import { findLastLogEntry, formatControllerCall, logHint } from './log';
+import { formatControllerCall } from './formatting';
+import { findLastLogEntry, logHint } from './log';
 import { SEPARATION_RULES } from './separation';
 
 const CONFLICT_PENALTY = 10;
@@ -10,10 +11,10 @@ const CONFLICT_PENALTY = 10;
 const ENCOUNTER_TIMEOUT_SECONDS = 45;
 const ALERT_SECONDS = 5;
 
-/** Charges a new encounter between `callsigns`; the first is at fault. */
+/** Penalizes a new encounter between `callsigns`; the first is at fault. */
 export const raiseConflict = (shift, callsigns, event, causeSeconds) => {
   const [callsign] = callsigns;
-  const charged = {
+  const penalized = {
     ...shift,
     score: shift.score - CONFLICT_PENALTY,
     encounters: [
@@ -22,7 +23,7 @@ export const raiseConflict = (shift, callsigns, event, causeSeconds) => {
     ],
   };
   return recordEvent(
-    logHint(charged, callsign, `Conflict: ${event.title}.`),
+    logHint(penalized, callsign, `Conflict: ${event.title}.`),
     {
       kind: 'conflict',
       callsign,

@@ -1,13 +1,13 @@
 import { getAdvice } from './advice/suggestedCall';
 import { executeInstructions } from './commands';
 import { describeAircraft } from './display';
-import { canFormat, formatControllerCall } from './log';
+import { canFormatInstruction, formatControllerCall } from './formatting';
 
 const formatModelCall = (shift, aircraft, accepted) => {
   const obeyed = accepted
-    .filter(({ isFalse }) => !isFalse)
+    .filter(({ isInaccurate }) => !isInaccurate)
     .map(({ completed }) => completed)
-    .filter(instruction => canFormat('controller', instruction));
+    .filter(instruction => canFormatInstruction('controller', instruction));
   const instructions =
     obeyed.length > 0 ? obeyed : getAdvice(shift, aircraft)?.instructions;
   return instructions
@@ -44,7 +44,9 @@ export const formatLoggedCall = ({ shift, aircraft, call, heard, reply }) => {
     addressee.status === 'matched' &&
     wordingErrors.length === 0 &&
     instructions.length > 0 &&
-    instructions.every(instruction => canFormat('controller', instruction));
+    instructions.every(instruction =>
+      canFormatInstruction('controller', instruction),
+    );
   if (!isFaultless) {
     return heard;
   }
@@ -69,9 +71,9 @@ const scorePhrases = ({ accepted, failure }) =>
   Object.fromEntries(
     [...accepted, failure]
       .filter(Boolean)
-      .map(({ instruction, reply, isFalse }) => [
+      .map(({ instruction, reply, isInaccurate }) => [
         `phrase:${instruction.phrase}`,
-        reply === 'readback' && !isFalse,
+        reply === 'readback' && !isInaccurate,
       ]),
   );
 
@@ -81,7 +83,8 @@ export const createAttempt = exchange => {
   const elementScores = {
     callsign: call.addressee.status === 'matched',
     instruction:
-      reply === 'readback' && !accepted.some(({ isFalse }) => isFalse),
+      reply === 'readback' &&
+      !accepted.some(({ isInaccurate }) => isInaccurate),
   };
   if (elementScores.instruction && isRepeat(exchange)) {
     return null;

@@ -15,7 +15,7 @@ export const getRecording = shift => ({
   keyframes: shift.keyframes,
 });
 
-const stepUntil = (shift, seconds) => {
+const stepToTime = (shift, seconds) => {
   let result = shift;
   while (
     result.elapsedSeconds + STEP_SECONDS <= seconds &&
@@ -36,10 +36,10 @@ export const getShiftAt = (recording, seconds) => {
     .reduce(
       (shift, transmission) =>
         applyTransmission(
-          stepUntil(shift, transmission.atSeconds),
+          stepToTime(shift, transmission.atSeconds),
           transmission,
         ).shift,
       start,
     );
-  return stepUntil(replayed, targetSeconds);
+  return stepToTime(replayed, targetSeconds);
 };

@@ -64,12 +64,14 @@ export const getDistanceToGo = aircraft => {
   return toDownwindNm + (baseX - CROSSWIND_X) + fromBaseTurnNm;
 };
 
+export const isStraightIn = ({ leg, entryLeg }) =>
+  (entryLeg ?? leg) === 'final';
+
 /** Returns { aircraft, distanceNm, seconds } to the threshold, undelayed. */
 export const estimateArrival = aircraft => {
   const { downwindKt, baseKt, finalKt } = PERFORMANCE[aircraft.type];
   const distanceNm = getDistanceToGo(aircraft);
-  const isStraightIn = (aircraft.entryLeg ?? aircraft.leg) === 'final';
-  const alignedNm = isStraightIn
+  const alignedNm = isStraightIn(aircraft)
     ? distanceNm
     : getEarliestBaseX(aircraft) - THRESHOLD_X;
   const { y, downwindY } = RUNWAYS[aircraft.runway];
@@ -109,22 +111,25 @@ export const getCommittedArrivals = (traffic, runway) =>
     .map(estimateArrival)
     .sort(compareSeconds);
 
-const findSlot = (aircraft, slots) =>
-  slots.reduce((slot, other) => {
+const estimateSequencedArrival = (aircraft, sequence) =>
+  sequence.reduce((estimate, other) => {
     const mustFollow =
       other.aircraft.leg === 'downwind' ||
       other.aircraft.callsign === aircraft.leaderCallsign;
     const isSpaced = mustFollow
-      ? isSpacedBehind(slot, other)
-      : areSpaced(slot, other);
+      ? isSpacedBehind(estimate, other)
+      : areSpaced(estimate, other);
     if (isSpaced) {
-      return slot;
+      return estimate;
     }
     return {
       aircraft,
       leader: other.aircraft,
-      distanceNm: Math.max(slot.distanceNm, other.distanceNm + SEQUENCE_GAP_NM),
-      seconds: Math.max(slot.seconds, other.seconds + SEQUENCE_GAP_SECONDS),
+      distanceNm: Math.max(
+        estimate.distanceNm,
+        other.distanceNm + SEQUENCE_GAP_NM,
+      ),
+      seconds: Math.max(estimate.seconds, other.seconds + SEQUENCE_GAP_SECONDS),
     };
   }, estimateArrival(aircraft));
 
@@ -137,13 +142,15 @@ export const planSequence = (traffic, runway) =>
     .filter(other => other.runway === runway && other.leg === 'downwind')
     .sort((first, second) => second.x - first.x)
     .reduce(
-      (slots, aircraft) =>
-        [...slots, findSlot(aircraft, slots)].sort(compareSeconds),
+      (sequence, aircraft) =>
+        [...sequence, estimateSequencedArrival(aircraft, sequence)].sort(
+          compareSeconds,
+        ),
       getCommittedArrivals(traffic, runway),
     );
 
 /** Returns the aircraft for which a downwind `aircraft` must delay its base. */
 export const findLeader = (traffic, aircraft) =>
   planSequence(traffic, aircraft.runway).find(
-    slot => slot.aircraft.callsign === aircraft.callsign,
+    estimate => estimate.aircraft.callsign === aircraft.callsign,
   )?.leader;

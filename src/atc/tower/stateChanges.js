@@ -3,7 +3,7 @@ import { advanceLesson } from './lessonProgress';
 
 const HANDOFF_POINTS = 10;
 
-const tallyState = (shift, aircraft) => {
+const updateCounters = (shift, aircraft) => {
   if (aircraft.state === 'go_around') {
     return { ...shift, goArounds: shift.goArounds + 1 };
   }
@@ -21,4 +21,4 @@ const tallyState = (shift, aircraft) => {
 
 /** Updates the score and the lesson after `aircraft` has entered a new state. */
 export const recordStateChange = (shift, aircraft) =>
-  advanceLesson(tallyState(shift, aircraft), aircraft);
+  advanceLesson(updateCounters(shift, aircraft), aircraft);

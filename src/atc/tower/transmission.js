@@ -1,9 +1,12 @@
 import { readTowerCall } from '../radio/reader/readTowerCall';
 import { findAircraft, isHandedOff, updateAircraft } from './aircraft';
+import {
+  OMITTED_CALLSIGN_MESSAGE,
+  recordControllerErrors,
+} from './controllerErrors';
 import { createAttempt, createExchange, formatLoggedCall } from './exchange';
 import { appendLogEntry, logHint, logPilotCall } from './log';
 import { replyToController } from './pilots/replies';
-import { OMITTED_CALLSIGN_MESSAGE, recordSlips } from './slips';
 import { recordStateChange } from './stateChanges';
 
 const MAX_LOGGED_CHARACTERS = 300;
@@ -27,11 +30,11 @@ const findDefaultAddressee = (shift, selectedCallsign) => {
     : findListener(selectedCallsign) ?? findListener(lastCall?.callsign);
 };
 
-const logController = (shift, callsign, written) =>
+const logControllerCall = (shift, callsign, written) =>
   appendLogEntry(shift, { speaker: 'controller', callsign, written });
 
-const askToRepeat = (shift, heard, written) =>
-  logPilotCall(logController(shift, null, heard), null, {
+const logRepeatRequest = (shift, heard, written) =>
+  logPilotCall(logControllerCall(shift, null, heard), null, {
     written,
     spoken: written,
   });
@@ -40,13 +43,13 @@ const rejectUnreadable = (shift, call, heard) => ({
   shift:
     call.status === 'empty'
       ? logHint(shift, null, 'Didn’t catch that.')
-      : askToRepeat(shift, heard, 'Say again'),
+      : logRepeatRequest(shift, heard, 'Say again'),
   outcome: { addressed: null, reply: 'say again', moved: null, attempt: null },
 });
 
 const rejectUnidentified = (shift, call, heard) => ({
   shift: logHint(
-    askToRepeat(shift, heard, 'Say again callsign'),
+    logRepeatRequest(shift, heard, 'Say again callsign'),
     null,
     UNIDENTIFIED_HINTS[call.addressee.status],
   ),
@@ -81,9 +84,12 @@ const getAircraftChanges = ({ aircraft, call, changes, phrases }) => ({
 const completeExchange = exchange => {
   const { shift, aircraft, changes, reply } = exchange;
   const { callsign } = aircraft;
-  const logged = logController(shift, callsign, formatLoggedCall(exchange));
+  const logged = logControllerCall(shift, callsign, formatLoggedCall(exchange));
   const obeyed = updateAircraft(logged, callsign, getAircraftChanges(exchange));
-  const replied = recordSlips(replyToController(obeyed, exchange), exchange);
+  const replied = recordControllerErrors(
+    replyToController(obeyed, exchange),
+    exchange,
+  );
   const { state = aircraft.state } = changes;
   const moved = state === aircraft.state ? null : { callsign, state };
   return {

@@ -95,7 +95,7 @@ const adviseClearance = (shift, aircraft) => {
 const adviseDownwind = (shift, aircraft) => {
   const sequence = planSequence(shift.aircraft, aircraft.runway);
   const index = sequence.findIndex(
-    slot => slot.aircraft.callsign === aircraft.callsign,
+    estimate => estimate.aircraft.callsign === aircraft.callsign,
   );
   const { leader } = sequence[index];
   if (aircraft.isExtended) {

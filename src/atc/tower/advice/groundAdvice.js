@@ -4,52 +4,53 @@ import { getParkingRoute } from '../commands/ground';
 import { getPosition } from '../positions';
 import { isCommitted } from '../sequence';
 import { PRIORITIES, createAdvice } from './advice';
-import { getRunwayUse } from './runwayUse';
+import { getRunwayOccupancy } from './runwayOccupancy';
 
 // The time that each use of the runway takes, plus time to say it.
 const CROSSING_GAP_SECONDS = 55;
 const TAKEOFF_GAP_SECONDS = 75;
 const LINED_UP_TAKEOFF_GAP_SECONDS = 50;
 
-const RUNWAY = { runway: INNER_RUNWAY };
+const RUNWAY_SLOTS = { runway: INNER_RUNWAY };
 const CONTACT_GROUND = { contact_ground: { frequency: FREQUENCIES.ground } };
 
-const adviseHold = (aircraft, { users, arrivals: [nextArrival] }) => {
+const adviseHold = (aircraft, { occupants, arrivals: [nextArrival] }) => {
   if (!aircraft.pendingCall || aircraft.state !== 'holding_short') {
     return null;
   }
-  const traffic = users.length === 0 &&
+  const traffic = occupants.length === 0 &&
     nextArrival && {
       type: nextArrival.type,
       position: getPosition(nextArrival),
     };
   return createAdvice(PRIORITIES.reply, `${INNER_RUNWAY} is not free yet`, {
-    hold_short: { ...RUNWAY, ...traffic },
+    hold_short: { ...RUNWAY_SLOTS, ...traffic },
   });
 };
 
 const adviseCrossing = (shift, aircraft) => {
-  const use = getRunwayUse(shift, aircraft);
+  const occupancy = getRunwayOccupancy(shift, aircraft);
   const isFree =
-    use.users.length === 0 && use.arrivalSeconds > CROSSING_GAP_SECONDS;
+    occupancy.occupants.length === 0 &&
+    occupancy.arrivalSeconds > CROSSING_GAP_SECONDS;
   if (!isFree && aircraft.state !== 'crossing') {
-    return adviseHold(aircraft, use);
+    return adviseHold(aircraft, occupancy);
   }
   return createAdvice(
     PRIORITIES.runway,
     `There is time to cross ${INNER_RUNWAY}`,
     {
-      cross_runway: { ...RUNWAY, taxiway: aircraft.taxiway },
+      cross_runway: { ...RUNWAY_SLOTS, taxiway: aircraft.taxiway },
       ...CONTACT_GROUND,
     },
   );
 };
 
 const adviseDeparture = (shift, aircraft) => {
-  const use = getRunwayUse(shift, aircraft);
+  const occupancy = getRunwayOccupancy(shift, aircraft);
   const isLinedUp = aircraft.state === 'line_up';
   // A departure that is queued behind this one does not block it.
-  const users = use.users.filter(
+  const occupants = occupancy.occupants.filter(
     other =>
       !(
         isLinedUp &&
@@ -63,28 +64,32 @@ const adviseDeparture = (shift, aircraft) => {
       ? LINED_UP_TAKEOFF_GAP_SECONDS
       : TAKEOFF_GAP_SECONDS;
   const isFree =
-    users.length === 0 &&
-    !use.isDepartureClose &&
-    use.arrivalSeconds > gapSeconds;
+    occupants.length === 0 &&
+    !occupancy.isDepartureClose &&
+    occupancy.arrivalSeconds > gapSeconds;
   const isLineUpLesson = shift.lesson?.remaining[0].state === 'line_up';
   if (isFree && !isLineUpLesson) {
     return createAdvice(
       PRIORITIES.runway,
       'The runway is free for a departure',
       {
-        cleared_for_takeoff: RUNWAY,
+        cleared_for_takeoff: RUNWAY_SLOTS,
       },
     );
   }
   const canLineUp =
     !isLinedUp &&
-    users.every(({ leg }) => ['rollout', 'exit', 'takeoff'].includes(leg)) &&
-    !use.arrivals.some(arrival => isCommitted(arrival) || arrival.clearance);
+    occupants.every(({ leg }) =>
+      ['rollout', 'exit', 'takeoff'].includes(leg),
+    ) &&
+    !occupancy.arrivals.some(
+      arrival => isCommitted(arrival) || arrival.clearance,
+    );
   return canLineUp
     ? createAdvice(PRIORITIES.runway, 'It can wait on the runway', {
-        line_up_and_wait: RUNWAY,
+        line_up_and_wait: RUNWAY_SLOTS,
       })
-    : adviseHold(aircraft, use);
+    : adviseHold(aircraft, occupancy);
 };
 
 const adviseTaxi = aircraft => {
@@ -98,7 +103,7 @@ const adviseTaxi = aircraft => {
     ? createAdvice(
         PRIORITIES.handoff,
         `Its way to the ramp crosses ${INNER_RUNWAY}`,
-        { ...taxi, hold_short: RUNWAY },
+        { ...taxi, hold_short: RUNWAY_SLOTS },
       )
     : createAdvice(PRIORITIES.handoff, 'It is clear of the runway', {
         ...taxi,
@@ -111,7 +116,7 @@ export const getGroundAdvice = (shift, aircraft) => {
   if (intent === 'departure') {
     if (state === 'taxi_out' && isHoldingPosition) {
       return createAdvice(PRIORITIES.handoff, 'It can move up to the runway', {
-        hold_short: RUNWAY,
+        hold_short: RUNWAY_SLOTS,
       });
     }
     return state === 'holding_short' || state === 'line_up'

@@ -1,5 +1,5 @@
 import { isOnGround } from '../aircraft';
-import { formatControllerCall } from '../log';
+import { formatControllerCall } from '../formatting';
 import { isOnShortFinal } from '../positions';
 import { PRIORITIES } from './advice';
 import { getAirborneAdvice } from './airborneAdvice';

@@ -10,15 +10,9 @@ import {
   queryRunway,
   refuseCommand,
 } from './results';
+import { PRE_TAKEOFF_STATES } from './states';
 
 const MAX_ABORT_SPEED_KT = 50;
-
-export const WAITING_STATES = [
-  'taxi_out',
-  'holding_short',
-  'line_up',
-  'cleared_takeoff',
-];
 
 /** Returns a departure that waits between `aircraft` and the runway. */
 const findDepartureAhead = (aircraft, traffic) => {
@@ -33,7 +27,7 @@ const findDepartureAhead = (aircraft, traffic) => {
 };
 
 const defineRunwayEntry = state => ({
-  fullTowerStates: WAITING_STATES,
+  fullTowerStates: PRE_TAKEOFF_STATES,
   hint: 'That is for a departure waiting at the runway.',
   execute: (aircraft, slots, shift) => {
     const { callsign, intent, leg, runway } = aircraft;
@@ -78,7 +72,7 @@ const cancelTakeoff = aircraft => {
       });
 };
 
-const HANDOFF = {
+const HANDOFF_COMMAND = {
   fullTowerStates: ['departing', 'handed_departure'],
   hint: 'Hand a departure off once it is airborne.',
   execute: (aircraft, { frequency }) =>
@@ -97,15 +91,15 @@ export const DEPARTURE_COMMANDS = {
     stateHints: { departing: 'It is already airborne.' },
     execute: cancelTakeoff,
   },
-  contact_departure: HANDOFF,
-  frequency_change_approved: HANDOFF,
+  contact_departure: HANDOFF_COMMAND,
+  frequency_change_approved: HANDOFF_COMMAND,
   fly_runway_heading: {
-    fullTowerStates: [...WAITING_STATES, 'departing'],
+    fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
     hint: 'Headings are for departures.',
     execute: () => acceptCommand({ assignedHeading: RUNWAY_HEADING }),
   },
   turn_heading: {
-    fullTowerStates: [...WAITING_STATES, 'departing'],
+    fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
     hint: 'Headings are for departures.',
     execute: (aircraft, { side, heading }) =>
       side && Number(heading) <= 360

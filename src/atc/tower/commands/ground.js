@@ -16,16 +16,7 @@ import {
   queryRunway,
   refuseCommand,
 } from './results';
-
-const TAXIING_STATES = [
-  'landed',
-  'taxi',
-  'holding_short',
-  'crossing',
-  'taxi_out',
-  'line_up',
-  'cleared_takeoff',
-];
+import { TAXIING_STATES } from './states';
 
 export const getParkingRoute = ({ taxiway }) =>
   TAXIWAYS[taxiway].to === RAMP ? [taxiway] : [taxiway, PARALLEL_TAXIWAY.id];
@@ -85,7 +76,7 @@ const holdShort = (aircraft, slots) => {
     : queryRunway(INNER_RUNWAY, `The runway ahead of it is ${INNER_RUNWAY}.`);
 };
 
-const HOLD_SHORT = {
+const HOLD_SHORT_COMMAND = {
   states: TAXIING_STATES,
   hint: 'Only a taxiing aircraft can hold short.',
   execute: holdShort,
@@ -174,8 +165,8 @@ export const GROUND_COMMANDS = {
       'Here, say “taxi to parking” first. The FAA allows the handoff without it.',
     execute: contactGround,
   },
-  hold_short: HOLD_SHORT,
-  read_back_hold_instructions: HOLD_SHORT,
+  hold_short: HOLD_SHORT_COMMAND,
+  read_back_hold_instructions: HOLD_SHORT_COMMAND,
   hold_position: {
     states: TAXIING_STATES,
     hint: 'Only a taxiing aircraft can hold position.',

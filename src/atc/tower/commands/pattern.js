@@ -5,21 +5,20 @@ import { getBaseTurnChanges } from '../motion/flightLegs';
 import { getTurnRadius } from '../performance';
 import { getPosition } from '../positions';
 import { planSequence } from '../sequence';
-import { WAITING_STATES } from './departure';
-import {
-  APPROACH_STATES,
-  ARRIVAL_STATES,
-  FINAL_STATES,
-  UPWIND_STATES,
-  queryUnknownRunway,
-} from './landing';
 import {
   acceptCommand,
   matchesRunway,
   queryCommand,
+  queryUnknownRunway,
   refuseCommand,
   reportNegativeContact,
 } from './results';
+import {
+  APPROACH_STATES,
+  ARRIVAL_STATES,
+  PRE_TAKEOFF_STATES,
+  UPWIND_STATES,
+} from './states';
 
 const SHORT_APPROACH_BASE_X = 1.2;
 const PROMPT_TURN_DISTANCE_NM = 0.5;
@@ -73,7 +72,7 @@ const turnBase = (aircraft, earliestX) => {
 
 const followTraffic = (aircraft, slots, shift) => {
   const sequence = planSequence(shift.aircraft, aircraft.runway).map(
-    slot => slot.aircraft,
+    estimate => estimate.aircraft,
   );
   const ownIndex = sequence.findIndex(
     other => other.callsign === aircraft.callsign,
@@ -173,7 +172,7 @@ export const PATTERN_COMMANDS = {
       enterPattern(aircraft, { ...slots, side: 'right' }, 'downwind'),
   },
   follow_traffic: {
-    fullTowerStates: [...FINAL_STATES, ...APPROACH_STATES],
+    fullTowerStates: APPROACH_STATES,
     hint: 'Only an aircraft on its way in to land can follow another.',
     execute: followTraffic,
   },
@@ -188,12 +187,12 @@ export const PATTERN_COMMANDS = {
       }),
   },
   make_circle: {
-    fullTowerStates: [...FINAL_STATES, ...APPROACH_STATES],
+    fullTowerStates: APPROACH_STATES,
     hint: 'Only an aircraft on its way in to land can circle.',
     execute: makeCircle,
   },
   closed_traffic_approved: {
-    fullTowerStates: [...ARRIVAL_STATES, 'touch_and_go', ...WAITING_STATES],
+    fullTowerStates: [...ARRIVAL_STATES, 'touch_and_go', ...PRE_TAKEOFF_STATES],
     hint: 'Approve closed traffic before a takeoff or a touch-and-go.',
     execute: ({ runway }, { side = RUNWAYS[runway].patternSide }) =>
       side === RUNWAYS[runway].patternSide

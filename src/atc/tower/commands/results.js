@@ -3,7 +3,7 @@
 /**
  * The pilot obeys. `changes` are applied to the aircraft. In `details`, `slots`
  * complete the instruction, `readbackPhrase` replaces its readback, `hint` goes
- * to the log, and `isFalse` marks the attempt wrong.
+ * to the log, and `isInaccurate` marks the attempt wrong.
  */
 export const acceptCommand = (changes = {}, details = {}) => ({
   reply: 'readback',
@@ -15,7 +15,7 @@ export const acceptCommand = (changes = {}, details = {}) => ({
 export const reportNegativeContact = hint =>
   acceptCommand(
     {},
-    { readbackPhrase: 'negative_contact', isFalse: true, hint },
+    { readbackPhrase: 'negative_contact', isInaccurate: true, hint },
   );
 
 export const refuseCommand = hint => ({ reply: 'unable', hint });
@@ -33,3 +33,10 @@ export const matchesRunway = (spokenRunway, runway) =>
 
 export const queryRunway = (runway, hint) =>
   queryCommand('confirm runway {runway} for {callsign}', { runway }, hint);
+
+export const queryUnknownRunway = () =>
+  queryCommand(
+    'say again the runway for {callsign}',
+    {},
+    'The runways are 27L and 27R.',
+  );

@@ -3,7 +3,8 @@ import { getAdvice } from '../advice/suggestedCall';
 import { isOnGround, updateAircraft } from '../aircraft';
 import { FACILITY_NAME, INNER_RUNWAY } from '../airport';
 import { recordEvent } from '../debrief';
-import { formatControllerCall, formatPilotCall, logPilotCall } from '../log';
+import { formatControllerCall, formatPilotCall } from '../formatting';
+import { logPilotCall } from '../log';
 import { getPositionSlots } from '../positions';
 import { PILOT_CALLS } from './callTable';
 

@@ -3,7 +3,8 @@ import { isOnRunway, updateAircraft } from '../aircraft';
 import { INNER_RUNWAY, getParallelRunway } from '../airport';
 import { raiseConflict } from '../conflicts';
 import { recordEvent } from '../debrief';
-import { findLastLogEntry, formatControllerCall } from '../log';
+import { formatControllerCall } from '../formatting';
+import { findLastLogEntry } from '../log';
 import { getScenario } from '../scenarios';
 import { getDistanceToGo, isCommitted } from '../sequence';
 

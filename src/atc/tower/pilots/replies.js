@@ -1,12 +1,10 @@
 import { findAircraft, updateAircraft } from '../aircraft';
 import {
-  canFormat,
-  findLastLogEntry,
+  canFormatInstruction,
   formatPilotCall,
   formatReadback,
-  logHint,
-  logPilotCall,
-} from '../log';
+} from '../formatting';
+import { findLastLogEntry, logHint, logPilotCall } from '../log';
 import { drawReadback } from './readbackErrors';
 
 // How long a pilot who has been answered waits before calling again.
@@ -22,13 +20,13 @@ const repeatLastCall = (shift, aircraft) =>
       formatPilotCall(shift, aircraft, '{callsign} did not call'),
   );
 
-const readBack = (shift, aircraft, { accepted, failure }) => {
+const logReadback = (shift, aircraft, { accepted, failure }) => {
   const instructions = accepted
     .map(({ completed, readbackPhrase = completed.phrase }) => ({
       ...completed,
       phrase: readbackPhrase,
     }))
-    .filter(instruction => canFormat('pilot', instruction));
+    .filter(instruction => canFormatInstruction('pilot', instruction));
   const answered = updateAircraft(shift, aircraft.callsign, {
     pendingCall: null,
     nextCallSeconds: shift.elapsedSeconds + REMINDER_SECONDS,
@@ -62,7 +60,7 @@ const logReply = (shift, aircraft, exchange) => {
   }
   return accepted.every(({ completed }) => completed.phrase === 'say_again')
     ? repeatLastCall(shift, aircraft)
-    : readBack(shift, aircraft, exchange);
+    : logReadback(shift, aircraft, exchange);
 };
 
 /** Logs the pilot's reply to an `exchange`, and the hints of its commands. */

@@ -2,8 +2,8 @@ import { getDistance } from '../../geometry';
 import { AIRCRAFT_TYPE_CODES } from '../../radio/aircraftTypes';
 import { isOnGround } from '../aircraft';
 import { BASE_X, INNER_RUNWAY } from '../airport';
-import { areSpaced, estimateArrival } from '../sequence';
-import { placeAircraft } from './placement';
+import { areSpaced, estimateArrival, isStraightIn } from '../sequence';
+import { spawnAircraft } from './spawn';
 
 const ILS_ENTRIES = [
   { state: 'inbound_ils', x: 6.9 },
@@ -28,8 +28,6 @@ const MIN_TAXI_DISTANCE_NM = 0.07;
 
 // Beyond this x, a downwind aircraft is under 45 seconds from its base turn.
 const LATE_DOWNWIND_X = 0.5;
-
-const isStraightIn = ({ leg, entryLeg }) => (entryLeg ?? leg) === 'final';
 
 const canBeDelayed = ({ leg, entryLeg, x }) =>
   ['upwind', 'crosswind', 'downwind'].includes(entryLeg ?? leg) &&
@@ -71,7 +69,7 @@ export const selectArrival = (shift, fields, runways, random) => {
   const candidates = runways
     .flatMap(runway => entries.map(entry => ({ ...fields, ...entry, runway })))
     .flatMap(entry => AIRCRAFT_TYPE_CODES.map(type => ({ ...entry, type })))
-    .map(entry => assessArrival(placeAircraft(entry), shift.aircraft))
+    .map(entry => assessArrival(spawnAircraft(entry), shift.aircraft))
     .filter(candidate => candidate.isSafe);
   const preferred = candidates.filter(candidate => candidate.needsSequencing);
   const pool = preferred.length > 0 ? preferred : candidates;
@@ -80,7 +78,7 @@ export const selectArrival = (shift, fields, runways, random) => {
 
 /** Returns a departure, or null while its starting point is occupied. */
 export const selectDeparture = (shift, fields, random) => {
-  const aircraft = placeAircraft({
+  const aircraft = spawnAircraft({
     ...fields,
     type: random.pickItem(AIRCRAFT_TYPE_CODES),
     state: 'taxi_out',

@@ -2,10 +2,10 @@ import { AIRCRAFT_TYPE_CODES } from '../../radio/aircraftTypes';
 import { generateCallsign } from '../../radio/callsigns';
 import { restoreRandom } from '../../random';
 import { INNER_RUNWAY, RUNWAY_IDS, getParallelRunway } from '../airport';
-import { areCallsignsSimilar } from '../log';
+import { areCallsignsSimilar } from '../formatting';
 import { getScenario } from '../scenarios';
 import { selectArrival, selectDeparture } from './entries';
-import { placeAircraft } from './placement';
+import { spawnAircraft } from './spawn';
 
 const MAX_AIRCRAFT = 6;
 
@@ -69,7 +69,7 @@ export const addOpeningTraffic = (shift, openingTraffic) => {
       };
       return addAircraft(
         result,
-        placeAircraft({ ...fields, ...identity }, result.aircraft),
+        spawnAircraft({ ...fields, ...identity }, result.aircraft),
       );
     },
     shift,

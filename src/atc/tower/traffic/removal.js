@@ -2,14 +2,15 @@ import { PHRASES } from '../../radio/phrases';
 import { isHandedOff, isOnRunway } from '../aircraft';
 import { INNER_RUNWAY, isInsideMap } from '../airport';
 import { recordEvent } from '../debrief';
-import { formatControllerCall, logHint } from '../log';
+import { formatControllerCall } from '../formatting';
+import { logHint } from '../log';
 
 const REMOVAL_DELAY_SECONDS = 6;
 
 // More than any aircraft flies between two checks.
 const EDGE_MARGIN_NM = 0.05;
 
-const hasLeft = (shift, aircraft) =>
+const isRemovalDue = (shift, aircraft) =>
   (aircraft.leg === 'departure' && !isInsideMap(aircraft, EDGE_MARGIN_NM)) ||
   (isHandedOff(aircraft) &&
     !isOnRunway(aircraft, INNER_RUNWAY) &&
@@ -37,5 +38,5 @@ const removeAircraft = (shift, aircraft) => {
 
 export const removeDepartedAircraft = shift =>
   shift.aircraft
-    .filter(aircraft => hasLeft(shift, aircraft))
+    .filter(aircraft => isRemovalDue(shift, aircraft))
     .reduce(removeAircraft, shift);

@@ -11,7 +11,7 @@ import { FLIGHT_LEGS } from '../motion/flightLegs';
 import { GROUND_LEGS, selectExit } from '../motion/groundLegs';
 
 // `offsetY` is the distance from the centerline, on the side of the pattern.
-const AIRBORNE_PLACEMENTS = {
+const AIRBORNE_DEFAULTS = {
   inbound_ils: { leg: 'final', x: 6, offsetY: 0 },
   inbound_vfr: { leg: 'entry', entryLeg: 'downwind', x: -2.4, offsetY: 2.6 },
   pattern_downwind: { leg: 'downwind', x: 0, offsetY: 1.2 },
@@ -32,13 +32,16 @@ const ARRIVAL_GROUND_LEGS = {
 // Where ground control hands a departure over, east of all arrival routes.
 const DEPARTURE_START = { x: 0.33, y: PARALLEL_TAXIWAY.y, heading: 90 };
 
-const placeInAir = fields => {
-  const { offsetY, ...placed } = {
-    ...AIRBORNE_PLACEMENTS[fields.state],
+const spawnAirborne = fields => {
+  const { offsetY, ...resolvedFields } = {
+    ...AIRBORNE_DEFAULTS[fields.state],
     ...fields,
   };
   const { y, sideSign } = RUNWAYS[fields.runway];
-  const aircraft = createAircraft({ ...placed, y: y + sideSign * offsetY });
+  const aircraft = createAircraft({
+    ...resolvedFields,
+    y: y + sideSign * offsetY,
+  });
   return {
     ...aircraft,
     heading: normalizeDegrees(FLIGHT_LEGS[aircraft.leg].getHeading(aircraft)),
@@ -47,34 +50,34 @@ const placeInAir = fields => {
   };
 };
 
-const placeAtEndOfLeg = fields => {
+const spawnAtLegEnd = fields => {
   const { x, y } = GROUND_LEGS[fields.leg].getTarget(fields);
   return createAircraft({ ...fields, x, y });
 };
 
-const placeDeparture = fields => {
+const spawnDeparture = fields => {
   const departure = {
     taxiway: DEPARTURE_TAXIWAY,
     ...fields,
   };
   return fields.state === 'taxi_out'
     ? createAircraft({ ...departure, ...DEPARTURE_START, leg: 'outbound' })
-    : placeAtEndOfLeg({ ...departure, leg: 'to_runway', heading: 0 });
+    : spawnAtLegEnd({ ...departure, leg: 'to_runway', heading: 0 });
 };
 
 /**
  * Creates an aircraft from { callsign, type, state, runway }, at a plausible
  * position for its state. Further fields override the defaults.
  */
-export const placeAircraft = (fields, traffic) => {
+export const spawnAircraft = (fields, traffic) => {
   const { state, intent } = fields;
-  if (state in AIRBORNE_PLACEMENTS) {
-    return placeInAir(fields);
+  if (state in AIRBORNE_DEFAULTS) {
+    return spawnAirborne(fields);
   }
   if (intent === 'departure') {
-    return placeDeparture(fields);
+    return spawnDeparture(fields);
   }
-  return placeAtEndOfLeg({
+  return spawnAtLegEnd({
     leg: ARRIVAL_GROUND_LEGS[state],
     heading: 180,
     taxiway: selectExit(fields, traffic),

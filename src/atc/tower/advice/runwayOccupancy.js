@@ -11,22 +11,22 @@ const isUsingInnerRunway = aircraft =>
   aircraft.state === 'cleared_takeoff';
 
 /**
- * Describes the inner runway for an `aircraft` that needs it: the other `users`,
+ * Describes the inner runway for an `aircraft` that needs it: the other `occupants`,
  * whether a departure is still within 3,000 ft, the `arrivals` in landing order,
  * and the time until the first of them.
  */
-export const getRunwayUse = (shift, aircraft) => {
+export const getRunwayOccupancy = (shift, aircraft) => {
   const others = shift.aircraft.filter(
     other => other.callsign !== aircraft.callsign,
   );
   const sequence = planSequence(others, INNER_RUNWAY);
   return {
-    users: others.filter(isUsingInnerRunway),
+    occupants: others.filter(isUsingInnerRunway),
     isDepartureClose: others.some(
       other =>
         !isOnGround(other) && isBlockingRunway(other, INNER_RUNWAY, aircraft.x),
     ),
-    arrivals: sequence.map(slot => slot.aircraft),
+    arrivals: sequence.map(estimate => estimate.aircraft),
     arrivalSeconds: sequence[0]?.seconds ?? Infinity,
   };
 };

@@ -1,8 +1,8 @@
 import { PHRASES } from '../radio/phrases';
 import { isOnGround } from './aircraft';
-
 import { recordEvent } from './debrief';
-import { formatControllerCall, hasSimilarCallsign, logHint } from './log';
+import { formatControllerCall, hasSimilarCallsign } from './formatting';
+import { logHint } from './log';
 
 export const OMITTED_CALLSIGN_MESSAGE =
   'Start with the callsign, so the right pilot answers.';
@@ -23,8 +23,8 @@ const isLandingWithLineUp = ({ shift, aircraft, changes }) =>
         : changes.clearance && other.state === 'line_up'),
   );
 
-// The slips that depend on the traffic, and so are not found by the reader.
-const SITUATIONAL_SLIPS = [
+// The errors that depend on the traffic, and so are not found by the reader.
+const CONTEXTUAL_ERRORS = [
   {
     isPresent: ({ call }) => call.addressee.status === 'omitted',
     message: OMITTED_CALLSIGN_MESSAGE,
@@ -67,17 +67,17 @@ const logOmissionTips = (shift, { aircraft, accepted }) =>
     .reduce((result, tip) => logHint(result, aircraft.callsign, tip), shift);
 
 /**
- * Logs each wording slip of an `exchange` and records it for the debrief. An
+ * Logs each controller error of an `exchange` and records it for the debrief. An
  * accepted short form only gets its tip, once in a shift.
  */
-export const recordSlips = (shift, exchange) => {
+export const recordControllerErrors = (shift, exchange) => {
   const { aircraft, call, heard, modelCall } = exchange;
   const { callsign } = aircraft;
-  const slips = [
+  const errors = [
     ...call.wordingErrors,
-    ...SITUATIONAL_SLIPS.filter(({ isPresent }) => isPresent(exchange)),
+    ...CONTEXTUAL_ERRORS.filter(({ isPresent }) => isPresent(exchange)),
   ];
-  return slips.reduce(
+  return errors.reduce(
     (result, { message, correction, reference, formatRemedy }) =>
       recordEvent(logHint(result, callsign, message), {
         kind: 'wording',
