@@ -7,7 +7,7 @@ import { useDialog } from '../context/DialogContext';
  * action, which a completed session dispatches, passes without a dialog.
  * Returns whether the dialog is open.
  */
-export const useExitConfirmation = ({ title, message, onConfirm }) => {
+export const useExitConfirmation = ({ title, message }) => {
   const navigation = useNavigation();
   const { requestConfirmation } = useDialog();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,7 +27,6 @@ export const useExitConfirmation = ({ title, message, onConfirm }) => {
     });
     setIsConfirming(false);
     if (isConfirmed) {
-      onConfirm?.();
       navigation.dispatch(action);
     }
   });

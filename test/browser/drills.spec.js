@@ -1,4 +1,5 @@
 import { LETTERS } from '../../src/atc/radio/alphabet';
+import { advanceDrill, getAnswerParts, getButton, startMode } from './actions';
 import {
   expect,
   expectAccessible,
@@ -7,20 +8,6 @@ import {
   speakLine,
   test,
 } from './fixtures';
-
-const clickControl = (page, role, name) =>
-  page.getByRole(role, { name, exact: true }).click();
-
-const openIntro = async (page, title) => {
-  await openApp(page, { access: true });
-  await clickControl(page, 'button', new RegExp(`^${title},`));
-};
-
-const getAnswerParts = async page => {
-  const parts = page.getByTestId('drill-content').getByTestId('answer-part');
-  await expect(parts.first()).toBeVisible();
-  return parts.allTextContents();
-};
 
 const getTalkButtonBox = page =>
   page.getByRole('button', { name: 'Hold to talk' }).boundingBox();
@@ -37,9 +24,8 @@ const expectNoOverflow = page =>
 test('"Practise these" replays the missed letters of a session', async ({
   page,
 }) => {
-  await openIntro(page, 'Phonetic alphabet');
-  await clickControl(page, 'radio', 'Practice');
-  await clickControl(page, 'button', 'Start');
+  await openApp(page, { access: true });
+  await startMode(page, 'Phonetic alphabet', ['Practice']);
   const prompt = page.getByTestId('drill-prompt');
   const missedLetters = [];
   for (let itemNumber = 1; itemNumber <= 10; itemNumber += 1) {
@@ -51,19 +37,20 @@ test('"Practise these" replays the missed letters of a session', async ({
     } else {
       await speakLine(page, LETTERS[letter].word);
     }
-    await clickControl(page, 'button', /^(Next|Finish)$/);
+    await advanceDrill(page);
   }
   await expect(page.getByText('2 missed')).toBeVisible();
+  await expectAccessible(page);
 
-  await clickControl(page, 'button', 'Practise these');
+  await getButton(page, 'Practise these').click();
   await expect(page.getByText('1/2')).toBeVisible();
   await expectAccessible(page);
   for (const letter of missedLetters) {
     await expect(prompt).toHaveText(letter);
     await speakLine(page, LETTERS[letter].word);
-    await clickControl(page, 'button', /^(Next|Finish)$/);
+    await advanceDrill(page);
   }
-  await clickControl(page, 'button', 'Home');
+  await getButton(page, 'Home').click();
   await expect(
     page.getByRole('button', { name: /^Phonetic alphabet,.*80%/ }),
   ).toBeVisible();
@@ -72,8 +59,8 @@ test('"Practise these" replays the missed letters of a session', async ({
 test('a callsign result marks the wrong token, and the talk button stays in position', async ({
   page,
 }) => {
-  await openIntro(page, 'Callsigns');
-  await clickControl(page, 'button', 'Start');
+  await openApp(page, { access: true });
+  await startMode(page, 'Callsigns');
   const parts = await getAnswerParts(page);
   await expectAccessible(page);
   const initialBox = await getTalkButtonBox(page);
@@ -89,9 +76,8 @@ test('a callsign result marks the wrong token, and the talk button stays in posi
 test('a full traffic call fits the screen in Learn, with a banner and with a result', async ({
   page,
 }) => {
-  await openIntro(page, 'Traffic calls');
-  await clickControl(page, 'radio', /^Full/);
-  await clickControl(page, 'button', 'Start');
+  await openApp(page, { access: true });
+  await startMode(page, 'Traffic calls', [/^Full/]);
   const parts = await getAnswerParts(page);
   await expectNoOverflow(page);
 
@@ -101,7 +87,7 @@ test('a full traffic call fits the screen in Learn, with a banner and with a res
   await expectNoOverflow(page);
   await expectAccessible(page);
 
-  await clickControl(page, 'button', 'Next');
+  await getButton(page, 'Next').click();
   await setPanelField(page, 'Microphone permission', 'Denied');
   await expect(
     page.getByRole('button', { name: 'Open settings' }),

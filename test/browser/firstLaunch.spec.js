@@ -1,3 +1,4 @@
+import { getButton, openTab } from './actions';
 import {
   expect,
   expectAccessible,
@@ -7,19 +8,16 @@ import {
   test,
 } from './fixtures';
 
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 test('onboarding leads to Home and a radio check', async ({ page }) => {
   await openApp(page, { onboarded: false });
   for (const label of ['Next', 'Next', 'Next', 'Allow microphone']) {
     await expectAccessible(page);
-    await clickButton(page, label);
+    await getButton(page, label).click();
   }
   await expect(page.getByText('Training ladder')).toBeVisible();
   await expectAccessible(page);
 
-  await clickButton(page, /^Try a radio check/);
+  await getButton(page, /^Try a radio check/).click();
   await speakLine(page, 'November 479 Charlie Papa');
   await expect(page.getByText('Loud and clear')).toBeVisible();
   await expectAccessible(page);
@@ -29,14 +27,14 @@ test('a purchase after a refusal unlocks the modes across a reload', async ({
   page,
 }) => {
   await openApp(page);
-  await clickButton(page, 'Tower simulator, Locked');
+  await getButton(page, 'Tower simulator, Locked').click();
   await setPanelField(page, 'Store outcome', 'Refuse');
-  await clickButton(page, 'Subscribe');
+  await getButton(page, 'Subscribe').click();
   await expect(page.getByText(/^The store refused/)).toBeVisible();
   await expectAccessible(page);
 
   await setPanelField(page, 'Store outcome', 'Succeed');
-  await clickButton(page, 'Subscribe');
+  await getButton(page, 'Subscribe').click();
   await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
   await expectAccessible(page);
 
@@ -46,35 +44,35 @@ test('a purchase after a refusal unlocks the modes across a reload', async ({
 
 test('the drawer leads through the paywall to a preview', async ({ page }) => {
   await openApp(page);
-  await clickButton(page, 'Open menu');
+  await getButton(page, 'Open menu').click();
   await expect(page.getByLabel('Unlock Callsigns')).toBeInViewport({
     ratio: 1,
   });
   await expectAccessible(page);
 
-  await clickButton(page, 'Unlock Callsigns');
-  await clickButton(page, 'Preview Callsigns');
+  await getButton(page, 'Unlock Callsigns').click();
+  await getButton(page, 'Preview Callsigns').click();
   await expect(page.getByText('Unlock to start')).toBeVisible();
   await expectAccessible(page);
 });
 
 test('Settings resets progress after a confirmation', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expectAccessible(page);
-  await clickButton(page, /^Reset progress/);
+  await getButton(page, /^Reset progress/).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
 
-  await clickButton(page, 'Reset');
+  await getButton(page, 'Reset').click();
   await expect(page.getByText('Progress reset')).toBeVisible();
 });
 
 test('About shows the font license', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /^About/);
-  await clickButton(page, 'Read the licence');
+  await openTab(page, 'Settings');
+  await getButton(page, /^About/).click();
+  await getButton(page, 'Read the licence').click();
   await expect(page.getByText('PREAMBLE')).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,8 +1,9 @@
+import { openTab } from './actions';
 import { expect, expectAccessible, openApp, test } from './fixtures';
 
 const openPhrasebook = async (page, options) => {
   await openApp(page, options);
-  await page.getByRole('tab', { name: 'Phrasebook' }).click();
+  await openTab(page, 'Phrasebook');
   await expect(page.getByText('AL-fah')).toBeVisible();
 };
 

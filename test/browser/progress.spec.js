@@ -1,11 +1,9 @@
+import { loadSampleHistory, openTab } from './actions';
 import { expect, expectAccessible, openApp, test } from './fixtures';
-
-const openProgress = page =>
-  page.getByRole('tab', { name: 'Progress' }).click();
 
 test('the empty Progress tab leads to the alphabet', async ({ page }) => {
   await openApp(page);
-  await openProgress(page);
+  await openTab(page, 'Progress');
   await expect(page.getByText('Complete a session to see stats')).toBeVisible();
   await expectAccessible(page);
 
@@ -17,10 +15,8 @@ test('Progress shows letters, charts, weakest elements and achievements', async 
   page,
 }) => {
   await openApp(page, { access: true });
-  const reload = page.waitForEvent('load');
-  await page.getByText('Load sample history').dispatchEvent('click');
-  await reload;
-  await openProgress(page);
+  await loadSampleHistory(page);
+  await openTab(page, 'Progress');
 
   await expect(
     page.getByRole('img', { name: /^Quebec: \d+ of \d+ right$/ }),

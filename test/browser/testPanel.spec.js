@@ -1,5 +1,6 @@
 import { LETTERS } from '../../src/atc/radio/alphabet';
 import { installFakeWebSpeech } from '../fakes/fakeWebSpeech';
+import { getButton, startMode } from './actions';
 import {
   expect,
   expectAccessible,
@@ -12,14 +13,10 @@ import {
 const WIDE_VIEWPORT = { width: 1280, height: 800 };
 const HOLD_OPTIONS = { delay: 600 };
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
 /** Opens the alphabet in Learn, and returns the first answer. */
 const startAlphabet = async page => {
   await openApp(page);
-  await getButton(page, /^Phonetic alphabet,/).click();
-  await getButton(page, 'Start').click();
+  await startMode(page, 'Phonetic alphabet');
   return LETTERS[await page.getByTestId('drill-prompt').textContent()].word;
 };
 
