@@ -22,29 +22,42 @@ const defineInteger = (name, min, max) =>
 const defineChoice = (name, values) =>
   v.picklist(values, `--${name} must be one of: ${values.join(', ')}`);
 
-const OPTIONS_SCHEMA = v.object({
-  seed: defineInteger('seed', -(2 ** 31), 2 ** 32 - 1),
-  minutes: defineInteger('minutes', 1, 600),
-  level: defineChoice(
-    'level',
-    Object.keys({ ...LEVEL_SCENARIO_IDS, ...SCENARIOS }),
+const USAGE =
+  'Usage: npm run shift -- [--seed N] [--minutes N] [--level ID] [--controller ID]';
+
+const getScenarioId = level => LEVEL_SCENARIO_IDS[level] ?? level;
+
+const OPTIONS_SCHEMA = v.pipe(
+  v.object({
+    seed: defineInteger('seed', -(2 ** 31), 2 ** 32 - 1),
+    minutes: v.optional(defineInteger('minutes', 1, 600)),
+    level: defineChoice(
+      'level',
+      Object.keys({ ...LEVEL_SCENARIO_IDS, ...SCENARIOS }),
+    ),
+    controller: defineChoice('controller', Object.keys(CONTROLLERS)),
+  }),
+  v.check(
+    ({ minutes, level }) =>
+      !minutes || !SCENARIOS[getScenarioId(level)].durationMinutes,
+    ({ input }) =>
+      `--minutes does not apply to --level ${input.level}, which has a fixed duration`,
   ),
-  controller: defineChoice('controller', Object.keys(CONTROLLERS)),
-});
+);
 
 const parseOptions = () => {
   try {
     const { values } = parseArgs({
       options: {
         seed: { type: 'string', default: '1' },
-        minutes: { type: 'string', default: '10' },
+        minutes: { type: 'string' },
         level: { type: 'string', default: 'arrivals' },
         controller: { type: 'string', default: 'expert' },
       },
     });
     return v.parse(OPTIONS_SCHEMA, values);
   } catch (error) {
-    console.error(error.message);
+    console.error(`${error.message}\n${USAGE}`);
     return process.exit(2);
   }
 };
@@ -59,9 +72,8 @@ const formatLogEntry = ({ atSeconds, speaker, callsign, written }) => {
 };
 
 const { seed, minutes, level, controller } = parseOptions();
-const scenarioId = LEVEL_SCENARIO_IDS[level] ?? level;
 const shift = runShift(
-  createShift({ seed, scenarioId, minutes }),
+  createShift({ seed, scenarioId: getScenarioId(level), minutes }),
   CONTROLLERS[controller],
 );
 

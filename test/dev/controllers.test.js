@@ -53,10 +53,16 @@ describe('the shift command', () => {
     });
   });
 
-  test('names an invalid option', () => {
-    expect(runCommand('--minutes', 'ten')).toMatchObject({
+  test.each([
+    ['--minutes ten', '--minutes must be an integer from 1 to 600'],
+    [
+      '--level crossing --minutes 30',
+      '--minutes does not apply to --level crossing',
+    ],
+  ])('refuses "%s"', (options, expectedMessage) => {
+    expect(runCommand(...options.split(' '))).toMatchObject({
       status: 2,
-      stderr: '--minutes must be an integer from 1 to 600\n',
+      stderr: expect.stringContaining(expectedMessage),
     });
   });
 });

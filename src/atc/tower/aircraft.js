@@ -36,6 +36,8 @@ export const createAircraft = fields => ({
   entryLeg: null,
   isClosedTraffic: false,
   assignedHeading: RUNWAY_HEADING,
+  // The direction of the turn to assignedHeading; 0 is the shorter one.
+  turnSign: 0,
   taxiway: null,
   isCrossingCleared: false,
   isHoldingPosition: false,

@@ -24,6 +24,7 @@ export const HOLD_LINE_OFFSET_NM = 0.05;
 export const PATTERN_ALTITUDE_FT = 1000;
 export const CROSSWIND_X = -1.5;
 export const BASE_X = 2.1;
+export const SHORT_APPROACH_BASE_X = 1.2;
 const APPROACH_LENGTH_NM = 6.5;
 
 const DOWNWIND_OFFSET_NM = 1.2;

@@ -1,5 +1,3 @@
-import { getBearing } from '../geometry';
-import { getClockPosition } from '../radio/trafficPosition';
 import { recordEvent } from './debrief';
 import { formatControllerCall } from './formatting';
 import { findLastLogEntry, logHint } from './log';
@@ -34,12 +32,6 @@ export const raiseConflict = (shift, callsigns, event, causeSeconds) => {
   );
 };
 
-const createTrafficAlert = (aircraft, other) => {
-  const clock = getClockPosition(getBearing(aircraft, other), aircraft.heading);
-  const side = clock < 6 ? 'left' : 'right';
-  return [{ phrase: 'traffic_alert', slots: { clock, distance: 1, side } }];
-};
-
 const recordViolation = (shift, rule, aircraft, other) => {
   const callsigns = [aircraft.callsign, other.callsign];
   // An incursion names one aircraft, and absorbs the violation that it causes.
@@ -55,10 +47,10 @@ const recordViolation = (shift, rule, aircraft, other) => {
       ),
     };
   }
-  const remedy = rule.remedy ?? createTrafficAlert(aircraft, other);
+  const remedy = rule.getRemedy(aircraft, other);
   const event = {
     title: rule.describe(aircraft, other),
-    shouldSay: formatControllerCall(shift, aircraft, remedy).written,
+    shouldSay: formatControllerCall(shift, aircraft, [remedy]).written,
     reference: rule.reference,
   };
   const causeSeconds = shift.elapsedSeconds - rule.leadSeconds;

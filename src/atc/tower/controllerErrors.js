@@ -1,29 +1,75 @@
+import { getTurnAngle } from '../geometry';
 import { PHRASES } from '../radio/phrases';
-import { isOnGround } from './aircraft';
+import {
+  getLineUpTrafficSlots,
+  hasLinedUpAircraft,
+} from './advice/runwayOccupancy';
+import { isOnGround, needsCrossing } from './aircraft';
+import { INNER_RUNWAY } from './airport';
+import { isClearancePhrase } from './commands/instructions';
 import { recordEvent } from './debrief';
-import { formatControllerCall, hasSimilarCallsign } from './formatting';
+import {
+  canFormatInstruction,
+  formatControllerCall,
+  hasSimilarCallsign,
+} from './formatting';
 import { logHint } from './log';
+import { HOLD_SHORT } from './separation';
+import { getDistanceToGo } from './sequence';
 
 export const OMITTED_CALLSIGN_MESSAGE =
   'Start with the callsign, so the right pilot answers.';
 
+const LINE_UP_REFERENCE = 'JO 7110.65 3-9-4';
+const WIND_TOLERANCE_DEGREES = 30;
+const WIND_TOLERANCE_KT = 5;
+
 const lacksRunway = ({ instruction, slots }) =>
   slots?.runway !== undefined &&
   instruction.slots.runway === undefined &&
-  !['read_back_hold_instructions', 'make_right_traffic'].includes(
-    instruction.phrase,
-  );
+  !canFormatInstruction('controller', instruction);
 
-const isLandingWithLineUp = ({ shift, aircraft, changes }) =>
+const isLandingOverLineUp = ({ shift, changes, phrases }) =>
+  changes.clearance &&
+  phrases.some(isClearancePhrase) &&
+  hasLinedUpAircraft(shift, changes.runway);
+
+const isLineUpUnderLanding = ({ shift, aircraft, phrases }) =>
+  phrases.includes('line_up_and_wait') &&
   shift.aircraft.some(
     other =>
-      other.runway === (changes.runway ?? aircraft.runway) &&
-      (changes.state === 'line_up'
-        ? other.clearance && !isOnGround(other)
-        : changes.clearance && other.state === 'line_up'),
+      other.runway === aircraft.runway &&
+      other.clearance &&
+      !isOnGround(other) &&
+      getDistanceToGo(other) > 0,
   );
 
-// The errors that depend on the traffic, and so are not found by the reader.
+const lacksLineUpTraffic = exchange =>
+  exchange.phrases.includes('line_up_and_wait') &&
+  !isLineUpUnderLanding(exchange) &&
+  getLineUpTrafficSlots(exchange.shift) !== null &&
+  !/traffic/i.test(exchange.heard);
+
+const lacksHoldShort = ({ aircraft, changes, phrases }) =>
+  aircraft.state === 'landed' &&
+  phrases.includes('taxi_to_parking') &&
+  needsCrossing(aircraft) &&
+  !changes.isCrossingCleared &&
+  ![...aircraft.obeyedPhrases, ...phrases].includes('hold_short');
+
+const isWindAccurate = (spoken, actual) =>
+  Math.abs(getTurnAngle(spoken.direction, actual.direction)) <=
+    WIND_TOLERANCE_DEGREES &&
+  Math.abs(spoken.speed - actual.speed) <= WIND_TOLERANCE_KT;
+
+const misstatesWind = ({ shift, accepted }) =>
+  accepted.some(
+    ({ instruction: { slots } }) =>
+      slots.wind && !isWindAccurate(slots.wind, shift.wind),
+  );
+
+// The errors that depend on the shift, and so are not found by the reader.
+// `getRemedy` returns the instructions to give, if not the accepted ones.
 const CONTEXTUAL_ERRORS = [
   {
     isPresent: ({ call }) => call.addressee.status === 'omitted',
@@ -42,19 +88,57 @@ const CONTEXTUAL_ERRORS = [
     reference: 'JO 7110.65 2-4-17',
   },
   {
-    isPresent: isLandingWithLineUp,
+    isPresent: misstatesWind,
+    message: 'Give the wind that your display shows.',
+    reference: 'JO 7110.65 3-10-1',
+  },
+  {
+    isPresent: lacksHoldShort,
+    message: `That route meets ${INNER_RUNWAY}. Add “hold short of runway ${INNER_RUNWAY}”.`,
+    reference: 'JO 7110.65 3-7-2',
+    getRemedy: ({ accepted }) => [
+      ...accepted
+        .map(({ completed }) => completed)
+        .filter(({ phrase }) => phrase === 'taxi_to_parking'),
+      HOLD_SHORT,
+    ],
+  },
+  {
+    isPresent: isLandingOverLineUp,
     message:
       'No landing clearance while another aircraft is told to line up and wait.',
-    reference: 'JO 7110.65 3-9-4',
-    formatRemedy: ({ shift, aircraft, changes }) => {
-      const phrase = changes.clearance
-        ? 'continue_traffic_holding'
-        : 'hold_short';
-      const slots = { runway: changes.runway ?? aircraft.runway };
-      return formatControllerCall(shift, aircraft, [{ phrase, slots }]).written;
-    },
+    reference: LINE_UP_REFERENCE,
+    getRemedy: () => [
+      { phrase: 'continue_traffic_holding', slots: { runway: INNER_RUNWAY } },
+    ],
+  },
+  {
+    isPresent: isLineUpUnderLanding,
+    message:
+      'No “line up and wait” while another aircraft is cleared to land there.',
+    reference: LINE_UP_REFERENCE,
+    getRemedy: () => [HOLD_SHORT],
+  },
+  {
+    isPresent: lacksLineUpTraffic,
+    message:
+      'With “line up and wait”, name the closest arrival within six miles.',
+    reference: LINE_UP_REFERENCE,
+    getRemedy: ({ shift }) => [
+      {
+        phrase: 'line_up_and_wait',
+        slots: { runway: INNER_RUNWAY, ...getLineUpTrafficSlots(shift) },
+      },
+    ],
   },
 ];
+
+const formatRemedy = (exchange, { getRemedy, correction }) => {
+  const { shift, aircraft, modelCall } = exchange;
+  return getRemedy
+    ? formatControllerCall(shift, aircraft, getRemedy(exchange)).written
+    : modelCall ?? correction ?? aircraft.callsign;
+};
 
 const logOmissionTips = (shift, { aircraft, accepted }) =>
   accepted
@@ -71,22 +155,22 @@ const logOmissionTips = (shift, { aircraft, accepted }) =>
  * accepted short form only gets its tip, once in a shift.
  */
 export const recordControllerErrors = (shift, exchange) => {
-  const { aircraft, call, heard, modelCall } = exchange;
+  const { accepted, aircraft, call, heard } = exchange;
   const { callsign } = aircraft;
   const errors = [
     ...call.wordingErrors,
+    ...accepted.map(({ error }) => error).filter(Boolean),
     ...CONTEXTUAL_ERRORS.filter(({ isPresent }) => isPresent(exchange)),
   ];
   return errors.reduce(
-    (result, { message, correction, reference, formatRemedy }) =>
-      recordEvent(logHint(result, callsign, message), {
+    (result, error) =>
+      recordEvent(logHint(result, callsign, error.message), {
         kind: 'wording',
         callsign,
-        title: message,
+        title: error.message,
         said: heard,
-        shouldSay:
-          formatRemedy?.(exchange) ?? modelCall ?? correction ?? callsign,
-        reference,
+        shouldSay: formatRemedy(exchange, error),
+        reference: error.reference,
       }),
     logOmissionTips(shift, exchange),
   );

@@ -36,10 +36,20 @@ export const createExchange = (shift, aircraft, call, heard) => {
   };
 };
 
-/** Returns a faultless call in its short written form, and any other as heard. */
+const splitWords = text => text.toLowerCase().match(/[a-z]+|\d/g) ?? [];
+
+const containsAllWords = (text, heard) => {
+  const words = new Set(splitWords(text));
+  return splitWords(heard).every(word => words.has(word));
+};
+
+/**
+ * Returns a correct call in its short written form, unless that form would omit
+ * a word of `heard`. Any other call is returned as heard.
+ */
 export const formatLoggedCall = ({ shift, aircraft, call, heard, reply }) => {
   const { addressee, instructions, wordingErrors } = call;
-  const isFaultless =
+  const isCorrect =
     reply === 'readback' &&
     addressee.status === 'matched' &&
     wordingErrors.length === 0 &&
@@ -47,7 +57,7 @@ export const formatLoggedCall = ({ shift, aircraft, call, heard, reply }) => {
     instructions.every(instruction =>
       canFormatInstruction('controller', instruction),
     );
-  if (!isFaultless) {
+  if (!isCorrect) {
     return heard;
   }
   const namesFacility = !aircraft.isContacted && /tower/i.test(heard);
@@ -56,10 +66,11 @@ export const formatLoggedCall = ({ shift, aircraft, call, heard, reply }) => {
     ...instruction,
     isCorrection,
   }));
-  return formatControllerCall(shift, aircraft, said, {
+  const { written, spoken } = formatControllerCall(shift, aircraft, said, {
     callsignForm: addressee.isAbbreviated ? 'abbreviated' : 'full',
     facility: namesFacility ? 'Tower' : undefined,
-  }).written;
+  });
+  return containsAllWords(`${written} ${spoken}`, heard) ? written : heard;
 };
 
 const isRepeat = ({ aircraft, changes, phrases, reply }) =>

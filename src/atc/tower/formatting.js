@@ -31,11 +31,18 @@ const hasSlotValue = (name, value) =>
     : name === 'callsign' || value !== undefined;
 
 const hasRequiredSlots = (nodes, slots) =>
-  nodes.every(node =>
-    node.type === 'essential'
-      ? hasRequiredSlots(node.nodes, slots)
-      : node.type !== 'slot' || hasSlotValue(node.name, slots[node.name]),
-  );
+  nodes.every(node => {
+    switch (node.type) {
+      case 'essential':
+        return hasRequiredSlots(node.nodes, slots);
+      case 'alternatives':
+        return hasRequiredSlots(node.branches[0], slots);
+      case 'slot':
+        return hasSlotValue(node.name, slots[node.name]);
+      default:
+        return true;
+    }
+  });
 
 /** True if `seat` has a template for the instruction, and its slots fill it. */
 export const canFormatInstruction = (seat, { phrase, slots }) => {

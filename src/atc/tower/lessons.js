@@ -59,7 +59,7 @@ export const LESSONS = [
     title: 'First departure',
     description: 'One aircraft, from the hold line into the air.',
     goal: 'Clear the Piper for takeoff and, once it is airborne, hand it to departure.',
-    durationMinutes: 2,
+    durationMinutes: 3,
     isFullTower: true,
     openingTraffic: [DEPARTING_PIPER],
     objectives: { N935TL: ['handed_departure'] },

@@ -1,6 +1,7 @@
 export const STEP_SECONDS = 0.25;
 export const SECONDS_PER_HOUR = 3600;
 export const TURN_DEGREES_PER_SECOND = 6;
+export const TURN_SIGNS = { left: -1, right: 1 };
 export const TAXI_SPEED_KT = 18;
 export const LIFTOFF_SPEED_KT = 60;
 

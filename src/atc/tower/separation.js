@@ -1,5 +1,11 @@
-import { FEET_PER_NM, getDistance, getTurnAngle } from '../geometry';
-import { isOnGround, isOnRunway } from './aircraft';
+import {
+  FEET_PER_NM,
+  getBearing,
+  getDistance,
+  getTurnAngle,
+} from '../geometry';
+import { getClockPosition } from '../radio/trafficPosition';
+import { getPatternRunway, isOnGround, isOnRunway } from './aircraft';
 import { INNER_RUNWAY, RUNWAYS, RUNWAY_HEADING, THRESHOLD_X } from './airport';
 
 export const LANDING_SEPARATION_NM = 1;
@@ -11,6 +17,7 @@ const NEAR_MISS = { distanceNm: 0.2, altitudeFt: 200 };
 const PROXIMITY = { distanceNm: 1, altitudeFt: 500 };
 const BASE_TO_FINAL_DEGREES = 50;
 const ROLL_START_SPEED_KT = 25;
+const MAX_OVERFLIGHT_ALTITUDE_FT = 400;
 
 const areAirborneWithin = (first, second, { distanceNm, altitudeFt }) =>
   !isOnGround(first) &&
@@ -57,13 +64,45 @@ export const isBlockingRunway = (other, runway, x) =>
     getDistance(other, { x, y: RUNWAYS[runway].y }) <
       SAME_RUNWAY_SEPARATION_NM);
 
-const GO_AROUND = [{ phrase: 'go_around', slots: {} }];
-const HOLD_SHORT = [{ phrase: 'hold_short', slots: { runway: INNER_RUNWAY } }];
+/** True if `other` is climbing out low over `runway` and has yet to pass `x`. */
+export const isAboutToOverfly = (other, runway, x) =>
+  other.runway === runway &&
+  isClimbingOut(other) &&
+  other.altitudeFt < MAX_OVERFLIGHT_ALTITUDE_FT &&
+  other.x > x;
+
+const GO_AROUND = { phrase: 'go_around', slots: {} };
+export const HOLD_SHORT = {
+  phrase: 'hold_short',
+  slots: { runway: INNER_RUNWAY },
+};
+
+const getSpacingRemedy = aircraft =>
+  aircraft.obeyedPhrases.includes('enter_base')
+    ? {
+        phrase: 'enter_downwind',
+        slots: {
+          side: getPatternRunway(aircraft).patternSide,
+          runway: aircraft.runway,
+        },
+      }
+    : { phrase: 'extend_downwind', slots: {} };
+
+const getTakeoffRemedy = ({ obeyedPhrases }) =>
+  obeyedPhrases.includes('line_up_and_wait')
+    ? { phrase: 'hold_position', slots: {} }
+    : HOLD_SHORT;
+
+const getNearMissRemedy = (aircraft, other) => {
+  const clock = getClockPosition(getBearing(aircraft, other), aircraft.heading);
+  const side = clock < 6 ? 'left' : 'right';
+  return { phrase: 'traffic_alert', slots: { clock, distance: 1, side } };
+};
 
 /**
  * The rules that raise a conflict. `isViolated(aircraft, other)` is tested for
- * each ordered pair; `remedy` is what `aircraft` should have been told, at
- * least `leadSeconds` earlier.
+ * each ordered pair. `getRemedy` returns the instruction that `aircraft` needed,
+ * at least `leadSeconds` earlier.
  */
 export const SEPARATION_RULES = [
   {
@@ -71,7 +110,7 @@ export const SEPARATION_RULES = [
       areLandingTooClose(aircraft, other) && isTurningFinal(aircraft),
     describe: (aircraft, other) =>
       `${aircraft.callsign} turned final within a mile of ${other.callsign}`,
-    remedy: [{ phrase: 'extend_downwind', slots: {} }],
+    getRemedy: getSpacingRemedy,
     leadSeconds: 75,
     reference: 'JO 7110.65 3-8-1',
   },
@@ -82,7 +121,7 @@ export const SEPARATION_RULES = [
       !isTurningFinal(other),
     describe: (aircraft, other) =>
       `${aircraft.callsign} came within a mile of ${other.callsign}`,
-    remedy: GO_AROUND,
+    getRemedy: () => GO_AROUND,
     leadSeconds: 60,
     reference: 'JO 7110.65 3-10-3',
   },
@@ -92,10 +131,11 @@ export const SEPARATION_RULES = [
       isOnRunway(aircraft, other.runway) &&
       (isOverThreshold(other) ||
         other.leg === 'rollout' ||
-        (isTakingOff(other) && other.x > aircraft.x)),
+        (isTakingOff(other) && other.x > aircraft.x) ||
+        isAboutToOverfly(other, INNER_RUNWAY, aircraft.x)),
     describe: (aircraft, other) =>
       `${aircraft.callsign} crossed while ${other.callsign} was using the runway`,
-    remedy: HOLD_SHORT,
+    getRemedy: () => HOLD_SHORT,
     leadSeconds: 25,
     reference: 'JO 7110.65 3-7-2',
   },
@@ -106,8 +146,8 @@ export const SEPARATION_RULES = [
       other.x < aircraft.x &&
       isBlockingRunway(other, aircraft.runway, THRESHOLD_X),
     describe: (aircraft, other) =>
-      `${aircraft.callsign} landed before ${other.callsign} was clear`,
-    remedy: GO_AROUND,
+      `${aircraft.callsign} reached the runway before ${other.callsign} was clear`,
+    getRemedy: () => GO_AROUND,
     leadSeconds: 50,
     reference: 'JO 7110.65 3-10-3',
   },
@@ -118,7 +158,7 @@ export const SEPARATION_RULES = [
       isBlockingRunway(other, aircraft.runway, aircraft.x),
     describe: (aircraft, other) =>
       `${aircraft.callsign} began its takeoff before ${other.callsign} was clear`,
-    remedy: HOLD_SHORT,
+    getRemedy: getTakeoffRemedy,
     leadSeconds: 20,
     reference: 'JO 7110.65 3-9-6',
   },
@@ -127,7 +167,7 @@ export const SEPARATION_RULES = [
       areAirborneWithin(aircraft, other, NEAR_MISS),
     describe: (aircraft, other) =>
       `${aircraft.callsign} nearly collided with ${other.callsign}`,
-    remedy: null,
+    getRemedy: getNearMissRemedy,
     leadSeconds: 60,
     reference: 'JO 7110.65 2-1-6',
   },

@@ -1,5 +1,5 @@
 import { createRandom } from '../random';
-import { isOnGround } from './aircraft';
+import { findAircraft, isOnGround } from './aircraft';
 import { RUNWAY_HEADING } from './airport';
 import { detectConflicts } from './conflicts';
 import { captureKeyframe } from './keyframes';
@@ -78,7 +78,7 @@ const moveTraffic = shift => {
       (result, aircraft) =>
         recordStateChange(
           aircraft.state === 'go_around'
-            ? announceGoAround(result, aircraft)
+            ? announceGoAround(result, findAircraft(shift, aircraft.callsign))
             : result,
           aircraft,
         ),

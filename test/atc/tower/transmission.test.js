@@ -119,7 +119,7 @@ describe('the attempt', () => {
 });
 
 describe('the log', () => {
-  test('has a faultless call in its written form', () => {
+  test('has a correct call in its written form', () => {
     const shift = instructAircraft(createTwoFinals(), CESSNA, CLEARANCE);
     expect(getLogLines(shift, 'controller')).toEqual([
       'Cessna 472CP, runway 27L, cleared to land',
@@ -134,6 +134,16 @@ describe('the log', () => {
     );
     expect(getLogLines(shift, 'controller')).toEqual([
       'Cessna 472CP, negative, runway 27L, cleared to land',
+    ]);
+  });
+
+  test.each([
+    `${CLEARANCE}, caution deer on the runway`,
+    'approved as requested',
+  ])('keeps every word of "%s"', words => {
+    const shift = instructAircraft(createTwoFinals(), CESSNA, words);
+    expect(getLogLines(shift, 'controller')).toEqual([
+      expect.stringContaining(words),
     ]);
   });
 

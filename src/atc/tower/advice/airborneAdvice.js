@@ -1,7 +1,8 @@
+import { ORIGIN, getDistance } from '../../geometry';
 import { AIRCRAFT_TYPES } from '../../radio/aircraftTypes';
 import { getPatternRunway, isOnRunway, needsClosedTraffic } from '../aircraft';
-import { BASE_X, RUNWAYS } from '../airport';
-import { getPosition } from '../positions';
+import { BASE_X, RUNWAYS, RUNWAY_END_X } from '../airport';
+import { getTrafficSlots } from '../positions';
 import { LANDING_SEPARATION_NM } from '../separation';
 import {
   FINAL_LENGTH_NM,
@@ -12,13 +13,16 @@ import {
   planSequence,
 } from '../sequence';
 import { PRIORITIES, createAdvice } from './advice';
+import { hasLinedUpAircraft } from './runwayOccupancy';
 
 // With a smaller gap, the mile is lost while the leader slows on the runway.
 const MIN_LANDING_GAP_SECONDS = 55;
 const SEPARATION_MARGIN_NM = 0.08;
 const OCCUPIED_RUNWAY_SECONDS = 20;
 const SEQUENCING_START_X = -0.3;
-const HANDOFF_ALTITUDE_FT = 400;
+
+// JO 7110.65 3-9-3: about half a mile beyond the runway end.
+const HANDOFF_DISTANCE_NM = Math.abs(RUNWAY_END_X) + 0.5;
 
 const ENTRY_PHRASES = {
   downwind: 'enter_downwind',
@@ -68,11 +72,7 @@ const adviseClearance = (shift, aircraft) => {
     return null;
   }
   // JO 7110.65 3-9-4: no landing clearance while an aircraft is lined up.
-  if (
-    shift.aircraft.some(
-      other => other.state === 'line_up' && other.runway === runway,
-    )
-  ) {
+  if (hasLinedUpAircraft(shift, runway)) {
     return (
       aircraft.pendingCall &&
       createAdvice(PRIORITIES.reply, 'A departure is on its runway', {
@@ -119,8 +119,7 @@ const adviseDownwind = (shift, aircraft) => {
       ? {
           follow_traffic: {
             sequence: String(index + 1),
-            type: leader.type,
-            position: getPosition(leader),
+            ...getTrafficSlots(leader),
           },
         }
       : { extend_downwind: {} },
@@ -168,10 +167,14 @@ export const getAirborneAdvice = (shift, aircraft) => {
     case 'inbound_vfr':
       return adviseReply(aircraft);
     case 'departing':
-      return aircraft.altitudeFt > HANDOFF_ALTITUDE_FT
-        ? createAdvice(PRIORITIES.handoff, 'It is airborne and climbing', {
-            contact_departure: {},
-          })
+      return getDistance(ORIGIN, aircraft) > HANDOFF_DISTANCE_NM
+        ? createAdvice(
+            PRIORITIES.handoff,
+            'It is half a mile past the runway',
+            {
+              contact_departure: {},
+            },
+          )
         : null;
     default:
       return null;

@@ -1,10 +1,10 @@
 import { isOnRunway, needsCrossing } from '../aircraft';
 import { FREQUENCIES, INNER_RUNWAY } from '../airport';
 import { getParkingRoute } from '../commands/ground';
-import { getPosition } from '../positions';
+import { getTrafficSlots } from '../positions';
 import { isCommitted } from '../sequence';
 import { PRIORITIES, createAdvice } from './advice';
-import { getRunwayOccupancy } from './runwayOccupancy';
+import { getLineUpTrafficSlots, getRunwayOccupancy } from './runwayOccupancy';
 
 // The time that each use of the runway takes, plus time to say it.
 const CROSSING_GAP_SECONDS = 55;
@@ -18,11 +18,8 @@ const adviseHold = (aircraft, { occupants, arrivals: [nextArrival] }) => {
   if (!aircraft.pendingCall || aircraft.state !== 'holding_short') {
     return null;
   }
-  const traffic = occupants.length === 0 &&
-    nextArrival && {
-      type: nextArrival.type,
-      position: getPosition(nextArrival),
-    };
+  const traffic =
+    occupants.length === 0 && nextArrival && getTrafficSlots(nextArrival);
   return createAdvice(PRIORITIES.reply, `${INNER_RUNWAY} is not free yet`, {
     hold_short: { ...RUNWAY_SLOTS, ...traffic },
   });
@@ -87,7 +84,7 @@ const adviseDeparture = (shift, aircraft) => {
     );
   return canLineUp
     ? createAdvice(PRIORITIES.runway, 'It can wait on the runway', {
-        line_up_and_wait: RUNWAY_SLOTS,
+        line_up_and_wait: { ...RUNWAY_SLOTS, ...getLineUpTrafficSlots(shift) },
       })
     : adviseHold(aircraft, occupancy);
 };

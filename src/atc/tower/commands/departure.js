@@ -2,17 +2,23 @@ import { getDistance } from '../../geometry';
 import { isOnRunway } from '../aircraft';
 import { RUNWAYS, RUNWAY_HEADING } from '../airport';
 import { EXITS } from '../motion/groundLegs';
-import { getHandoffDetails, getTaxiwayHint } from './ground';
+import { TURN_SIGNS } from '../performance';
+import { getHandoffDetails, getTaxiwayError } from './ground';
 import {
   acceptCommand,
   matchesRunway,
+  queryAssignedRunway,
   queryCommand,
-  queryRunway,
   refuseCommand,
 } from './results';
-import { PRE_TAKEOFF_STATES } from './states';
+import { PRE_TAKEOFF_STATES, UPWIND_STATES } from './states';
 
 const MAX_ABORT_SPEED_KT = 50;
+
+const HEADING_HINT = 'Headings are for departures.';
+
+const isValidHeading = (digits = '') =>
+  digits.length === 3 && Number(digits) >= 1 && Number(digits) <= 360;
 
 /** Returns a departure that waits between `aircraft` and the runway. */
 const findDepartureAhead = (aircraft, traffic) => {
@@ -30,12 +36,12 @@ const defineRunwayEntry = state => ({
   fullTowerStates: PRE_TAKEOFF_STATES,
   hint: 'That is for a departure waiting at the runway.',
   execute: (aircraft, slots, shift) => {
-    const { callsign, intent, leg, runway } = aircraft;
+    const { intent, leg, runway } = aircraft;
     if (intent !== 'departure') {
       return refuseCommand('It has landed, and is waiting to cross.');
     }
     if (!matchesRunway(slots.runway, runway)) {
-      return queryRunway(runway, `${callsign} is departing from ${runway}.`);
+      return queryAssignedRunway(aircraft);
     }
     if (['rollout', 'exit', 'to_parallel'].includes(leg)) {
       return refuseCommand('It has to taxi back to the runway first.');
@@ -51,7 +57,7 @@ const defineRunwayEntry = state => ({
       { state, isHoldingPosition: false, readbackError: null },
       {
         slots: { runway, taxiway: slots.taxiway && aircraft.taxiway },
-        hint: getTaxiwayHint(aircraft, slots.taxiway),
+        error: getTaxiwayError(aircraft, slots.taxiway),
       },
     );
   },
@@ -94,16 +100,25 @@ export const DEPARTURE_COMMANDS = {
   contact_departure: HANDOFF_COMMAND,
   frequency_change_approved: HANDOFF_COMMAND,
   fly_runway_heading: {
-    fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
-    hint: 'Headings are for departures.',
-    execute: () => acceptCommand({ assignedHeading: RUNWAY_HEADING }),
+    fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing', ...UPWIND_STATES],
+    hint: HEADING_HINT,
+    execute: ({ state }) =>
+      UPWIND_STATES.includes(state)
+        ? acceptCommand(
+            {},
+            { hint: 'This pilot will turn crosswind unprompted.' },
+          )
+        : acceptCommand({ assignedHeading: RUNWAY_HEADING, turnSign: 0 }),
   },
   turn_heading: {
     fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
-    hint: 'Headings are for departures.',
+    hint: HEADING_HINT,
     execute: (aircraft, { side, heading }) =>
-      side && Number(heading) <= 360
-        ? acceptCommand({ assignedHeading: Number(heading) })
+      side && isValidHeading(heading)
+        ? acceptCommand({
+            assignedHeading: Number(heading),
+            turnSign: TURN_SIGNS[side],
+          })
         : queryCommand(
             'say again the heading for {callsign}',
             {},

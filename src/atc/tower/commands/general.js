@@ -5,10 +5,11 @@ import {
   getDirection,
 } from '../../radio/trafficPosition';
 import { isOnGround } from '../aircraft';
-import { getPosition } from '../positions';
-import { acceptCommand, reportNegativeContact } from './results';
+import { DISTANCE_TOLERANCE_NM, matchesPosition } from '../positions';
+import { makeCircle } from './circle';
+import { acceptCommand, matchesRunway, reportNegativeContact } from './results';
 
-const DISTANCE_TOLERANCE_NM = 1;
+const ALTITUDE_TOLERANCE_FT = 500;
 
 const matchesAdvisory = (aircraft, other, slots) => {
   const actualClock = getClockPosition(
@@ -22,7 +23,7 @@ const matchesAdvisory = (aircraft, other, slots) => {
     distance = actualDistance,
     direction = actualDirection,
     type = other.type,
-    position = '',
+    altitude = other.altitudeFt,
   } = slots;
   return (
     Math.abs(
@@ -31,28 +32,38 @@ const matchesAdvisory = (aircraft, other, slots) => {
     Math.abs(distance - actualDistance) <= DISTANCE_TOLERANCE_NM &&
     direction === actualDirection &&
     type === other.type &&
-    getPosition(other).endsWith(position.split(' ').at(-1))
+    Math.abs(altitude - other.altitudeFt) <= ALTITUDE_TOLERANCE_FT &&
+    matchesRunway(slots.runway, other.runway) &&
+    matchesPosition(other, slots.position)
   );
 };
 
 // A pilot finds the traffic only if it is where the controller says it is.
-const TRAFFIC_CALL = {
-  execute: (aircraft, slots, shift) =>
-    shift.aircraft.some(
-      other =>
-        other.callsign !== aircraft.callsign &&
-        !isOnGround(other) &&
-        matchesAdvisory(aircraft, other, slots),
-    )
-      ? acceptCommand({}, { readbackPhrase: 'traffic_in_sight' })
-      : reportNegativeContact('No aircraft matches that traffic call.'),
+const answerTrafficCall = (aircraft, slots, shift) =>
+  shift.aircraft.some(
+    other =>
+      other.callsign !== aircraft.callsign &&
+      !isOnGround(other) &&
+      matchesAdvisory(aircraft, other, slots),
+  )
+    ? acceptCommand({}, { readbackPhrase: 'traffic_in_sight' })
+    : reportNegativeContact('No aircraft matches that traffic call.');
+
+// The advised turn is flown as a three-sixty, which rejoins the same leg.
+const answerTrafficAlert = (aircraft, slots, shift) => {
+  const answer = answerTrafficCall(aircraft, slots, shift);
+  if (answer.isInaccurate || !slots.side) {
+    return answer;
+  }
+  const turn = makeCircle(aircraft, { side: slots.side });
+  return turn.reply === 'readback' ? turn : { ...answer, hint: turn.hint };
 };
 
 // These rows have no `states`: any aircraft on frequency accepts them.
 export const GENERAL_COMMANDS = {
-  traffic_advisory: TRAFFIC_CALL,
-  parallel_traffic: TRAFFIC_CALL,
-  traffic_alert: TRAFFIC_CALL,
+  traffic_advisory: { execute: answerTrafficCall },
+  parallel_traffic: { execute: answerTrafficCall },
+  traffic_alert: { execute: answerTrafficAlert },
   say_again: {},
   stand_by: {},
 };

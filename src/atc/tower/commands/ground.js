@@ -18,26 +18,34 @@ import {
 } from './results';
 import { TAXIING_STATES } from './states';
 
-export const getParkingRoute = ({ taxiway }) =>
-  TAXIWAYS[taxiway].to === RAMP ? [taxiway] : [taxiway, PARALLEL_TAXIWAY.id];
+// JO 7110.65 3-7-2: a route ends at the hold line of a runway not yet cleared.
+export const getParkingRoute = aircraft =>
+  TAXIWAYS[aircraft.taxiway].to === RAMP ||
+  (needsCrossing(aircraft) && !aircraft.isCrossingCleared)
+    ? [aircraft.taxiway]
+    : [aircraft.taxiway, PARALLEL_TAXIWAY.id];
 
-/** Returns a hint if `spokenTaxiway` is not the one that the aircraft is on. */
-export const getTaxiwayHint = (
+/** Returns an error if `spokenTaxiway` is not the aircraft's taxiway. */
+export const getTaxiwayError = (
   { callsign, taxiway },
   spokenTaxiway = taxiway,
 ) =>
   spokenTaxiway === taxiway
-    ? undefined
-    : `${callsign} is using ${spellCharacters(taxiway)}.`;
+    ? null
+    : {
+        message: `${callsign} is using ${spellCharacters(taxiway)}.`,
+        reference: 'JO 7110.65 3-7-2',
+      };
 
 /** Returns the details of a handoff, whose readback has the true frequency. */
 export const getHandoffDetails = (facility, spokenFrequency) => {
   const frequency = FREQUENCIES[facility];
   const isWrong = spokenFrequency && spokenFrequency !== frequency;
-  return {
-    slots: { frequency },
-    hint: isWrong ? `The ${facility} frequency is ${frequency}.` : undefined,
+  const error = {
+    message: `The ${facility} frequency is ${frequency}.`,
+    reference: 'JO 7110.65 2-1-17',
   };
+  return { slots: { frequency }, error: isWrong ? error : null };
 };
 
 // Withdraws any clearance onto the runway that has not been used yet.
@@ -58,7 +66,7 @@ const getHoldChanges = ({ intent, leg, state }) => {
   };
 };
 
-const holdShort = (aircraft, slots) => {
+const holdShort = (aircraft, slots, { isFullTower }) => {
   if (aircraft.intent !== 'departure' && aircraft.runway === INNER_RUNWAY) {
     return refuseCommand('It has no runway to cross on the way to the ramp.');
   }
@@ -68,12 +76,19 @@ const holdShort = (aircraft, slots) => {
   if (aircraft.intent !== 'departure' && !needsCrossing(aircraft)) {
     return refuseCommand('It has already crossed.');
   }
-  return matchesRunway(slots.runway, INNER_RUNWAY)
-    ? acceptCommand(
-        { ...getHoldChanges(aircraft), isHoldingPosition: false },
-        { slots: { runway: INNER_RUNWAY } },
-      )
-    : queryRunway(INNER_RUNWAY, `The runway ahead of it is ${INNER_RUNWAY}.`);
+  if (!matchesRunway(slots.runway, INNER_RUNWAY)) {
+    return queryRunway(
+      INNER_RUNWAY,
+      `The runway ahead of it is ${INNER_RUNWAY}.`,
+    );
+  }
+  // JO 7110.65 3-10-9: this alone takes a landed aircraft up to the hold line.
+  const state =
+    isFullTower && aircraft.state === 'landed' ? 'taxi' : aircraft.state;
+  return acceptCommand(
+    { ...getHoldChanges({ ...aircraft, state }), isHoldingPosition: false },
+    { slots: { runway: INNER_RUNWAY } },
+  );
 };
 
 const HOLD_SHORT_COMMAND = {
@@ -99,7 +114,7 @@ const crossRunway = (aircraft, slots) => {
     },
     {
       slots: { runway: INNER_RUNWAY, taxiway },
-      hint: getTaxiwayHint(aircraft, slots.taxiway),
+      error: getTaxiwayError(aircraft, slots.taxiway),
     },
   );
 };
@@ -132,11 +147,13 @@ const taxiToParking = (aircraft, { destination = 'parking', route = [] }) => {
   const exit = route.find(id => id !== PARALLEL_TAXIWAY.id);
   const taxiway = canReachExit(aircraft, exit) ? exit : aircraft.taxiway;
   const state = aircraft.state === 'landed' ? 'taxi' : aircraft.state;
+  const routed = { ...aircraft, taxiway };
   return acceptCommand(
     { state, taxiway, isHoldingPosition: false },
     {
-      slots: { destination, route: getParkingRoute({ taxiway }) },
-      hint: getTaxiwayHint({ ...aircraft, taxiway }, exit),
+      slots: { destination, route: getParkingRoute(routed) },
+      // Not an error: the controller cannot tell which exits are in reach.
+      hint: getTaxiwayError(routed, exit)?.message,
     },
   );
 };
@@ -193,7 +210,7 @@ export const GROUND_COMMANDS = {
       }
       return taxiway === aircraft.taxiway || canReachExit(aircraft, taxiway)
         ? acceptCommand({ taxiway }, { slots: { side, taxiway } })
-        : refuseCommand(getTaxiwayHint(aircraft, taxiway));
+        : refuseCommand(getTaxiwayError(aircraft, taxiway).message);
     },
   },
 };

@@ -3,6 +3,11 @@ import { SCENARIOS } from '../scenarios';
 import { DEPARTURE_COMMANDS } from './departure';
 import { ACKNOWLEDGED_PHRASES, GENERAL_COMMANDS } from './general';
 import { GROUND_COMMANDS } from './ground';
+import {
+  findContradiction,
+  isUrgent,
+  normalizeInstructions,
+} from './instructions';
 import { LANDING_COMMANDS } from './landing';
 import { PATTERN_COMMANDS } from './pattern';
 import { acceptCommand, refuseCommand } from './results';
@@ -64,56 +69,43 @@ const executeInstruction = (shift, aircraft, { phrase, slots }) => {
     : refuseCommand('That instruction is not used at this tower.');
 };
 
-// Some instructions depend on others in the same call, in whatever order said.
-const EXECUTION_RANKS = {
-  exit_runway: -2,
-  change_runway: -1,
-  cross_runway: -1,
-  contact_ground: 1,
-};
-
-const compareRanks = (first, second) =>
-  (EXECUTION_RANKS[first.phrase] ?? 0) - (EXECUTION_RANKS[second.phrase] ?? 0);
-
-/** Maps a phrase that has a special meaning in the tower to its command. */
-const resolveSynonym = ({ phrase, slots }) => {
-  if (phrase === 'taxi_to_runway') {
-    return { phrase: 'taxi_to_parking', slots: { route: slots.route } };
-  }
-  return phrase === 'request_approved' && slots.request === 'short approach'
-    ? { phrase: 'make_short_approach', slots: {} }
-    : { phrase, slots };
-};
+const cancelCall = failure => ({ changes: {}, accepted: [], failure });
 
 /**
- * Executes `instructions` in order, each on the result of the one before.
- * Returns the combined `changes`, the first `failure`, and the `accepted`
- * results, each with its `instruction` as said and as `completed` by the pilot.
- * A query cancels the whole call.
+ * Executes `instructions`, each on the result of the one before. Returns the
+ * combined `changes`, the first `failure`, and the `accepted` results, each with
+ * its `instruction` as said and as `completed` with the true values. A query
+ * cancels the whole call, unless that has an urgent instruction.
  */
 export const executeInstructions = (shift, aircraft, instructions) => {
+  const contradiction = findContradiction(instructions);
+  if (contradiction) {
+    return cancelCall(contradiction);
+  }
   let changes = {};
   let failure = null;
   const accepted = [];
-  for (const instruction of instructions
-    .map(resolveSynonym)
-    .sort(compareRanks)) {
+  for (const instruction of normalizeInstructions(aircraft, instructions)) {
     const result = {
       ...executeInstruction(shift, { ...aircraft, ...changes }, instruction),
       instruction,
     };
-    if (result.reply === 'query') {
-      return { changes: {}, accepted: [], failure: result };
+    if (
+      result.reply === 'query' &&
+      !accepted.some(({ completed }) => isUrgent(completed))
+    ) {
+      return cancelCall(result);
     }
     if (result.reply === 'readback') {
       changes = { ...changes, ...result.changes };
-      const slots = { ...instruction.slots, ...result.slots };
-      accepted.push({
-        ...result,
-        completed: { ...instruction, slots },
-      });
+      const slots = {
+        ...instruction.slots,
+        ...(instruction.slots.wind && { wind: shift.wind }),
+        ...result.slots,
+      };
+      accepted.push({ ...result, completed: { ...instruction, slots } });
     } else {
-      failure ??= result;
+      failure ??= { ...refuseCommand(result.hint), instruction };
     }
   }
   return { changes, accepted, failure };

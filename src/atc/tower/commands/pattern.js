@@ -1,29 +1,24 @@
-import { movePoint } from '../../geometry';
 import { getPatternRunway } from '../aircraft';
-import { BASE_X, RUNWAYS, RUNWAY_IDS, isInsideMap } from '../airport';
-import { getBaseTurnChanges } from '../motion/flightLegs';
-import { getTurnRadius } from '../performance';
-import { getPosition } from '../positions';
+import { BASE_X, RUNWAYS, RUNWAY_IDS, SHORT_APPROACH_BASE_X } from '../airport';
+import { getPosition, matchesPosition } from '../positions';
 import { planSequence } from '../sequence';
+import { makeCircle } from './circle';
 import {
   acceptCommand,
   matchesRunway,
+  queryAssignedRunway,
   queryCommand,
   queryUnknownRunway,
-  refuseCommand,
   reportNegativeContact,
 } from './results';
 import {
   APPROACH_STATES,
   ARRIVAL_STATES,
-  PRE_TAKEOFF_STATES,
-  UPWIND_STATES,
+  CLOSED_TRAFFIC_STATES,
+  FINAL_STATES,
 } from './states';
 
-const SHORT_APPROACH_BASE_X = 1.2;
 const PROMPT_TURN_DISTANCE_NM = 0.5;
-const MIN_ORBIT_ALTITUDE_FT = 500;
-const ORBIT_MARGIN_NM = 0.35;
 
 const queryPatternSide = ({ id, patternSide }) =>
   queryCommand(
@@ -44,6 +39,9 @@ const enterPattern = (aircraft, slots, entryLeg) => {
   if (side !== pattern.patternSide) {
     return queryPatternSide(pattern);
   }
+  if (runway !== aircraft.runway && FINAL_STATES.includes(aircraft.state)) {
+    return queryAssignedRunway(aircraft);
+  }
   const runwayChanges =
     runway === aircraft.runway
       ? {}
@@ -60,14 +58,42 @@ const defineEntry = (entryLeg, statesOnLeg) => ({
   execute: (aircraft, slots) => enterPattern(aircraft, slots, entryLeg),
 });
 
-const turnBase = (aircraft, earliestX) => {
-  const isEarly = earliestX - aircraft.x > PROMPT_TURN_DISTANCE_NM;
+const getBaseLegChanges = baseX => ({
+  isExtended: false,
+  leaderCallsign: null,
+  baseX,
+});
+
+const turnBase = (aircraft, slots, { isFullTower }) => {
+  const pattern = getPatternRunway(aircraft);
+  const { side = pattern.patternSide } = slots;
+  if (side !== pattern.patternSide) {
+    return queryPatternSide(pattern);
+  }
+  if (!matchesRunway(slots.runway, aircraft.runway)) {
+    return queryAssignedRunway(aircraft);
+  }
+  if (aircraft.state === 'base') {
+    return acceptCommand();
+  }
+  const baseX = isFullTower ? SHORT_APPROACH_BASE_X : BASE_X;
   return acceptCommand(
-    { isExtended: false, leaderCallsign: null, baseX: earliestX },
-    isEarly
+    getBaseLegChanges(baseX),
+    baseX - aircraft.x > PROMPT_TURN_DISTANCE_NM
       ? { hint: 'The pilot will turn once far enough past the threshold.' }
       : {},
   );
+};
+
+const approveClosedTraffic = (aircraft, slots) => {
+  const runway = RUNWAYS[aircraft.runway];
+  const { side = runway.patternSide } = slots;
+  if (side !== runway.patternSide) {
+    return queryPatternSide(runway);
+  }
+  return matchesRunway(slots.runway, runway.id)
+    ? acceptCommand({ isClosedTraffic: true })
+    : queryAssignedRunway(aircraft);
 };
 
 const followTraffic = (aircraft, slots, shift) => {
@@ -79,16 +105,14 @@ const followTraffic = (aircraft, slots, shift) => {
   );
   const others = sequence.filter((other, index) => index !== ownIndex);
   // A downwind aircraft can wait for anyone who is not behind it on the downwind.
-  const candidates = others.filter(
+  const leader = others.findLast(
     (other, index) =>
       other.type === (slots.type ?? other.type) &&
+      matchesPosition(other, slots.position) &&
       (ownIndex < 0 ||
         index < ownIndex ||
         (aircraft.leg === 'downwind' && other.leg !== 'downwind')),
   );
-  const leader =
-    candidates.findLast(other => getPosition(other).includes(slots.position)) ??
-    candidates.at(-1);
   if (!leader) {
     return reportNegativeContact(
       `No such aircraft is ahead of it for ${aircraft.runway}.`,
@@ -106,48 +130,6 @@ const followTraffic = (aircraft, slots, shift) => {
   );
 };
 
-const makeCircle = (aircraft, slots) => {
-  const insideTurn = getPatternRunway(aircraft).patternSide;
-  const outsideTurn = insideTurn === 'left' ? 'right' : 'left';
-  const { side = outsideTurn, turn = 'three-sixty' } = slots;
-  const sign = side === 'right' ? 1 : -1;
-  const center = movePoint(
-    aircraft,
-    aircraft.heading + sign * 90,
-    getTurnRadius(aircraft),
-  );
-  const details = { slots: { side, turn } };
-  if (aircraft.orbitDegrees !== 0) {
-    return refuseCommand('Let the pilot finish this turn first.');
-  }
-  if (aircraft.altitudeFt < MIN_ORBIT_ALTITUDE_FT) {
-    return refuseCommand('It is too low to circle.');
-  }
-  if (!isInsideMap(center, ORBIT_MARGIN_NM)) {
-    return refuseCommand('That turn would leave your airspace.');
-  }
-  if (turn === 'three-sixty') {
-    return acceptCommand({ orbitDegrees: sign * 360 }, details);
-  }
-  if (
-    aircraft.leg !== 'downwind' ||
-    side !== outsideTurn ||
-    aircraft.x < SHORT_APPROACH_BASE_X
-  ) {
-    return refuseCommand(
-      'A two seventy turns away from the runway, late on the downwind.',
-    );
-  }
-  return acceptCommand(
-    {
-      ...getBaseTurnChanges(aircraft),
-      baseX: aircraft.x,
-      orbitDegrees: sign * 270,
-    },
-    details,
-  );
-};
-
 export const PATTERN_COMMANDS = {
   extend_downwind: {
     states: ['pattern_downwind'],
@@ -157,34 +139,29 @@ export const PATTERN_COMMANDS = {
   turn_base: {
     states: ['pattern_downwind', 'base'],
     hint: 'Only an aircraft on the downwind can turn base.',
-    execute: (aircraft, slots, { isFullTower }) =>
-      aircraft.state === 'base'
-        ? acceptCommand()
-        : turnBase(aircraft, isFullTower ? SHORT_APPROACH_BASE_X : BASE_X),
+    execute: turnBase,
   },
   enter_downwind: defineEntry('downwind', ['pattern_downwind']),
   enter_base: defineEntry('base', ['base']),
-  make_straight_in: defineEntry('final', ['inbound_ils']),
+  make_straight_in: defineEntry('final', ['inbound_ils', ...FINAL_STATES]),
   make_right_traffic: {
-    ...defineEntry('downwind', ['pattern_downwind', ...UPWIND_STATES]),
     states: ['go_around'],
-    execute: (aircraft, slots) =>
-      enterPattern(aircraft, { ...slots, side: 'right' }, 'downwind'),
+    fullTowerStates: CLOSED_TRAFFIC_STATES,
+    hint: 'That is for an aircraft that will fly the pattern.',
+    execute: (aircraft, { runway }) =>
+      aircraft.state === 'inbound_vfr'
+        ? enterPattern(aircraft, { runway, side: 'right' }, 'downwind')
+        : approveClosedTraffic(aircraft, { runway, side: 'right' }),
   },
   follow_traffic: {
-    fullTowerStates: APPROACH_STATES,
+    states: APPROACH_STATES,
     hint: 'Only an aircraft on its way in to land can follow another.',
     execute: followTraffic,
   },
   make_short_approach: {
     fullTowerStates: ['pattern_downwind'],
     hint: 'A short approach starts from the downwind.',
-    execute: () =>
-      acceptCommand({
-        isExtended: false,
-        leaderCallsign: null,
-        baseX: SHORT_APPROACH_BASE_X,
-      }),
+    execute: () => acceptCommand(getBaseLegChanges(SHORT_APPROACH_BASE_X)),
   },
   make_circle: {
     fullTowerStates: APPROACH_STATES,
@@ -192,19 +169,14 @@ export const PATTERN_COMMANDS = {
     execute: makeCircle,
   },
   closed_traffic_approved: {
-    fullTowerStates: [...ARRIVAL_STATES, 'touch_and_go', ...PRE_TAKEOFF_STATES],
+    fullTowerStates: CLOSED_TRAFFIC_STATES,
     hint: 'Approve closed traffic before a takeoff or a touch-and-go.',
-    execute: ({ runway }, { side = RUNWAYS[runway].patternSide }) =>
-      side === RUNWAYS[runway].patternSide
-        ? acceptCommand({ isClosedTraffic: true })
-        : queryPatternSide(RUNWAYS[runway]),
+    execute: approveClosedTraffic,
   },
   report_position: {
     states: ARRIVAL_STATES,
     hint: 'Only an aircraft on its way in to land can report that.',
-    execute: (aircraft, { position }) =>
-      acceptCommand({
-        requestedReport: position?.replace('midfield ', '') ?? null,
-      }),
+    execute: (aircraft, { position = null }) =>
+      acceptCommand({ requestedReport: position }),
   },
 };

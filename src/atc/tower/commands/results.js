@@ -3,7 +3,8 @@
 /**
  * The pilot obeys. `changes` are applied to the aircraft. In `details`, `slots`
  * complete the instruction, `readbackPhrase` replaces its readback, `hint` goes
- * to the log, and `isInaccurate` marks the attempt wrong.
+ * to the log, `error` ({ message, reference }) goes to the log and the debrief,
+ * and `isInaccurate` marks the attempt wrong.
  */
 export const acceptCommand = (changes = {}, details = {}) => ({
   reply: 'readback',
@@ -29,10 +30,13 @@ export const queryCommand = (template, slots, hint) => ({
 
 /** True if `spokenRunway` is `runway`, lacks only its side, or was not said. */
 export const matchesRunway = (spokenRunway, runway) =>
-  runway.startsWith(spokenRunway ?? '');
+  [runway, runway.slice(0, -1), undefined].includes(spokenRunway);
 
 export const queryRunway = (runway, hint) =>
   queryCommand('confirm runway {runway} for {callsign}', { runway }, hint);
+
+export const queryAssignedRunway = ({ callsign, runway }) =>
+  queryRunway(runway, `${callsign} is using runway ${runway}.`);
 
 export const queryUnknownRunway = () =>
   queryCommand(

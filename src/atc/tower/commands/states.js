@@ -27,3 +27,9 @@ export const TAXIING_STATES = [
   'crossing',
   ...PRE_TAKEOFF_STATES,
 ];
+
+export const CLOSED_TRAFFIC_STATES = [
+  ...ARRIVAL_STATES,
+  'touch_and_go',
+  ...PRE_TAKEOFF_STATES,
+];

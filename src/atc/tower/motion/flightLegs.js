@@ -1,4 +1,9 @@
-import { clampValue, getBearing, getDistance } from '../../geometry';
+import {
+  clampValue,
+  getBearing,
+  getDistance,
+  getTurnAngle,
+} from '../../geometry';
 import { CIRCUIT_DEFAULTS, getPatternRunway } from '../aircraft';
 import { CROSSWIND_X, RUNWAYS, RUNWAY_HEADING, THRESHOLD_X } from '../airport';
 import { getTurnRadius } from '../performance';
@@ -12,10 +17,14 @@ import { selectExit } from './groundLegs';
 
 export const TOUCHDOWN_DISTANCE_NM = 0.1;
 
+// A low approach climbs past the threshold, where separation is checked.
+const LOW_APPROACH_DISTANCE_NM = 0.03;
+
 // A pilot turns base here whatever the instruction, to stay on the map.
 const DOWNWIND_LIMIT_X = 6.5;
 const DECISION_DISTANCE_NM = 0.25;
 const MIN_TURN_ALTITUDE_FT = 400;
+const HEADING_TOLERANCE_DEGREES = 1;
 const FIX_RADIUS_NM = 0.3;
 const LOOKAHEAD_NM = 0.2;
 const MAX_INTERCEPT_DEGREES = 45;
@@ -36,6 +45,17 @@ const trackMeridian = ({ x }, targetX, isNorthbound) =>
   isNorthbound
     ? getInterceptHeading(0, targetX - x)
     : getInterceptHeading(180, x - targetX);
+
+const getDepartureHeading = aircraft => {
+  const { altitudeFt, assignedHeading, heading, turnSign } = aircraft;
+  if (altitudeFt < MIN_TURN_ALTITUDE_FT) {
+    return RUNWAY_HEADING;
+  }
+  const isLongerTurn =
+    getTurnAngle(heading, assignedHeading) * turnSign <
+    -HEADING_TOLERANCE_DEGREES;
+  return isLongerTurn ? heading + turnSign * 90 : assignedHeading;
+};
 
 const getFinalState = ({ clearance }) => (clearance ? 'cleared_land' : 'final');
 
@@ -90,7 +110,9 @@ const getFinalChanges = (aircraft, traffic) => {
     return distanceNm <= DECISION_DISTANCE_NM && GO_AROUND_CHANGES;
   }
   if (aircraft.clearance === 'low_approach') {
-    return distanceNm <= 0 && getClimbOutChanges(aircraft);
+    return (
+      distanceNm <= -LOW_APPROACH_DISTANCE_NM && getClimbOutChanges(aircraft)
+    );
   }
   return (
     distanceNm <= -TOUCHDOWN_DISTANCE_NM && {
@@ -160,11 +182,5 @@ export const FLIGHT_LEGS = {
       },
   },
   final: { getHeading: trackCenterline, getChanges: getFinalChanges },
-  departure: {
-    getHeading: aircraft =>
-      aircraft.altitudeFt < MIN_TURN_ALTITUDE_FT
-        ? RUNWAY_HEADING
-        : aircraft.assignedHeading,
-    getChanges: () => false,
-  },
+  departure: { getHeading: getDepartureHeading, getChanges: () => false },
 };

@@ -1,17 +1,21 @@
+import { ORIGIN, getDistance } from '../../geometry';
 import { isOnRunway, needsClosedTraffic } from '../aircraft';
-import { getPosition, isOnShortFinal } from '../positions';
+import { isAtRequestedPosition, isOnShortFinal } from '../positions';
 
 const BASE_REQUEST_X = 4.5;
-const FREQUENCY_CHANGE_ALTITUDE_FT = 700;
+const FREQUENCY_CHANGE_DISTANCE_NM = 1.3;
 
 const isOnFinal = ({ state }) => state === 'final';
 
 /**
  * The calls that pilots start, most urgent first. A call is made once in a
- * circuit, when `isDue`. With `isRequest` it is repeated while it stays due;
- * otherwise only a first call is repeated, until the controller replies.
- * `isUrgent` calls do not wait for a quiet frequency, and `isReminder` calls
- * wait as a repeat does. `statesIntent` appends the kind of landing.
+ * circuit, when `isDue`; a first call is repeated until it is answered. Flags:
+ *
+ *   isRequest     repeated while it stays due
+ *   isReminder    waits as a repeat does, even the first time
+ *   isSolicited   made each time that it becomes due
+ *   isUrgent      does not wait for a free frequency
+ *   statesIntent  appends the kind of landing
  */
 export const PILOT_CALLS = [
   {
@@ -67,11 +71,9 @@ export const PILOT_CALLS = [
   },
   {
     id: 'requested_report',
-    isDue: aircraft =>
-      aircraft.requestedReport !== null &&
-      aircraft.entryLeg === null &&
-      getPosition(aircraft).includes(aircraft.requestedReport),
+    isDue: isAtRequestedPosition,
     template: '{position} runway {runway}',
+    isSolicited: true,
   },
   {
     id: 'in_position',
@@ -117,8 +119,9 @@ export const PILOT_CALLS = [
   },
   {
     id: 'departing',
-    isDue: ({ state, altitudeFt }) =>
-      state === 'departing' && altitudeFt > FREQUENCY_CHANGE_ALTITUDE_FT,
+    isDue: aircraft =>
+      aircraft.state === 'departing' &&
+      getDistance(ORIGIN, aircraft) > FREQUENCY_CHANGE_DISTANCE_NM,
     template: 'request frequency change',
     isRequest: true,
   },

@@ -1,16 +1,12 @@
-import { PHRASES } from '../../radio/phrases';
-import { getAdvice } from '../advice/suggestedCall';
 import { isOnGround, updateAircraft } from '../aircraft';
 import { FACILITY_NAME, INNER_RUNWAY } from '../airport';
-import { recordEvent } from '../debrief';
-import { formatControllerCall, formatPilotCall } from '../formatting';
+import { formatPilotCall } from '../formatting';
+import { recordLateClearance } from '../lateClearances';
 import { logPilotCall } from '../log';
-import { getPositionSlots } from '../positions';
+import { getPositionSlots, isAtRequestedPosition } from '../positions';
 import { PILOT_CALLS } from './callTable';
 
 const REPEAT_INTERVAL_SECONDS = 40;
-const SHORT_FINAL_LEAD_SECONDS = 15;
-const GO_AROUND_LEAD_SECONDS = 40;
 
 const INTENT_WORDS = {
   full_stop: 'full stop',
@@ -35,22 +31,6 @@ const formatPilotReport = (shift, aircraft, call) => {
   });
 };
 
-// A wait is the controller's fault only if there was something safe to say.
-const recordLateClearance = (shift, aircraft, title, leadSeconds) => {
-  const instructions = getAdvice(shift, aircraft)?.instructions;
-  if (!instructions) {
-    return shift;
-  }
-  const event = {
-    kind: 'late_clearance',
-    callsign: aircraft.callsign,
-    title: `${aircraft.callsign} ${title}`,
-    shouldSay: formatControllerCall(shift, aircraft, instructions).written,
-    reference: PHRASES[instructions[0].phrase].reference,
-  };
-  return recordEvent(shift, event, shift.elapsedSeconds - leadSeconds);
-};
-
 const makeCall = (shift, aircraft, call) => {
   const { id } = call;
   const { pendingCall, reportedCallIds, requestedReport } = aircraft;
@@ -62,29 +42,19 @@ const makeCall = (shift, aircraft, call) => {
     {
       pendingCall: { id, callCount },
       reportedCallIds: [...new Set([...reportedCallIds, id])],
-      requestedReport: report.written.includes(requestedReport)
-        ? null
-        : requestedReport,
+      requestedReport:
+        call.template.includes('{position}') && isAtRequestedPosition(aircraft)
+          ? null
+          : requestedReport,
       nextCallSeconds:
         shift.elapsedSeconds + REPEAT_INTERVAL_SECONDS * callCount,
     },
   );
   if (id === 'short_final') {
-    const title = 'reached short final with no clearance';
-    return recordLateClearance(
-      result,
-      aircraft,
-      title,
-      SHORT_FINAL_LEAD_SECONDS,
-    );
+    return recordLateClearance(result, aircraft, id);
   }
   return callCount === 2
-    ? recordLateClearance(
-        result,
-        aircraft,
-        'had to call again',
-        REPEAT_INTERVAL_SECONDS,
-      )
+    ? recordLateClearance(result, aircraft, 'repeated_call')
     : result;
 };
 
@@ -95,7 +65,9 @@ const findDueCall = (shift, aircraft) => {
     if (!(isFrequencyFree || call.isUrgent) || !call.isDue(aircraft)) {
       return false;
     }
-    if (!call.isReminder && !aircraft.reportedCallIds.includes(call.id)) {
+    const isNew =
+      call.isSolicited || !aircraft.reportedCallIds.includes(call.id);
+    if (isNew && !call.isReminder) {
       return true;
     }
     const isUnansweredCheckIn =
@@ -116,25 +88,16 @@ export const makePilotCalls = shift => {
   return next ? makeCall(shift, next.aircraft, next.call) : shift;
 };
 
-/** Reports a go-around that the pilot started for lack of a clearance. */
+/** Reports the go-around of an uncleared `aircraft`, given as it was on final. */
 export const announceGoAround = (shift, aircraft) => {
-  const { callsign, runway } = aircraft;
   const report = formatPilotCall(
     shift,
     aircraft,
     'Tower, {callsign}, going around, no landing clearance',
   );
-  const clearance = [{ phrase: 'cleared_to_land', slots: { runway } }];
-  const event = {
-    kind: 'late_clearance',
-    callsign,
-    title: `${callsign} went around with no clearance`,
-    shouldSay: formatControllerCall(shift, aircraft, clearance).written,
-    reference: PHRASES.cleared_to_land.reference,
-  };
-  return recordEvent(
+  return recordLateClearance(
     logPilotCall(shift, aircraft, report),
-    event,
-    shift.elapsedSeconds - GO_AROUND_LEAD_SECONDS,
+    aircraft,
+    'go_around',
   );
 };

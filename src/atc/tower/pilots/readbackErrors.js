@@ -1,6 +1,7 @@
 import { restoreRandom } from '../../random';
 import { isOnRunway, updateAircraft } from '../aircraft';
 import { INNER_RUNWAY, getParallelRunway } from '../airport';
+import { isClearancePhrase } from '../commands/instructions';
 import { raiseConflict } from '../conflicts';
 import { recordEvent } from '../debrief';
 import { formatControllerCall } from '../formatting';
@@ -20,7 +21,7 @@ const MIN_WRONG_RUNWAY_DISTANCE_NM = 1.4;
 
 const findWrongRunway = (aircraft, instructions) => {
   const clearance = instructions.find(({ phrase }) =>
-    phrase.startsWith('cleared_'),
+    isClearancePhrase(phrase),
   );
   if (
     !clearance ||
@@ -44,7 +45,7 @@ const findWrongRunway = (aircraft, instructions) => {
 
 const findOmittedHold = (aircraft, instructions) => {
   const readback = instructions.filter(({ phrase }) => phrase !== 'hold_short');
-  if (readback.length === instructions.length || aircraft.state === 'landed') {
+  if (readback.length === instructions.length) {
     return null;
   }
   return {

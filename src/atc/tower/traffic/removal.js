@@ -1,8 +1,6 @@
-import { PHRASES } from '../../radio/phrases';
 import { isHandedOff, isOnRunway } from '../aircraft';
 import { INNER_RUNWAY, isInsideMap } from '../airport';
-import { recordEvent } from '../debrief';
-import { formatControllerCall } from '../formatting';
+import { recordLateClearance } from '../lateClearances';
 import { logHint } from '../log';
 
 const REMOVAL_DELAY_SECONDS = 6;
@@ -25,15 +23,12 @@ const removeAircraft = (shift, aircraft) => {
   if (isHandedOff(aircraft)) {
     return result;
   }
-  const title = `${callsign} left your airspace with no handoff`;
-  const handoff = [{ phrase: 'contact_departure', slots: {} }];
-  return recordEvent(logHint(result, callsign, `${title}.`), {
-    kind: 'late_clearance',
-    callsign,
-    title,
-    shouldSay: formatControllerCall(shift, aircraft, handoff).written,
-    reference: PHRASES.contact_departure.reference,
-  });
+  const hint = `${callsign} left your airspace with no handoff.`;
+  return recordLateClearance(
+    logHint(result, callsign, hint),
+    aircraft,
+    'no_handoff',
+  );
 };
 
 export const removeDepartedAircraft = shift =>

@@ -76,7 +76,7 @@ test('a pilot obeys the valid part of a call and refuses the rest', () => {
     'taxi to parking, contact ground',
   );
   expect(getLogLines(shift, 'pilot')).toEqual([
-    'Taxi to parking via Bravo, Echo, Cessna 472CP. Unable the rest',
+    'Taxi to parking via Bravo, Cessna 472CP. Unable the rest',
   ]);
 });
 

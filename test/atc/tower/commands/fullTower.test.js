@@ -1,3 +1,4 @@
+import { getSuggestedCall } from '../../../../src/atc/tower/advice/suggestedCall';
 import {
   CESSNA,
   CIRRUS,
@@ -59,6 +60,25 @@ describe('a departure', () => {
       `turn left heading one eight zero, ${TAKEOFF}`,
     );
     expect(getCessnaAfter(shift, 100).heading).toBe(180);
+  });
+
+  test('turns in the assigned direction, even the longer way', () => {
+    const turning = stepUntil(
+      instructCessna(
+        DEPARTURE,
+        `turn right heading one eight zero, ${TAKEOFF}`,
+      ),
+      shift => getAircraft(shift, CESSNA).altitudeFt > 500,
+    );
+    expect(getAircraft(turning, CESSNA).heading).toBeGreaterThan(300);
+  });
+
+  test('has its handoff suggested half a mile beyond the runway end', () => {
+    const suggested = stepUntil(
+      instructCessna(DEPARTURE, TAKEOFF),
+      getSuggestedCall,
+    );
+    expect(getAircraft(suggested, CESSNA).x).toBeCloseTo(-1, 1);
   });
 
   test('stops and taxis back when its clearance is cancelled on the roll', () => {
@@ -247,31 +267,4 @@ describe('the option', () => {
     );
     expect(getAircraft(next, CESSNA).state).toBe('departing');
   });
-});
-
-test.each([
-  ["twelve o'clock, two miles, westbound, Cirrus", 'Traffic in sight', true],
-  [
-    "one o'clock, two and a half miles, westbound, Cirrus",
-    'Traffic in sight',
-    true,
-  ],
-  ["three o'clock, two miles, westbound, Cirrus", 'Negative contact', false],
-  [
-    "twelve o'clock, less than one mile, westbound, Cirrus",
-    'Negative contact',
-    false,
-  ],
-  ["twelve o'clock, two miles, eastbound, Cirrus", 'Negative contact', false],
-  ["twelve o'clock, two miles, westbound, Mooney", 'Negative contact', false],
-])('the advisory "%s" gets "%s"', (words, expectedReply, isCorrect) => {
-  const start = createFullTower(
-    { ...CESSNA, state: 'final', x: 3.5 },
-    { ...CIRRUS, state: 'final', x: 1.5 },
-  );
-  const { shift, outcome } = transmitTo(start, CESSNA, `traffic, ${words}`);
-  expect(getLogLines(shift, 'pilot')).toEqual([
-    `${expectedReply}, Cessna 472CP`,
-  ]);
-  expect(outcome.attempt.correct).toBe(isCorrect);
 });

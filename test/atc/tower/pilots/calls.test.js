@@ -1,10 +1,14 @@
 import {
   CESSNA,
   CIRRUS,
+  DEPARTURE,
   createArrivals,
+  createFullTower,
+  getAircraft,
   getLogLines,
   instructAircraft,
   stepSeconds,
+  stepUntil,
   stepUntilState,
   transmitText,
 } from '../shiftHelpers';
@@ -63,6 +67,45 @@ test('a pilot reports a requested position', () => {
   expect(getLogLines(shift, 'pilot')).toEqual([
     'Wilco, Cessna 472CP',
     'Tower, Cessna 472CP, four mile final runway 27L',
+  ]);
+});
+
+test('a pilot reports a second requested position in one circuit', () => {
+  const start = createArrivals({ ...CESSNA, state: 'cleared_land', x: 3.9 });
+  const reported = stepSeconds(
+    instructAircraft(start, CESSNA, 'report two mile final'),
+    60,
+  );
+  const shift = stepSeconds(
+    instructAircraft(reported, CESSNA, 'report one mile final'),
+    60,
+  );
+  expect(getLogLines(shift, 'pilot').at(-1)).toContain('one mile final');
+});
+
+test('a pilot reports midfield at midfield', () => {
+  const start = createArrivals({
+    ...CESSNA,
+    state: 'pattern_downwind',
+    x: -1.2,
+  });
+  const reported = stepUntil(
+    instructAircraft(start, CESSNA, 'report midfield downwind'),
+    shift => !getAircraft(shift, CESSNA).requestedReport,
+  );
+  expect(getAircraft(reported, CESSNA).x).toBeCloseTo(0, 1);
+});
+
+test('the debrief advises a go-around, not a clearance, over an occupied runway', () => {
+  const start = createFullTower(
+    { ...CESSNA, state: 'final' },
+    { ...CIRRUS, ...DEPARTURE, state: 'line_up' },
+  );
+  const { events } = stepUntilState(start, CESSNA, 'go_around');
+  expect(
+    events.filter(({ callsign }) => callsign === CESSNA.callsign),
+  ).toMatchObject([
+    { shouldSay: expect.stringContaining('go around, traffic on the runway') },
   ]);
 });
 
