@@ -67,6 +67,7 @@ const createArrivalSteps = ({ runway, side, exitTaxiway: taxiway }) => [
       enter_downwind: { side, runway },
       report_position: { position: 'midfield downwind' },
     },
+    reply: { enter_downwind: { side, runway } },
   },
   {
     phrase: 'located_midfield',

@@ -35,12 +35,10 @@ export const createCall = (scene, situation, seat) => ({
 
 const createRequestCue = (scene, situation) => {
   const { request, location, isFirstContact } = situation;
-  const template = `${
-    isFirstContact ? 'Niner {facility}, ' : ''
-  }{callsign}, ${request}`;
+  const prefix = isFirstContact ? 'Niner {facility}, {callsign}' : '{callsign}';
   return {
     speaker: 'Pilot',
-    ...formatTemplate(template, {
+    ...formatTemplate(`${prefix}, ${request}`, {
       ...location,
       atis: scene.atis,
       destination: scene.destination,
@@ -94,9 +92,8 @@ const createMap = (scene, { location, traffic, track = [] }) => ({
 export const createPhraseItem = ({ phrase, scene, situation, seat }) => ({
   phrase,
   call: createCall(scene, situation, seat),
-  ...(seat === 'pilot' ? createPilotPrompt : createControllerPrompt)(
-    scene,
-    situation,
-  ),
+  ...(seat === 'pilot'
+    ? createPilotPrompt(scene, situation)
+    : createControllerPrompt(scene, situation)),
   map: createMap(scene, situation),
 });

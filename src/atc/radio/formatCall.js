@@ -1,16 +1,15 @@
 import { capitalizeFirst } from '../../utils/format';
 import { formatCallsign } from './callsigns';
 import { PHRASES } from './phrases';
-import { formatSlot } from './slotFormats';
+import { formatSlot, formatWords } from './slotFormats';
 import { SLOTS } from './slots';
 import { parseTemplate } from './template';
 
-const formatWord = word => ({ written: word, spoken: word });
-
-const COMMA = formatWord(',');
+const COMMA = formatWords(',');
 
 const LABELS_BY_FIRST_WORD = new Map([
   ['runway', 'Runway'],
+  ['via', 'Route'],
   ['wind', 'Wind'],
   ['traffic', 'Traffic'],
 ]);
@@ -29,7 +28,7 @@ const formatNodes = (nodes, slots) =>
   nodes.flatMap(node => {
     switch (node.type) {
       case 'word':
-        return formatWord(node.word);
+        return formatWords(node.word);
       case 'comma':
         return COMMA;
       case 'slot':
@@ -91,7 +90,7 @@ export const getCallFragments = ({
     );
   if (facility) {
     groups.unshift([
-      { ...formatWord(`Niner ${facility}`), label: 'Who you are' },
+      { ...formatWords(`Niner ${facility}`), label: 'Who you are' },
     ]);
   }
   if (!groups.flat().some(({ slot }) => slot === 'callsign')) {

@@ -1,4 +1,4 @@
-import { padNumber } from '../../utils/format';
+import { formatCount, padNumber } from '../../utils/format';
 import { AIRCRAFT_TYPES } from './aircraftTypes';
 import { spellCharacters } from './alphabet';
 import { SLOTS } from './slots';
@@ -11,7 +11,13 @@ const RUNWAY_SIDES = { L: 'left', R: 'right' };
 // JO 7110.65 2-1-21: two-digit clock positions use the group form.
 const TWO_DIGIT_HOURS = { 10: 'ten', 11: 'eleven', 12: 'twelve' };
 
-const formatWords = words => ({ written: words, spoken: words });
+export const formatWords = words => ({ written: words, spoken: words });
+
+/** Returns { written, spoken }, with each number spoken digit by digit. */
+export const formatDigits = written => ({
+  written,
+  spoken: written.replace(/\d+/g, spellCharacters),
+});
 
 const formatRunway = runway => ({
   written: runway,
@@ -25,8 +31,7 @@ const formatWind = ({ direction, speed, gust }) => {
     return formatWords('calm');
   }
   const steadyWind = `${padNumber(direction, 3)} at ${speed}`;
-  const written = gust ? `${steadyWind} gusts ${gust}` : steadyWind;
-  return { written, spoken: written.replace(/\d+/g, spellCharacters) };
+  return formatDigits(gust ? `${steadyWind} gusts ${gust}` : steadyWind);
 };
 
 const formatFrequency = frequency => ({
@@ -39,13 +44,7 @@ const formatClock = hour => ({
   spoken: `${TWO_DIGIT_HOURS[hour] ?? spellCharacters(hour)} o'clock`,
 });
 
-const formatDistance = miles => {
-  const unit = miles === 1 ? 'mile' : 'miles';
-  return {
-    written: `${miles} ${unit}`,
-    spoken: `${spellCharacters(miles)} ${unit}`,
-  };
-};
+const formatDistance = miles => formatDigits(formatCount(miles, 'mile'));
 
 const formatAltitude = feet => {
   const thousands = Math.floor(feet / 1000);

@@ -1,7 +1,9 @@
+import { createFlightItems } from '../../../src/atc/drills/flights';
 import { phraseDrill } from '../../../src/atc/drills/phraseDrill';
 import { createPhraseItem } from '../../../src/atc/drills/phraseItem';
 import { SITUATIONS } from '../../../src/atc/drills/situations';
 import { createScene } from '../../../src/atc/drills/situations/scene';
+import { formatCallsign } from '../../../src/atc/radio/callsigns';
 
 // Selects the first item, the lower bound and false, so each situation is fixed.
 const fakeRandom = {
@@ -56,6 +58,20 @@ test.each([
   ['request_approved', 'approved as requested'],
   ['squawk_vfr', 'squawk one two zero zero'],
   ['caution_wake_turbulence', 'caution wake turbulence, departing Gulfstream'],
+  ['taxi_to_parking', 'taxi via Bravo, Echo to parking'],
+  ['contact_ground', 'contact Niner Ground one two one point seven'],
+  ['contact_departure', 'contact Niner Departure'],
+  ['altimeter', 'Niner altimeter two niner six five'],
+  [
+    'read_back_hold_instructions',
+    'read back hold instructions, hold short of runway 27 left',
+  ],
+  [
+    'squawk_vfr',
+    'radar service terminated, squawk VFR, frequency change approved',
+  ],
+  ['frequency_change_approved', 'squawk VFR, frequency change approved'],
+  ['go_around', 'go around, I say again, go around'],
 ])('%s accepts the controller\'s "%s"', (phrase, text) => {
   expect(
     gradeText('controller', phrase, `Cessna 472 Charlie Papa, ${text}`),
@@ -74,6 +90,12 @@ test.each([
     'Niner Ground',
     'parked at the ramp, would like to taxi, information Alpha',
   ],
+  [
+    'request_taxi',
+    'Ground',
+    'at the ramp with Alpha, ready to taxi, VFR westbound',
+  ],
+  ['request_departure', 'Tower', 'runway 27 right, ready for departure, VFR'],
   ['request_departure', 'Tower', 'ready for takeoff runway 27 right'],
   [
     'request_departure',
@@ -133,6 +155,9 @@ test.each([
   ['remain_outside', 'remain outside Delta airspace and standby'],
   ['caution_wake_turbulence', 'caution wake turbulence'],
   ['unable_request', 'unable right turn, roger'],
+  ['follow_traffic', 'number 2, Piper in sight'],
+  ['cancel_takeoff_clearance', 'holding position, takeoff clearance cancelled'],
+  ['closed_traffic_approved', 'right traffic'],
 ])('%s accepts the readback "%s"', (phrase, text) => {
   expect(
     gradeText('pilot', phrase, `${text}, Cessna 2 Charlie Papa`),
@@ -156,6 +181,29 @@ test.each([
   expect(elements.filter(element => !element.correct)).toMatchObject([
     { label },
   ]);
+});
+
+test.each([
+  ['controller', 'Cessna 472CP, make right traffic'],
+  ['pilot', 'Roger, Cessna 472CP'],
+])('a pattern entry from the %s fails without its runway', (seat, text) => {
+  expect(gradeText(seat, 'make_right_traffic', text).elements).toContainEqual(
+    expect.objectContaining({ key: 'runway', correct: false }),
+  );
+});
+
+test("an arrival's entry readback may shorten the point to report", () => {
+  const item = createFlightItems('arrival', 1)[1];
+  const { spoken } = formatCallsign(item.call.aircraft, 'full');
+  const text = `right downwind 27 right, report midfield, ${spoken}`;
+  expect(
+    phraseDrill.gradeAnswer(item, { text, alternatives: [] }, 'lenient'),
+  ).toMatchObject(PASSED);
+});
+
+test('a wrong route fails when it precedes the destination', () => {
+  const text = 'Cessna 472CP, taxi via Delta, Echo to parking';
+  expect(gradeText('controller', 'taxi_to_parking', text).correct).toBe(false);
 });
 
 test('"traffic in sight" fails when the pilot sees no traffic', () => {

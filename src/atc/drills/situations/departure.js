@@ -6,11 +6,11 @@ import {
   locateLinedUp,
   locateOnFinal,
 } from './locations';
-import { createRunwayHazard, offerWind } from './variations';
+import { createRunwayHazard, createOptionalWind } from './variations';
 
 const INTERSECTION_PROBABILITY = 0.3;
 
-const createDepartureCall = ({ random, runway }) =>
+const createDepartureRequest = ({ random, runway }) =>
   random.drawBoolean(INTERSECTION_PROBABILITY)
     ? {
         intersection: 'B',
@@ -24,14 +24,13 @@ const createDepartureCall = ({ random, runway }) =>
 
 export const DEPARTURE_SITUATIONS = {
   cleared_for_takeoff: scene => {
-    const { intersection: taxiway, ...call } = createDepartureCall(scene);
-    const { wind, windNote } = offerWind(scene);
+    const { intersection: taxiway, ...request } = createDepartureRequest(scene);
+    const { wind, windNote } = createOptionalWind(scene);
+    const intersectionNote = taxiway ? ' from that intersection' : '';
     return {
-      ...call,
+      ...request,
       isFirstContact: true,
-      task: `The runway is free. Let it go${
-        taxiway ? ' from that intersection' : ''
-      }.${windNote}`,
+      task: `The runway is free. Let it go${intersectionNote}.${windNote}`,
       instructions: {
         cleared_for_takeoff: { runway: scene.runway, taxiway, wind },
       },
@@ -39,17 +38,17 @@ export const DEPARTURE_SITUATIONS = {
   },
   line_up_and_wait: scene => {
     const { random, runway, trafficType, trafficName } = scene;
-    const { intersection: taxiway, ...call } = createDepartureCall(scene);
+    const { intersection: taxiway, ...request } = createDepartureRequest(scene);
     const { position } = locateOnFinal(runway, random.drawInteger(4, 6));
     const hasArrival = random.drawBoolean();
+    const intersectionNote = taxiway ? ' at that intersection' : '';
+    const arrivalNote = hasArrival
+      ? `, and mention the ${trafficName} on a ${position}`
+      : '';
     return {
-      ...call,
+      ...request,
       isFirstContact: true,
-      task: `It cannot go yet. Put it on the runway${
-        taxiway ? ' at that intersection' : ''
-      }, ready to roll${
-        hasArrival ? `, and mention the ${trafficName} on a ${position}` : ''
-      }.`,
+      task: `It cannot go yet. Put it on the runway${intersectionNote}, ready to roll${arrivalNote}.`,
       instructions: {
         line_up_and_wait: {
           runway,
@@ -79,6 +78,7 @@ export const DEPARTURE_SITUATIONS = {
     task: 'No traffic is near it, and no other controller needs it. Agree.',
     pilotNote: 'You have asked to leave the frequency.',
     instructions: { frequency_change_approved: {} },
+    allowedPhrases: ['squawk_vfr'],
   }),
   fly_runway_heading: ({ runway }) => ({
     location: locateLinedUp(runway),

@@ -8,13 +8,13 @@ import {
   locateOnFinal,
   locateRollingOut,
 } from './locations';
-import { createInboundCall } from './pattern';
+import { createInboundRequest } from './pattern';
 import { describeWind } from './scene';
 
 const CALM_PROBABILITY = 0.15;
 
-// The pilot's call with the named portion lost.
-const BROKEN_CALLS = {
+// The pilot's call without the named portion.
+const INCOMPLETE_REQUESTS = {
   position: '… miles …, inbound for landing',
   altitude: '{distance} {compassPoint}, level at … hundred',
   request: '{distance} {compassPoint}, we would like …',
@@ -76,14 +76,12 @@ export const GENERAL_SITUATIONS = {
     const altitude = random.drawInteger(12, 19) * 100;
     const traffic = locateTraffic(location, clock, distance);
     const direction = getDirection(traffic.heading);
+    const compassPoint = direction.replace(/ ?bound/, '');
     const isInSight = random.drawBoolean();
     return {
       location,
       traffic,
-      task: `Point out the ${trafficName} ${bearingText}, ${distance} miles away, flying ${direction.replace(
-        'bound',
-        '',
-      )} at ${altitude} feet.`,
+      task: `Point out the ${trafficName} ${bearingText}, ${distance} miles away, flying ${compassPoint} at ${altitude} feet.`,
       pilotNote: isInSight
         ? 'You look, and see the other aircraft.'
         : 'You look, but see no other aircraft.',
@@ -124,12 +122,13 @@ export const GENERAL_SITUATIONS = {
     location: locateClimbingOut(runway, 3),
     task: 'Its radar service has ended. Have it set its transponder to the code that visual flights share.',
     instructions: { squawk_vfr: {} },
+    allowedPhrases: ['frequency_change_approved'],
   }),
   say_again: ({ random, patternCompassPoint }) => {
-    const portion = random.pickItem(Object.keys(BROKEN_CALLS));
+    const portion = random.pickItem(Object.keys(INCOMPLETE_REQUESTS));
     return {
       location: locateInbound(`${patternCompassPoint}east`, 5),
-      request: BROKEN_CALLS[portion],
+      request: INCOMPLETE_REQUESTS[portion],
       task: `Static covered the pilot’s ${portion}. Ask for that part once more.`,
       instructions: { say_again: { portion } },
     };
@@ -150,7 +149,7 @@ export const GENERAL_SITUATIONS = {
     instructions: { stand_by: {} },
   }),
   remain_outside: ({ random, patternCompassPoint }) => ({
-    ...createInboundCall(random, `${patternCompassPoint}east`),
+    ...createInboundRequest(random, `${patternCompassPoint}east`),
     task: 'You are too busy for another aircraft. Keep it out of your Class D airspace, and have it wait.',
     instructions: { remain_outside: {} },
   }),

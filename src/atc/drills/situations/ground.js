@@ -13,8 +13,10 @@ import {
   locateTaxiingOut,
 } from './locations';
 
+const ARRIVAL_CROSSING_PROBABILITY = 0.75;
+
 /** Adds a hold-short instruction when the route meets the inner runway. */
-const protectInnerRunway = (runway, situation) =>
+const addInnerRunwayHold = (runway, situation) =>
   runway === INNER_RUNWAY
     ? situation
     : {
@@ -47,9 +49,10 @@ export const GROUND_SITUATIONS = {
     task: `You told this pilot to stop before ${INNER_RUNWAY}, and that answer is not enough. Ask for the proper one.`,
     pilotNote: `Told to stop before ${INNER_RUNWAY}, you only said “roger”.`,
     instructions: { read_back_hold_instructions: { runway: INNER_RUNWAY } },
+    allowedPhrases: ['hold_short'],
   }),
   cross_runway: ({ random }) => {
-    const location = random.drawBoolean(0.75)
+    const location = random.drawBoolean(ARRIVAL_CROSSING_PROBABILITY)
       ? locateBetweenRunways(random.pickItem(['B', 'C', 'D']))
       : locateBeforeRunway(INNER_RUNWAY);
     const { runway, taxiway } = location;
@@ -61,7 +64,7 @@ export const GROUND_SITUATIONS = {
   },
   taxi_to_runway: ({ runway }) => {
     const route = [PARALLEL_TAXIWAY.id, FULL_LENGTH_TAXIWAY];
-    return protectInnerRunway(runway, {
+    return addInnerRunwayHold(runway, {
       facility: 'Ground',
       location: locateAtRamp(),
       isFirstContact: true,
@@ -82,7 +85,7 @@ export const GROUND_SITUATIONS = {
     };
   },
   exit_runway: ({ runway, exitTaxiway }) =>
-    protectInnerRunway(runway, {
+    addInnerRunwayHold(runway, {
       location: locateRollingOut(runway, exitTaxiway),
       task: `Have it leave by taxiway ${exitTaxiway}, which is on its left.`,
       instructions: { exit_runway: { side: 'left', taxiway: exitTaxiway } },

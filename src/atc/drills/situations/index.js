@@ -18,7 +18,7 @@ import { PILOT_SITUATIONS } from './pilot';
  *   task            what the speaker must achieve, without the wording
  *   request         template of the pilot's call that the controller answers
  *   pilotNote       what the pilot knows besides the location
- *   broadcast       the ATIS, as { written, spoken }
+ *   broadcast       the ATIS, as { written, spoken, summary }
  *   facility        'Tower' (the default) or 'Ground'
  *   isFirstContact  adds the facility's name
  *   callsignForm    defaults to 'full' on first contact, else 'abbreviated'

@@ -4,7 +4,7 @@ import {
   locateOnFinal,
   locateOnLeg,
 } from './locations';
-import { createRunwayHazard, offerWind } from './variations';
+import { createRunwayHazard, createOptionalWind } from './variations';
 
 const FULL_STOP_REQUEST = '{position}, runway {runway}, full stop';
 
@@ -14,7 +14,7 @@ const locateOnApproach = ({ random, runway }) =>
     : locateOnFinal(runway, random.drawInteger(1, 3));
 
 const defineClearance = (phrase, intention) => scene => {
-  const { wind, windNote } = offerWind(scene);
+  const { wind, windNote } = createOptionalWind(scene);
   return {
     location: locateOnApproach(scene),
     request: `{position}, runway {runway}, ${intention}`,
@@ -83,7 +83,7 @@ export const LANDING_SITUATIONS = {
     return {
       location: locateOnDownwind(runway),
       request: '{position}, runway {runway}, request the option',
-      task: `Refuse, and tell it to ${outcome} instead.`,
+      task: `Refuse, and tell it to ${outcome} instead. Do not clear it yet.`,
       pilotNote: 'You have asked for the option.',
       instructions: { unable_option: { alternative } },
     };
@@ -98,6 +98,7 @@ export const LANDING_SITUATIONS = {
       allowedPhrases: [
         'fly_runway_heading',
         'report_position',
+        'say_again',
         ...(scene.side === 'right' ? ['make_right_traffic'] : []),
       ],
     };

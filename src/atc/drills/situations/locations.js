@@ -36,8 +36,13 @@ const locateInAir = (point, heading, description) => ({
   isOnGround: false,
 });
 
+// The offset keeps the aircraft's symbol off the ramp's label.
 export const locateAtRamp = () =>
-  locateOnGround(RAMP, HEADINGS.east, 'parked at the ramp');
+  locateOnGround(
+    { ...RAMP, x: RAMP.x + NOSE_OFFSET_NM },
+    HEADINGS.east,
+    'parked at the ramp',
+  );
 
 export const locateTaxiingOut = () =>
   locateOnGround(

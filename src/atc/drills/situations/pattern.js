@@ -13,7 +13,7 @@ const RIGHT_TRAFFIC_RUNWAY = RUNWAY_IDS.find(
   id => RUNWAYS[id].patternSide === 'right',
 );
 
-export const createInboundCall = (random, compassPoint) => ({
+export const createInboundRequest = (random, compassPoint) => ({
   location: locateInbound(compassPoint, random.drawInteger(6, 9)),
   isFirstContact: true,
   request:
@@ -44,7 +44,7 @@ export const PATTERN_SITUATIONS = {
     return {
       location: locateOnFinal(runway, 3),
       traffic,
-      task: `Point out the ${trafficName} ${traffic.description}, and where it is going.`,
+      task: `Point out the ${trafficName} on ${traffic.position}, which is landing on ${parallelRunway}.`,
       pilotNote: 'You can see the other aircraft.',
       instructions: {
         parallel_traffic: {
@@ -57,23 +57,23 @@ export const PATTERN_SITUATIONS = {
     };
   },
   enter_base: ({ random, runway, side, patternCompassPoint }) => ({
-    ...createInboundCall(random, `${patternCompassPoint}east`),
+    ...createInboundRequest(random, `${patternCompassPoint}east`),
     task: `Have it join the ${side}-hand pattern for ${runway} on the last leg before final.`,
     instructions: { enter_base: { side, runway } },
   }),
   enter_downwind: ({ random, runway, side, patternCompassPoint }) => ({
-    ...createInboundCall(random, `${patternCompassPoint}west`),
+    ...createInboundRequest(random, `${patternCompassPoint}west`),
     task: `Have it join the ${side}-hand pattern for ${runway} on the long leg beside the runway.`,
     instructions: { enter_downwind: { side, runway } },
   }),
   make_straight_in: ({ random, runway }) => ({
-    ...createInboundCall(random, 'east'),
+    ...createInboundRequest(random, 'east'),
     task: `It is already in line with ${runway}. Have it skip the pattern, but do not clear it to land yet.`,
     instructions: { make_straight_in: { runway } },
   }),
   make_right_traffic: ({ random }) => ({
-    ...createInboundCall(random, 'northwest'),
-    task: `It will use ${RIGHT_TRAFFIC_RUNWAY}, where the pattern runs clockwise. Name no leg: just say which way it turns.`,
+    ...createInboundRequest(random, 'northwest'),
+    task: `It will use ${RIGHT_TRAFFIC_RUNWAY}, where the pattern runs clockwise. Name no leg: just say which way it turns, and the runway.`,
     instructions: { make_right_traffic: { runway: RIGHT_TRAFFIC_RUNWAY } },
   }),
   extend_downwind: ({ runway, trafficName }) => ({

@@ -1,5 +1,5 @@
 import { formatTemplate } from '../../radio/formatCall';
-import { spellCharacters } from '../../radio/alphabet';
+import { formatDigits } from '../../radio/slotFormats';
 import { INNER_RUNWAY } from '../../tower/airport';
 import {
   locateAtRamp,
@@ -16,22 +16,22 @@ const createAtisBroadcast = ({ random, atis, wind, altimeter, runway }) => {
   const dewPoint = temperature - random.drawInteger(5, 11);
   const formatSentence = template =>
     formatTemplate(template, { atis, wind, altimeter, runway });
-  const formatNumbers = written => ({
-    written,
-    spoken: written.replace(/\d+/g, spellCharacters),
-  });
   const sentences = [
     formatSentence('Niner Airport information {atis}'),
-    formatNumbers(`${time} Zulu`),
+    formatDigits(`${time} Zulu`),
     formatSentence('Wind {wind}'),
-    formatNumbers(`Temperature ${temperature}, dew point ${dewPoint}`),
+    formatDigits(`Temperature ${temperature}, dew point ${dewPoint}`),
     formatSentence('Altimeter {altimeter}'),
     formatSentence('Runway {runway} in use'),
     formatSentence('Advise on initial contact you have information {atis}'),
   ];
   const joinSentences = field =>
     sentences.map(sentence => `${sentence[field]}.`).join(' ');
-  return { written: joinSentences('written'), spoken: joinSentences('spoken') };
+  return {
+    written: joinSentences('written'),
+    spoken: joinSentences('spoken'),
+    summary: formatSentence('Niner Airport information {atis} …').written,
+  };
 };
 
 export const PILOT_SITUATIONS = {

@@ -3,8 +3,8 @@ import { describeWind } from './scene';
 
 const WIND_PROBABILITY = 0.4;
 
-/** A civil clearance may include the wind, so `windNote` never demands it. */
-export const offerWind = ({ random, wind }) =>
+/** A civil clearance may include the wind, so `windNote` does not require it. */
+export const createOptionalWind = ({ random, wind }) =>
   random.drawBoolean(WIND_PROBABILITY)
     ? { wind, windNote: ` You may add the wind: ${describeWind(wind)}.` }
     : { windNote: '' };

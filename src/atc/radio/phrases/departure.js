@@ -25,7 +25,8 @@ export const DEPARTURE_PHRASES = {
     usage:
       'Takes back a takeoff clearance, with the reason. Once the aircraft is rolling, it is used only for safety.',
     controller: 'cancel takeoff clearance [, {reason}]',
-    pilot: '(takeoff clearance cancelled|cancel takeoff clearance)',
+    pilot:
+      '(takeoff clearance cancelled|cancel takeoff clearance) [, (holding|hold) [in] position]',
     requiredSlots: ['reason'],
     reference: 'JO 7110.65 3-9-11',
   },
@@ -33,7 +34,7 @@ export const DEPARTURE_PHRASES = {
     title: 'Contact departure',
     usage:
       'Passes a flight that gets radar service to the departure controller, about half a mile past the end of the runway.',
-    controller: 'contact departure [{frequency}]',
+    controller: 'contact [Niner] departure [{frequency}]',
     pilot: '[(contact|contacting|over to)] departure [{frequency}]',
     reference: 'JO 7110.65 2-1-17',
   },

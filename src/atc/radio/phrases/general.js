@@ -20,7 +20,7 @@ export const GENERAL_PHRASES = {
     title: 'Altimeter',
     usage:
       'Gives the air pressure that the pilot sets so that the altimeter reads true: four digits, with no “point”.',
-    controller: 'altimeter {altimeter}',
+    controller: '[Niner] altimeter {altimeter}',
     pilot: '(altimeter|) {altimeter}',
     reference: 'JO 7110.65 2-4-17',
   },

@@ -47,7 +47,8 @@ export const GROUND_PHRASES = {
     title: 'Taxi to parking',
     usage:
       'Sends an aircraft that has landed to where it will park, naming the taxiways in order. Say “taxi”, never “cleared to taxi”.',
-    controller: 'taxi to {destination} [via [(taxiway|taxiways)] {route}]',
+    controller:
+      '(taxi|taxi via [(taxiway|taxiways)] {route}) to {destination} [via [(taxiway|taxiways)] {route}]',
     pilot:
       '(taxi to|taxiing to|to|) {destination} [via [(taxiway|taxiways)] {route}]',
     omissionTips: { route: 'Give the route too: “via” and the taxiways.' },
@@ -65,7 +66,7 @@ export const GROUND_PHRASES = {
     title: 'Contact ground',
     usage:
       'Passes an aircraft that is off the runways to the ground controller, who looks after the taxiways. A frequency of 121.7 may be shortened to “point seven”.',
-    controller: 'contact ground [{frequency}]',
+    controller: 'contact [Niner] ground [{frequency}]',
     pilot: '[(contact|contacting|over to)] ground [{frequency}]',
     reference: 'JO 7110.65 2-1-17',
   },

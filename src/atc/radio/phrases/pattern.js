@@ -29,7 +29,8 @@ export const PATTERN_PHRASES = {
       'The pattern is the rectangle flown around a runway. Its turns are to the left unless the tower says this.',
     controller:
       '(make right traffic|right traffic approved) [, runway {runway}]',
-    pilot: '[(make|making)] right traffic [runway {runway}]',
+    pilot: '[(make|making)] right traffic <runway {runway}>',
+    requiredSlots: ['runway'],
     reference: 'JO 7110.65 3-10-1',
   },
   follow_traffic: {
@@ -38,7 +39,7 @@ export const PATTERN_PHRASES = {
       'Gives a pilot their turn in the landing order, and the aircraft to stay behind: what it is, then where it is.',
     controller:
       'number {sequence}, follow [(the|a)] {type} (on|) [a] {position}',
-    pilot: '[number {sequence},] traffic in sight',
+    pilot: '[number {sequence},] (traffic|{type}) in sight',
     reference: 'JO 7110.65 3-8-1',
   },
   parallel_traffic: {
@@ -88,7 +89,7 @@ export const PATTERN_PHRASES = {
     usage:
       'Lets a pilot stay in the pattern for one takeoff and landing after another. Left or right is the way the pilot turns. A point to report may follow.',
     controller: '[{side}] closed traffic approved',
-    pilot: '[{side}] closed traffic [approved]',
+    pilot: '([{side}] closed traffic [approved]|{side} traffic)',
     reference: 'JO 7110.65 3-10-11',
   },
   report_position: {

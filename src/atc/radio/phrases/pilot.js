@@ -56,7 +56,7 @@ export const PILOT_PHRASES = {
     usage:
       'The first call of a flight. Listen to the ATIS, the airport’s recorded weather, and note its letter. Then say who you are calling, who you are, where you are and what you want.',
     pilot:
-      '<(ready to taxi|ready for taxi|(request|requesting) taxi|[to] taxi [for (departure|takeoff)])>',
+      '<(ready to taxi|ready for taxi|(request|requesting) taxi|[to] taxi [for (departure|takeoff)])> [, VFR [{direction}]]',
     reference: 'AIM 4-3-18',
   }),
   request_departure: defineRequest({
@@ -64,7 +64,7 @@ export const PILOT_PHRASES = {
     usage:
       'Your first call to the tower, made at the line before the runway once your checks are done. A new controller gets your full callsign.',
     pilot:
-      '<(ready for departure|ready for takeoff|ready to (go|depart|leave)|(request|requesting) (departure|takeoff))>',
+      '<(ready for departure|ready for takeoff|ready to (go|depart|leave)|(request|requesting) (departure|takeoff))> [, VFR [{direction}]]',
     reference: 'AIM 4-3-14',
   }),
   request_closed_traffic: defineRequest({
