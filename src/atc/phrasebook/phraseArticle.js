@@ -1,11 +1,10 @@
 import { createCall, getSpeakingSeats } from '../drills/phraseItem';
 import { SITUATIONS } from '../drills/situations';
 import { createScene } from '../drills/situations/scene';
+import { EXAMPLE_AIRCRAFT } from '../radio/callsigns';
 import { formatCall } from '../radio/formatCall';
 import { PHRASES } from '../radio/phrases';
 import { createRandom } from '../random';
-
-export const EXAMPLE_AIRCRAFT = { callsign: 'N472CP', type: 'C172' };
 
 const EXAMPLE_SEED = 1;
 

@@ -1,7 +1,6 @@
-import { formatCallsign } from '../radio/callsigns';
+import { EXAMPLE_AIRCRAFT, formatCallsign } from '../radio/callsigns';
 import { formatTemplate } from '../radio/formatCall';
 import { WORDINGS } from '../radio/reader/wordings';
-import { EXAMPLE_AIRCRAFT } from './phraseArticle';
 
 const NUMBERS_REFERENCE = 'JO 7110.65 2-4-17';
 const GLOSSARY_REFERENCE = 'Pilot/Controller Glossary';
@@ -141,7 +140,7 @@ export const createReplyArticles = () => [
   },
 ];
 
-export const createSlipArticles = () =>
+export const createWordingErrorArticles = () =>
   Object.values(WORDINGS).map(
     ({ example, correction, message, reference }) => ({
       title: `Not “${example}”`,

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const MIN_CORRECTED_LENGTH = 4;
+const MIN_SUBSTRING_LENGTH = 5;
 
 const splitWords = text =>
   text
@@ -65,30 +66,38 @@ const correctSpelling = (index, word) => {
   return findWithin(1) ?? findWithin(maxEdits) ?? word;
 };
 
-/** Returns the position of the best kind of match, or -1 for no match. */
-const getMatchRank = (record, words) => {
-  const { entry, joinedTitle, joinedText } = record;
+const isMatch = (record, words) => {
   const joinedQuery = words.join('');
-  const hasAllWords = words.every(word => hasTerm(record, word));
-  const isMatch =
-    hasAllWords ||
+  return (
+    words.every(word => hasTerm(record, word)) ||
     hasTerm(record, joinedQuery) ||
-    (joinedQuery.length > MIN_CORRECTED_LENGTH &&
-      joinedTitle.includes(joinedQuery));
-  return [
-    [joinedTitle, entry.character?.toLowerCase()].includes(joinedQuery),
-    isMatch && joinedTitle.includes(joinedQuery),
-    isMatch && words.every(word => joinedTitle.includes(word)),
-    isMatch && joinedText.includes(joinedQuery),
-    isMatch,
-  ].indexOf(true);
+    (joinedQuery.length >= MIN_SUBSTRING_LENGTH &&
+      record.joinedTitle.includes(joinedQuery))
+  );
+};
+
+/** Returns the sort key of a matching record; the best match has the lowest. */
+const getMatchRank = ({ entry, joinedTitle, joinedText }, words) => {
+  const joinedQuery = words.join('');
+  if ([joinedTitle, entry.character?.toLowerCase()].includes(joinedQuery)) {
+    return 0;
+  }
+  if (joinedTitle.includes(joinedQuery)) {
+    return 1;
+  }
+  if (words.every(word => joinedTitle.includes(word))) {
+    return 2;
+  }
+  return joinedText.includes(joinedQuery) ? 3 : 4;
 };
 
 const findEntries = (index, words) =>
   index
-    .map(record => ({ entry: record.entry, rank: getMatchRank(record, words) }))
-    .filter(({ rank }) => rank >= 0)
-    .sort((first, second) => first.rank - second.rank)
+    .filter(record => isMatch(record, words))
+    .sort(
+      (first, second) =>
+        getMatchRank(first, words) - getMatchRank(second, words),
+    )
     .map(({ entry }) => entry);
 
 /** Returns the entries that match `query`, best first. */

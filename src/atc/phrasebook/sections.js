@@ -7,7 +7,7 @@ import {
   createCallsignArticles,
   createNumberArticles,
   createReplyArticles,
-  createSlipArticles,
+  createWordingErrorArticles,
 } from './ruleArticles';
 
 export const FREE_SECTION_ID = 'alphabet';
@@ -52,5 +52,9 @@ export const createSections = () => [
     title,
     entries: createPhraseArticles(phrases),
   })),
-  { id: 'slips', title: 'Common slips', entries: createSlipArticles() },
+  {
+    id: 'wording_errors',
+    title: 'Common slips',
+    entries: createWordingErrorArticles(),
+  },
 ];

@@ -3,6 +3,9 @@ import { LETTERS, spellCharacters } from './alphabet';
 
 export const ABBREVIATED_LENGTH = 3;
 
+/** The aircraft of the worked examples and the Phrasebook. */
+export const EXAMPLE_AIRCRAFT = { callsign: 'N472CP', type: 'C172' };
+
 // 14 CFR 47.15 excludes I and O, which resemble 1 and 0.
 const SUFFIX_LETTERS = Object.keys(LETTERS).filter(
   letter => !'IO'.includes(letter),

@@ -1,14 +1,12 @@
 import { DRILLS } from '../../atc/drills';
 import { getCharacterPart } from '../../atc/drills/alphabetDrill';
-import { formatCallsign } from '../../atc/radio/callsigns';
+import { EXAMPLE_AIRCRAFT, formatCallsign } from '../../atc/radio/callsigns';
 import { formatCall } from '../../atc/radio/formatCall';
 import { formatSlot } from '../../atc/radio/slotFormats';
 
-const AIRCRAFT = { callsign: 'N472CP', type: 'C172' };
-
 const TRAFFIC_ITEM = {
   callForm: 'full',
-  aircraft: AIRCRAFT,
+  aircraft: EXAMPLE_AIRCRAFT,
   ownHeading: 40,
   target: {
     type: 'PA28',
@@ -20,13 +18,19 @@ const TRAFFIC_ITEM = {
 };
 
 const getSpokenCall = (seat, phrase, slots = {}) =>
-  formatCall({ seat, aircraft: AIRCRAFT, instructions: [{ phrase, slots }] })
-    .spoken;
+  formatCall({
+    seat,
+    aircraft: EXAMPLE_AIRCRAFT,
+    instructions: [{ phrase, slots }],
+  }).spoken;
 
 const getClearanceParts = () => {
   const runway = '27R';
   return [
-    { label: 'Who', spoken: formatCallsign(AIRCRAFT, 'abbreviated').spoken },
+    {
+      label: 'Who',
+      spoken: formatCallsign(EXAMPLE_AIRCRAFT, 'abbreviated').spoken,
+    },
     { label: 'Where', spoken: `runway ${formatSlot('runway', runway).spoken}` },
     { label: 'What', spoken: 'cleared to land' },
     {
@@ -71,7 +75,7 @@ export const WORKED_EXAMPLES = {
       DRILLS.callsign.getModelAnswer({ type: null, characters: '472CP' }).parts,
     notes: [
       'Say digits singly, never “seventy-two”. 9 is “niner” and 0 is “zero”.',
-      'The aircraft’s type can take the place of N: Cessna 472CP, or Cessna 2CP for short.',
+      'The aircraft’s type can take the place of N: Cessna 472CP, or Cessna 2 Charlie Papa for short.',
     ],
   },
   traffic: {
