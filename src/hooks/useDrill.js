@@ -41,8 +41,15 @@ export const useDrill = ({
   const { strictness } = usePreferences().preferences;
   const countsForBest = !learnMode && !items;
   const session = useDrillSession({ mode, learnMode, countsForBest });
-  const current = useDrillItem({ mode, options, items });
-  const { index, itemCount, displayedItem, stepMotion } = current;
+  const {
+    index,
+    itemCount,
+    initialItem,
+    displayedItem,
+    canMove,
+    stepMotion,
+    showNextItem,
+  } = useDrillItem({ mode, options, items });
   const [answerState, setAnswerState] = useState(UNANSWERED);
   const { nextAnswer, repeatCount } = answerState;
   const modelAnswer = useMemo(
@@ -54,7 +61,7 @@ export const useDrill = ({
     setAnswerState({ ...answerState, isTranscriptEmpty: false, ...changes });
 
   const createAnswer = (grade, heard) => ({
-    item: current.item,
+    item: initialItem,
     feedback: grade.feedback,
     attempt: {
       prompt: drill.getPrompt(displayedItem),
@@ -101,13 +108,11 @@ export const useDrill = ({
     prepareReader(mode);
   }, [mode]);
 
-  // Motion stops at the press, so the graded position is the displayed one.
   const isAnswered = nextAnswer !== 'first';
+  const isTalking = pushToTalk.status !== 'idle';
+  // Motion stops at the press, so the graded position is the displayed one.
   const isMoving =
-    current.canMove &&
-    !isAnswered &&
-    !answerState.isMotionStopped &&
-    pushToTalk.status === 'idle';
+    canMove && !isAnswered && !answerState.isMotionStopped && !isTalking;
   useEffect(() => {
     if (isMoving) {
       return timer.startInterval(stepMotion, MOTION_STEP_SECONDS * 1000);
@@ -122,7 +127,7 @@ export const useDrill = ({
   const isLastItem = index === itemCount - 1;
   const advanceDrill = () => {
     if (!isLastItem) {
-      current.showNextItem();
+      showNextItem();
       setAnswerState(UNANSWERED);
       return;
     }
@@ -135,11 +140,13 @@ export const useDrill = ({
   return {
     ...answerState,
     item: displayedItem,
-    initialItem: current.item,
+    initialItem,
     index,
     itemCount,
     isLastItem,
     isAnswered,
+    isTalking,
+    showsAnswer: learnMode || isAnswered,
     modelAnswer,
     runLength: session.runLength,
     pushToTalk,

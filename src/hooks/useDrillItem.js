@@ -8,7 +8,7 @@ export const MOTION_STEP_SECONDS = 1;
 
 /**
  * The current item of a drill: the next of `items` when given, otherwise a
- * generated one. `displayedItem` is `item` after the motion steps so far.
+ * generated one. `displayedItem` is `initialItem` after the motion steps so far.
  */
 export const useDrillItem = ({ mode, options, items }) => {
   const { getItemCount, motion } = DRILLS[mode];
@@ -34,6 +34,12 @@ export const useDrillItem = ({ mode, options, items }) => {
     createState(0),
   );
 
+  // Memoized, because counting the steps of a flight generates all of them.
+  const itemCount = useMemo(
+    () => (items ? items.length : getItemCount(options)),
+    [items, getItemCount, options],
+  );
+
   const displayedItem = useMemo(
     () => (motion ? motion.moveItem(item, elapsedSeconds) : item),
     [motion, item, elapsedSeconds],
@@ -50,8 +56,8 @@ export const useDrillItem = ({ mode, options, items }) => {
 
   return {
     index,
-    itemCount: items ? items.length : getItemCount(options),
-    item,
+    itemCount,
+    initialItem: item,
     displayedItem,
     canMove: Boolean(motion) && elapsedSeconds < motion.durationSeconds,
     stepMotion,

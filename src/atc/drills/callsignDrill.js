@@ -1,4 +1,5 @@
 import { AIRCRAFT_TYPE_CODES, AIRCRAFT_TYPES } from '../radio/aircraftTypes';
+import { LETTERS } from '../radio/alphabet';
 import {
   ABBREVIATED_LENGTH,
   formatCallsign,
@@ -25,11 +26,33 @@ const createItem = ({ random, elementStats }) => {
   };
 };
 
-const formatItem = ({ type, characters }) =>
-  formatCallsign(
-    { callsign: `N${characters}`, type },
-    type ? 'full' : 'registration',
+/** True for an abbreviated callsign with letters: "Cessna 3 Alfa Bravo". */
+export const hasLetterWords = ({ type, characters }) =>
+  type !== null &&
+  characters.length === ABBREVIATED_LENGTH &&
+  /[A-Z]/.test(characters);
+
+/** Returns the displayed text of each graded token of `item`, prefix first. */
+export const getPromptTokens = item => {
+  const prefix = item.type ? AIRCRAFT_TYPES[item.type].name : 'N';
+  const tokens = [...item.characters].map(character =>
+    hasLetterWords(item) && LETTERS[character]
+      ? LETTERS[character].word
+      : character,
   );
+  return [prefix, ...tokens];
+};
+
+const formatItem = item => {
+  const { written, spoken } = formatCallsign(
+    { callsign: `N${item.characters}`, type: item.type },
+    item.type ? 'full' : 'registration',
+  );
+  return {
+    written: hasLetterWords(item) ? getPromptTokens(item).join(' ') : written,
+    spoken,
+  };
+};
 
 const getPrefixPart = type =>
   type

@@ -4,28 +4,34 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../common/Text';
 import { PromptCard } from './PromptCard';
 
-export const AlphabetPrompt = ({ item: { letter }, showsAnswer }) => {
+/** A result states the word itself, so only the pronunciation stays beside it. */
+export const AlphabetPrompt = ({
+  item: { letter },
+  showsAnswer,
+  hasResult,
+}) => {
   const { word, pronunciation } = LETTERS[letter];
   useAnnouncement(`Letter ${letter}`);
   return (
     <PromptCard instruction="Say this letter’s word">
+      {/* In the monospaced font, O is as narrow as a zero. */}
       <Text
         testID="drill-prompt"
-        variant="monoDisplay"
+        variant="display"
         allowFontScaling={false}
         style={styles.letter}
       >
         {letter}
       </Text>
+      {showsAnswer && !hasResult && (
+        <Text variant="display" tone="accent">
+          {word}
+        </Text>
+      )}
       {showsAnswer && (
-        <>
-          <Text variant="display" tone="accent">
-            {word}
-          </Text>
-          <Text variant="monoLarge" tone="secondary">
-            {pronunciation}
-          </Text>
-        </>
+        <Text variant="monoLarge" tone="secondary">
+          {pronunciation}
+        </Text>
       )}
     </PromptCard>
   );

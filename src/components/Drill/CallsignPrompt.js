@@ -1,17 +1,35 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { callsignDrill } from '../../atc/drills/callsignDrill';
-import { AIRCRAFT_TYPES } from '../../atc/radio/aircraftTypes';
+import {
+  callsignDrill,
+  getPromptTokens,
+  hasLetterWords,
+} from '../../atc/drills/callsignDrill';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
 import { PromptCard } from './PromptCard';
 
-/** Lights each token that `partialText` contains. Errors wait for the result. */
+const Token = ({ text, isHeard, isWord }) => (
+  <View style={[styles.token, isHeard && styles.heardToken]}>
+    <Text
+      testID={isHeard ? 'heard-token' : undefined}
+      variant="monoDisplay"
+      tone={isHeard ? 'accent' : 'primary'}
+      allowFontScaling={false}
+      style={isWord && styles.word}
+    >
+      {text}
+    </Text>
+  </View>
+);
+
+/** Highlights the tokens in `partialText`. Only the result marks errors. */
 export const CallsignPrompt = ({ item, partialText }) => {
   const { strictness } = usePreferences().preferences;
-  const tokens = [AIRCRAFT_TYPES[item.type]?.name ?? 'N', ...item.characters];
+  const tokens = getPromptTokens(item);
+  const hasWords = hasLetterWords(item);
   const heardElements = useMemo(() => {
     const transcript = { text: partialText, alternatives: [] };
     return callsignDrill.gradeAnswer(item, transcript, strictness).elements;
@@ -19,6 +37,14 @@ export const CallsignPrompt = ({ item, partialText }) => {
   // Spaces make a screen reader say each character.
   const description = `Callsign ${tokens.join(' ')}`;
   useAnnouncement(description);
+  const tokenElements = tokens.map((text, index) => (
+    <Token
+      key={index}
+      text={text}
+      isHeard={heardElements[index]?.correct}
+      isWord={hasWords || text.length > 1}
+    />
+  ));
 
   return (
     <PromptCard instruction="Say this callsign">
@@ -29,40 +55,25 @@ export const CallsignPrompt = ({ item, partialText }) => {
         aria-label={description}
         style={styles.tokens}
       >
-        {tokens.map((token, index) => {
-          const isHeard = heardElements[index]?.correct;
-          const isTypeName = index === 0 && item.type !== null;
-          return (
-            <View key={index} style={isTypeName && styles.typeRow}>
-              <View style={[styles.token, isHeard && styles.heardToken]}>
-                <Text
-                  testID={isHeard ? 'heard-token' : undefined}
-                  variant="monoDisplay"
-                  tone={isHeard ? 'accent' : 'primary'}
-                  allowFontScaling={false}
-                  style={isTypeName && styles.typeName}
-                >
-                  {token}
-                </Text>
-              </View>
-            </View>
-          );
-        })}
+        {item.type && tokenElements[0]}
+        <View style={[styles.row, hasWords && styles.wordRow]}>
+          {item.type ? tokenElements.slice(1) : tokenElements}
+        </View>
       </View>
     </PromptCard>
   );
 };
 
 const styles = StyleSheet.create({
-  tokens: {
-    alignSelf: 'stretch',
+  tokens: { alignSelf: 'stretch', alignItems: 'center' },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 4,
   },
+  wordRow: { columnGap: 12 },
   token: { borderBottomWidth: 3, borderBottomColor: Palette.surface.card },
   heardToken: { borderBottomColor: Palette.accent.base },
-  typeRow: { width: '100%', alignItems: 'center' },
-  typeName: { fontSize: 28, lineHeight: 34 },
+  word: { fontSize: 26, lineHeight: 34 },
 });

@@ -1,31 +1,17 @@
 import { useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Metrics } from '../../theme/Metrics';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
 import { DRILL_VIEWS } from './drillViews';
 import { ResultCard } from './ResultCard';
 
-const MIN_REGULAR_HEIGHT = 750;
-
-const useIsShortScreen = () => {
-  const { height, fontScale } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  return (height - top - bottom) / fontScale < MIN_REGULAR_HEIGHT;
-};
-
 /** The area between header and controls. `drill` is the value of useDrill. */
-export const DrillContent = ({ drill, mode, learnMode, options }) => {
+export const DrillContent = ({ drill, mode, options }) => {
   const { Prompt, Answer, Detail } = DRILL_VIEWS[mode];
-  const { item, result, modelAnswer, isAnswered, pushToTalk } = drill;
+  const { item, result, modelAnswer, showsAnswer, pushToTalk } = drill;
   const isDense = useIsShortScreen();
-  const showsAnswer = learnMode || isAnswered;
   const scrollView = useRef(null);
   // The words to say are last, so any overflow hides the top of the prompt.
   const handleContentSizeChange = () =>
@@ -49,9 +35,11 @@ export const DrillContent = ({ drill, mode, learnMode, options }) => {
           options={options}
           partialText={pushToTalk.partialText}
           repeatCount={drill.repeatCount}
-          isTalking={pushToTalk.status !== 'idle'}
-          isAnswered={isAnswered}
+          isTalking={drill.isTalking}
+          isAnswered={drill.isAnswered}
+          hasResult={result !== null}
           isCompact={showsAnswer || !pushToTalk.isEnabled}
+          isDense={isDense}
           showsAnswer={showsAnswer}
         />
         {result && (

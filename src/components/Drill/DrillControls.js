@@ -34,9 +34,9 @@ const PartialTranscript = ({ text }) => {
   );
 };
 
-const DrillActions = ({ drill, learnMode, onSwitchToLearn }) => {
+const DrillActions = ({ drill, onSwitchToLearn }) => {
   const isMicrophoneReady = useMicrophone().status === 'ready';
-  const showsAnswer = learnMode || drill.isAnswered;
+  const { showsAnswer } = drill;
   if (!showsAnswer && !isMicrophoneReady) {
     return (
       <Button
@@ -79,21 +79,20 @@ const DrillActions = ({ drill, learnMode, onSwitchToLearn }) => {
 };
 
 /** The footer of a drill. `drill` is the value of useDrill. */
-export const DrillControls = props => {
-  const { pushToTalk } = props.drill;
-  const isTalking = pushToTalk.status !== 'idle';
+export const DrillControls = ({ drill, onSwitchToLearn }) => {
+  const { pushToTalk, isTalking } = drill;
   return (
     <>
       {/* Hidden, not unmounted: mounting it again would delay the verdict. */}
       <View style={[styles.row, isTalking && styles.hidden]}>
-        <DrillActions {...props} />
+        <DrillActions drill={drill} onSwitchToLearn={onSwitchToLearn} />
       </View>
       {isTalking && (
         <View style={styles.row}>
           <PartialTranscript text={pushToTalk.partialText} />
         </View>
       )}
-      <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(props.drill)} />
+      <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(drill)} />
     </>
   );
 };

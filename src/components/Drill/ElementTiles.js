@@ -1,9 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
-import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 const getTone = ({ correct }) => (correct ? 'success' : 'danger');
@@ -13,8 +10,11 @@ const describeElement = ({ label, expected, heard, correct }) =>
     ? `${label}: correct`
     : `${label}: ${heard ? 'wrong' : 'missing'}, say ${expected}`;
 
-const ElementMark = ({ element }) => (
-  <Icon icon={element.correct ? Check : X} size={15} tone={getTone(element)} />
+// A glyph of the bundled font, because an icon would mount an SVG in each tile.
+const ElementMark = ({ element, variant = 'label' }) => (
+  <Text variant={variant} tone={getTone(element)}>
+    {element.correct ? '✓' : '✗'}
+  </Text>
 );
 
 const TileList = ({ elements, tileStyle, renderContent }) => (
@@ -75,7 +75,7 @@ export const LabelTiles = ({ elements }) => (
     tileStyle={styles.label}
     renderContent={element => (
       <>
-        <ElementMark element={element} />
+        <ElementMark element={element} variant="badge" />
         <Text variant="badge">
           {element.correct || element.heard
             ? element.label

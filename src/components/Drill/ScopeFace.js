@@ -17,7 +17,7 @@ import { SvgLayer } from '../Radar/SvgLayer';
 /** Width in pixels of one ring of labels outside the rim. */
 export const LABEL_RING_WIDTH = 19;
 
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const COMPASS_LABELS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const RING_RADII_NM = [1, 2, 3, 4, 5, 6];
 const LABELED_RADII_NM = [2, 4, 6];
 const ANSWER_COLOR = Palette.radar.aircraft.traffic;
@@ -83,7 +83,7 @@ const DirectionGuide = ({ projection, screenHeading }) => (
 );
 
 const CompassRose = ({ projection, ownHeading, answerHeading, offsetPixels }) =>
-  COMPASS_POINTS.map((name, index) => {
+  COMPASS_LABELS.map((name, index) => {
     const isCardinal = name.length === 1;
     const isAnswer =
       answerHeading !== undefined &&

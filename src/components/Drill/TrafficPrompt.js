@@ -9,12 +9,7 @@ const REQUIRED_ELEMENTS = {
   full: 'Callsign, clock, distance, direction, type, altitude',
 };
 
-export const TrafficPrompt = ({
-  item,
-  initialItem,
-  isAnswered,
-  showsAnswer,
-}) => {
+export const TrafficPrompt = ({ item, initialItem, showsAnswer }) => {
   useAnnouncement(describeScope(initialItem));
   // The scope is redrawn after the verdict, but cleared at once for a new item.
   const highlightsAnswer = useDeferredValue(showsAnswer) && showsAnswer;
@@ -25,7 +20,7 @@ export const TrafficPrompt = ({
         showsAnswer={highlightsAnswer}
         style={styles.scope}
       />
-      {!isAnswered && !showsAnswer && (
+      {!showsAnswer && (
         <View style={styles.instruction}>
           <Text variant="kicker" tone="accent" centered>
             Call the traffic

@@ -23,25 +23,25 @@ const MIN_NUMERALS_HEIGHT = 240;
 const MIN_SYMBOL_SIZE = 14;
 const MAX_SYMBOL_SIZE = 28;
 
-// States what the picture shows, and leaves the advisory to the trainee.
+const describeRelativeBearing = (ownHeading, bearing) => {
+  const angle = Math.round(getTurnAngle(ownHeading, bearing) / 10) * 10;
+  if (angle === 0) {
+    return 'straight ahead';
+  }
+  const side = angle > 0 ? 'right' : 'left';
+  return `${Math.abs(angle)} degrees ${side} of the nose`;
+};
+
+/** Describes the picture to a screen reader, without giving the advisory. */
 export const describeScope = ({ aircraft, ownHeading, target }) => {
-  const angle = Math.round(getTurnAngle(ownHeading, target.bearing) / 10) * 10;
-  const position =
-    angle === 0
-      ? 'straight ahead'
-      : `${Math.abs(angle)} degrees ${
-          angle > 0 ? 'right' : 'left'
-        } of the nose`;
+  const callsign = formatCallsign(aircraft, 'full').written;
+  const position = describeRelativeBearing(ownHeading, target.bearing);
+  const miles = Math.round(target.distanceNm);
+  const altitude = formatSlot('altitude', target.altitudeFt).written;
   return [
-    `Radar. ${
-      formatCallsign(aircraft, 'full').written
-    } is heading ${ownHeading}.`,
-    `Traffic: ${target.type}, ${position}, ${Math.round(
-      target.distanceNm,
-    )} miles away,`,
-    `heading ${target.heading || 360} at ${
-      formatSlot('altitude', target.altitudeFt).written
-    } feet.`,
+    `Radar. ${callsign} is heading ${ownHeading}.`,
+    `Traffic: ${target.type}, ${position}, ${miles} miles away,`,
+    `heading ${target.heading || 360} at ${altitude} feet.`,
   ].join(' ');
 };
 

@@ -6,6 +6,7 @@ import { Palette } from '../../theme/Palette';
 import { padNumber } from '../../utils/format';
 import { AircraftSymbol } from '../Radar/AircraftSymbol';
 import { DataTag } from '../Radar/DataTag';
+import { getTagBearing } from './tagBearing';
 
 // In the units of the aircraft symbol, whose wingspan is 20.
 const ARROW_PATH = 'M0 -13 V-32 M-4.5 -26.5 L0 -32 L4.5 -26.5';
@@ -13,8 +14,7 @@ const ARROW_VIEW_BOX = '-35 -35 70 70';
 const ARROW_BOX_TO_WINGSPAN = 70 / 20;
 const MIN_TAG_FONT_SIZE = 10;
 const TAG_FONT_TO_WINGSPAN = 0.55;
-const TAG_MARGIN_TO_FONT = 1.85;
-const MAX_OUTSIDE_TAG_NM = 3.3;
+const TAG_RADIUS_TO_FONT = 1.85;
 
 const DirectionArrow = memo(({ size }) => (
   <Svg width={size} height={size} viewBox={ARROW_VIEW_BOX}>
@@ -28,16 +28,6 @@ const DirectionArrow = memo(({ size }) => (
     />
   </Svg>
 ));
-
-// The tag is abeam the target, clear of the arrow. It faces away from the
-// trainee's aircraft unless the track is near the rim.
-const getTagBearing = ({ bearing, distanceNm, heading }) => {
-  const crossTrackNm = movePoint(ORIGIN, bearing - heading, distanceNm).x;
-  // Rounding keeps the side constant on a track through the center.
-  const isRightOfCenter = Math.round(crossTrackNm * 10) >= 0;
-  const facesOutward = Math.abs(crossTrackNm) < MAX_OUTSIDE_TAG_NM;
-  return heading + (isRightOfCenter === facesOutward ? 90 : -90);
-};
 
 /** The symbol, direction arrow and data tag of `target` on a heading-up scope. */
 export const TrafficTarget = ({
@@ -54,11 +44,13 @@ export const TrafficTarget = ({
     MIN_TAG_FONT_SIZE,
     Math.round(symbolSize * TAG_FONT_TO_WINGSPAN),
   );
-  const tagOffset = movePoint(
-    ORIGIN,
-    getTagBearing(target) - ownHeading,
-    symbolSize / 2 + fontSize * TAG_MARGIN_TO_FONT,
-  );
+  const tagRadius = fontSize * TAG_RADIUS_TO_FONT;
+  const tagDistance = symbolSize / 2 + tagRadius;
+  const tagBearing = getTagBearing(target, {
+    offsetNm: tagDistance / projection.pixelsPerNm,
+    radiusNm: tagRadius / projection.pixelsPerNm,
+  });
+  const tagOffset = movePoint(ORIGIN, tagBearing - ownHeading, tagDistance);
   const arrowSize = symbolSize * ARROW_BOX_TO_WINGSPAN;
   const transform = [
     { translateX: x - arrowSize / 2 },

@@ -10,11 +10,13 @@ import { Touchable } from '../common/Touchable';
 /**
  * Shows and speaks `cue`, again whenever `repeatCount` changes. With
  * `prefersHidden` its text stays hidden unless the voice is off or has failed.
+ * With `prefersSummary` a long cue shows only its `summary`.
  */
 export const CueBubble = ({
   cue,
   rate,
   prefersHidden,
+  prefersSummary,
   repeatCount,
   isTalking,
   textVariant,
@@ -43,6 +45,7 @@ export const CueBubble = ({
   }, [isTalking, stop]);
 
   const isHidden = prefersHidden && isEnabled && !hasVoiceFailed;
+  const text = prefersSummary && cue.summary ? cue.summary : cue.written;
   return (
     <Bubble style={styles.bubble}>
       <View accessible style={styles.text}>
@@ -50,7 +53,7 @@ export const CueBubble = ({
           {`${cue.speaker} ${totalRepeatCount > 0 ? 'repeats' : 'says'}`}
         </Text>
         <Text variant={textVariant} tone={isHidden ? 'secondary' : 'primary'}>
-          {isHidden ? 'Listen. The words show after you answer.' : cue.written}
+          {isHidden ? 'Listen. The words show after you answer.' : text}
         </Text>
       </View>
       {isEnabled && (

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RUNWAYS } from '../../atc/tower/airport';
+import { useTrackAnimation } from '../../hooks/useTrackAnimation';
 import { Palette } from '../../theme/Palette';
 import { AirportLayer, getRunwaysBox } from '../Radar/AirportLayer';
 import {
@@ -12,7 +13,6 @@ import { RangeRings } from '../Radar/RangeRings';
 import { Scope } from '../Radar/Scope';
 import { SvgLayer } from '../Radar/SvgLayer';
 import { TrafficLayer } from '../Radar/TrafficLayer';
-import { useTrackAnimation } from './useTrackAnimation';
 
 // On a small map, tags would cover the airport.
 const MIN_LARGE_HEIGHT = 170;

@@ -14,14 +14,21 @@ export const PhrasePrompt = ({
   options,
   repeatCount,
   isAnswered,
+  hasResult,
   isTalking,
   isCompact,
+  isDense,
+  showsAnswer,
 }) => {
   const { call, context, cue, task, map } = item;
   const isByEar = call.seat === 'pilot' && options.byEar !== 'off';
+  // A result leaves room for the cue alone on a short screen, or if it is long.
+  const showsCueOnly =
+    hasResult && cue !== null && (isDense || 'summary' in cue);
   const textVariant = isCompact ? 'bodySmall' : 'body';
   const [mapHeight, setMapHeight] = useState(0);
   const showsMap = mapHeight >= MIN_MAP_HEIGHT;
+  // A transform centers the text without changing the measured map height.
   const centeredBody = { transform: [{ translateY: -mapHeight / 2 }] };
   return (
     <Card style={styles.card}>
@@ -46,7 +53,7 @@ export const PhrasePrompt = ({
             {formatCallsign(call.aircraft, 'full').written}
           </Text>
         </View>
-        {context && (
+        {context && !showsCueOnly && (
           <Text variant={textVariant} tone="secondary">
             {context}
           </Text>
@@ -57,12 +64,13 @@ export const PhrasePrompt = ({
             cue={cue}
             rate={isByEar ? options.byEar : 'normal'}
             prefersHidden={isByEar && !isAnswered}
+            prefersSummary={isDense && showsAnswer}
             repeatCount={repeatCount}
             isTalking={isTalking}
             textVariant={textVariant}
           />
         )}
-        {task && (
+        {task && !showsCueOnly && (
           <Text variant={isCompact ? 'labelSmall' : 'label'}>{task}</Text>
         )}
       </View>

@@ -15,7 +15,7 @@ import { useExitConfirmation } from '../../hooks/useExitConfirmation';
 import { Metrics } from '../../theme/Metrics';
 
 const describeResult = drill => {
-  if (!drill.result || drill.pushToTalk.status !== 'idle') {
+  if (!drill.result || drill.isTalking) {
     return null;
   }
   const { correct, feedback } = drill.result.grade;
@@ -65,19 +65,10 @@ const DrillScreen = ({ navigation, route }) => {
           />
         }
         footer={
-          <DrillControls
-            drill={drill}
-            learnMode={learnMode}
-            onSwitchToLearn={handleSwitchToLearn}
-          />
+          <DrillControls drill={drill} onSwitchToLearn={handleSwitchToLearn} />
         }
       >
-        <DrillContent
-          drill={drill}
-          mode={mode}
-          learnMode={learnMode}
-          options={options}
-        />
+        <DrillContent drill={drill} mode={mode} options={options} />
       </Page>
     </MaxFontScaleContext>
   );

@@ -34,7 +34,10 @@ test('a weak letter appears in more callsigns', () => {
 
 test.each([
   [null, '459', 'N459', 'November four five niner'],
-  ['C172', '3AB', 'Cessna 3AB', 'Cessna three Alfa Bravo'],
+  ['C172', '3AB', 'Cessna 3 Alfa Bravo', 'Cessna three Alfa Bravo'],
+  ['C172', '72P', 'Cessna 7 2 Papa', 'Cessna seven two Papa'],
+  ['C172', '781', 'Cessna 781', 'Cessna seven eight one'],
+  ['C172', '47CP', 'Cessna 47CP', 'Cessna four seven Charlie Papa'],
 ])('type %s with characters %s is %s', (type, characters, written, spoken) => {
   expect(callsignDrill.getModelAnswer({ type, characters })).toMatchObject({
     written,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createFlightItems } from '../../../src/atc/drills/flights';
 import { phraseDrill } from '../../../src/atc/drills/phraseDrill';
 import { pressButton, renderApp, startMode } from '../../app/renderApp';
@@ -6,7 +7,7 @@ import { advanceTime, speakLine } from '../../fakes/talkButton';
 
 jest.useFakeTimers();
 
-const ITEM = createFlightItems('departure', 1)[1];
+const [ATIS_ITEM, ITEM] = createFlightItems('departure', 1);
 const { cue: CUE } = ITEM;
 
 const renderPhraseApp = options =>
@@ -25,6 +26,49 @@ test('by ear, the instruction is spoken and hidden until the answer', async () =
 
   await speakLine(dependencies.voice, phraseDrill.getModelAnswer(ITEM).spoken);
   expect(screen.getByText(CUE.written)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Slow', 0.4],
+  ['Normal', 0.5],
+  ['Fast', 0.56],
+])('by ear, %s sets the speech rate to %d', async (speed, expectedRate) => {
+  const { dependencies } = await renderPhraseApp();
+  await startByEar(speed);
+  expect(dependencies.tts.setDefaultRate).toHaveBeenLastCalledWith(
+    expectedRate,
+    true,
+  );
+});
+
+describe('the ATIS step with a result', () => {
+  const initialWindow = Dimensions.get('window');
+  const setWindowHeight = height =>
+    act(async () =>
+      Dimensions.set({ window: { ...initialWindow, height, fontScale: 1 } }),
+    );
+  afterEach(() => act(async () => Dimensions.set({ window: initialWindow })));
+
+  const answerAtisStep = async () => {
+    const { dependencies } = await renderApp({
+      content: { createDrillItem: () => ATIS_ITEM },
+    });
+    await startByEar();
+    await speakLine(dependencies.voice, 'Niner Ground, ready to taxi');
+  };
+
+  test('shows the broadcast without the task on a tall screen', async () => {
+    await setWindowHeight(844);
+    await answerAtisStep();
+    expect(screen.getByText(ATIS_ITEM.cue.written)).toBeOnTheScreen();
+    expect(screen.queryByText(ATIS_ITEM.task)).toBeNull();
+  });
+
+  test('shows only the summary on a short screen', async () => {
+    await setWindowHeight(640);
+    await answerAtisStep();
+    expect(screen.getByText(ATIS_ITEM.cue.summary)).toBeOnTheScreen();
+  });
 });
 
 test('by ear, the text shows when the pilot voice is off', async () => {

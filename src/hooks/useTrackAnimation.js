@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getBearing, getDistance, movePoint } from '../../atc/geometry';
+import { getBearing, getDistance, movePoint } from '../atc/geometry';
 
 const DURATION_MS = 2400;
 
-/** Returns { x, y, heading } at `fraction` of the length of `points`, or null at its end. */
+/** Returns { x, y, heading } at `fraction` of the length of `points`. */
 const interpolatePolyline = (points, fraction) => {
   const segments = points.slice(1).map((to, index) => ({
     from: points[index],
@@ -19,7 +19,7 @@ const interpolatePolyline = (points, fraction) => {
     }
     remainingNm -= length;
   }
-  return null;
+  return points.at(-1);
 };
 
 /** Returns a position that moves once along each new `track` to `destination`. */
@@ -45,7 +45,7 @@ export const useTrackAnimation = (track, destination) => {
     return () => cancelAnimationFrame(frameId);
   }, [isAnimated, track]);
 
-  const position =
-    isAnimated && interpolatePolyline([...track, destination], fraction);
-  return position || destination;
+  return isAnimated
+    ? interpolatePolyline([...track, destination], fraction)
+    : destination;
 };
