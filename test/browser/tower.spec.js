@@ -1,3 +1,4 @@
+import { fastForwardUntil, getButton, startMode } from './actions';
 import {
   expect,
   expectAccessible,
@@ -7,23 +8,9 @@ import {
   test,
 } from './fixtures';
 
-const getButton = (page, name) =>
-  page.locator('#app').getByRole('button', { name, exact: true });
-
 const startShift = async (page, choices) => {
   await openApp(page, { access: true });
-  await getButton(page, /^Tower simulator,/).click();
-  for (const name of choices) {
-    await page.getByRole('radio', { name }).click();
-  }
-  await getButton(page, 'Start').click();
-};
-
-/** Runs the simulator at 30 times real time until `locator` is visible. */
-const fastForwardUntil = async (page, locator) => {
-  await setPanelField(page, 'Simulator speed', '30×');
-  await expect.poll(() => locator.isVisible(), { intervals: [50] }).toBe(true);
-  await setPanelField(page, 'Simulator speed', '1×');
+  await startMode(page, 'Tower simulator', choices);
 };
 
 /** Says each call that Learn suggests until `goal` is visible. */
