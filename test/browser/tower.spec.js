@@ -1,12 +1,5 @@
 import { fastForwardUntil, getButton, startMode } from './actions';
-import {
-  expect,
-  expectAccessible,
-  openApp,
-  setPanelField,
-  speakLine,
-  test,
-} from './fixtures';
+import { expect, expectAccessible, openApp, speakLine, test } from './fixtures';
 
 const startShift = async (page, choices) => {
   await openApp(page, { access: true });
