@@ -32,6 +32,14 @@ describe.each([
   });
 });
 
+test('the suggested calls earn no wording error, over many callsigns', () => {
+  const wordingEvents = Array.from({ length: 25 }, (_, index) => index + 1)
+    .map(seed => createShift({ seed, scenarioId: 'rush', minutes: 4 }))
+    .flatMap(shift => runShift(shift, CONTROLLERS.expert).events)
+    .filter(({ kind }) => kind === 'wording');
+  expect(wordingEvents).toEqual([]);
+});
+
 describe('the shift command', () => {
   const runCommand = (...options) =>
     spawnSync(
