@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Text } from './Text';
@@ -24,14 +24,17 @@ export const ConfirmDialog = ({
   >
     <View style={styles.scrim}>
       <View style={styles.dialog}>
-        <View style={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title" centered>
             {title}
           </Text>
           <Text variant="bodySmall" tone="secondary" centered>
             {message}
           </Text>
-        </View>
+        </ScrollView>
         <View style={styles.actions}>
           <Touchable style={styles.action} onPress={() => onAnswer(false)}>
             <Text variant="label" centered>
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 326,
+    maxHeight: '100%',
     borderRadius: Metrics.radius.panel,
     borderWidth: 1,
     borderColor: Palette.line.border,
