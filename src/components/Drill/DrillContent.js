@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Metrics } from '../../theme/Metrics';
+import { Deferred } from '../common/Deferred';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
 import { DRILL_VIEWS } from './drillViews';
@@ -11,6 +12,7 @@ import { ResultCard } from './ResultCard';
 export const DrillContent = ({ drill, mode, options }) => {
   const { Prompt, Answer, Detail } = DRILL_VIEWS[mode];
   const { item, result, modelAnswer, showsAnswer, pushToTalk } = drill;
+  const hasResult = result !== null;
   const isDense = useIsShortScreen();
   const scrollView = useRef(null);
   // The words to say are last, so any overflow hides the top of the prompt.
@@ -29,32 +31,38 @@ export const DrillContent = ({ drill, mode, options }) => {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isDense && styles.denseContent]}
       >
-        <Prompt
-          item={item}
-          initialItem={drill.initialItem}
-          options={options}
-          partialText={pushToTalk.partialText}
-          repeatCount={drill.repeatCount}
-          isTalking={drill.isTalking}
-          isAnswered={drill.isAnswered}
-          hasResult={result !== null}
-          isCompact={showsAnswer || !pushToTalk.isEnabled}
-          isDense={isDense}
-          showsAnswer={showsAnswer}
-        />
+        <Deferred enabled={hasResult}>
+          <Prompt
+            item={item}
+            initialItem={drill.initialItem}
+            options={options}
+            partialText={pushToTalk.partialText}
+            repeatCount={drill.repeatCount}
+            isTalking={drill.isTalking}
+            isAnswered={drill.isAnswered}
+            hasResult={hasResult}
+            isCompact={showsAnswer || !pushToTalk.isEnabled}
+            isDense={isDense}
+            showsAnswer={showsAnswer}
+          />
+        </Deferred>
         {result && (
           <ResultCard result={result} isDense={isDense}>
-            <Detail
-              item={item}
-              grade={result.grade}
-              modelAnswer={modelAnswer}
-              isDense={isDense}
-            />
+            <Deferred placeholder={null}>
+              <Detail
+                item={item}
+                grade={result.grade}
+                modelAnswer={modelAnswer}
+                isDense={isDense}
+              />
+            </Deferred>
           </ResultCard>
         )}
-        {!result && showsAnswer && Answer && (
-          <Answer modelAnswer={modelAnswer} isDense={isDense} />
-        )}
+        <Deferred enabled={hasResult}>
+          {!result && showsAnswer && Answer && (
+            <Answer modelAnswer={modelAnswer} isDense={isDense} />
+          )}
+        </Deferred>
       </ScrollView>
     </View>
   );

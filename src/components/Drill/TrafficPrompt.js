@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../common/Text';
@@ -11,13 +10,11 @@ const REQUIRED_ELEMENTS = {
 
 export const TrafficPrompt = ({ item, initialItem, showsAnswer }) => {
   useAnnouncement(describeScope(initialItem));
-  // The scope is redrawn after the verdict, but cleared at once for a new item.
-  const highlightsAnswer = useDeferredValue(showsAnswer) && showsAnswer;
   return (
     <>
       <TrafficScope
         item={item}
-        showsAnswer={highlightsAnswer}
+        showsAnswer={showsAnswer}
         style={styles.scope}
       />
       {!showsAnswer && (

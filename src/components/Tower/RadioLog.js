@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { Palette } from '../../theme/Palette';
@@ -29,17 +29,25 @@ const LogList = memo(({ log, openingHint }) => (
 ));
 
 /** `openingHint`, the log so far, then `partialText` while the trainee speaks. */
-export const RadioLog = memo(({ log, openingHint, partialText }) => (
-  <View style={styles.log}>
-    <View style={styles.list}>
-      <LogList log={log} openingHint={openingHint} />
+export const RadioLog = memo(({ log, openingHint, partialText }) => {
+  // A list update takes several layout passes, so a new entry is first drawn
+  // below the list, at the position that it will have in it.
+  const listedLog = useDeferredValue(log);
+  return (
+    <View testID="radio-log" style={styles.log}>
+      <View style={styles.list}>
+        <LogList log={listedLog} openingHint={openingHint} />
+      </View>
+      {log.slice(listedLog.length).map(entry => (
+        <LogLine key={entry.id} {...entry} />
+      ))}
+      {partialText ? (
+        <LogLine isPartial speaker="controller" written={`${partialText}…`} />
+      ) : null}
+      <View style={styles.topFade} />
     </View>
-    {partialText ? (
-      <LogLine isPartial speaker="controller" written={`${partialText}…`} />
-    ) : null}
-    <View style={styles.topFade} />
-  </View>
-));
+  );
+});
 
 const styles = StyleSheet.create({
   log: {

@@ -2,6 +2,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { clampValue } from '../../atc/geometry';
 import { getScenario } from '../../atc/tower/scenarios';
 import { Metrics } from '../../theme/Metrics';
+import { Deferred } from '../common/Deferred';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { LessonGoal } from './LessonGoal';
 import { RadioLog } from './RadioLog';
@@ -27,19 +28,21 @@ export const ShiftConsole = ({
     (BASE_HEIGHT + (nextCall ? NEXT_CALL_HEIGHT : 0)) * textScale;
   return (
     <View style={[styles.console, { flexBasis }]}>
-      {goal && <LessonGoal goal={goal} />}
-      <StripList
-        aircraftViews={aircraftViews}
-        textScale={textScale}
-        onSelect={onSelect}
-      />
-      <StorageBanner style={styles.banner} />
+      <Deferred>
+        {goal && <LessonGoal goal={goal} />}
+        <StripList
+          aircraftViews={aircraftViews}
+          textScale={textScale}
+          onSelect={onSelect}
+        />
+        <StorageBanner style={styles.banner} />
+      </Deferred>
       <RadioLog
         log={shift.log}
         openingHint="Callsign first. Tap ? to see what you can say."
         partialText={partialText}
       />
-      {nextCall}
+      <Deferred>{nextCall}</Deferred>
     </View>
   );
 };

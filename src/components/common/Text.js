@@ -16,17 +16,15 @@ export const Text = ({
 }) => (
   <NativeText
     maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
-    style={[
-      styles[variant],
-      { color: Tones[tone].color },
-      centered && styles.centered,
-      style,
-    ]}
+    style={[styles[variant], styles[tone], centered && styles.centered, style]}
     {...props}
   />
 );
 
 const styles = StyleSheet.create({
   ...TypeScale,
+  ...Object.fromEntries(
+    Object.entries(Tones).map(([tone, { color }]) => [tone, { color }]),
+  ),
   centered: { textAlign: 'center' },
 });

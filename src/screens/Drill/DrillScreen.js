@@ -1,4 +1,5 @@
 import { useDeferredValue } from 'react';
+import { Deferred } from '../../components/common/Deferred';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { DrillContent } from '../../components/Drill/DrillContent';
@@ -43,10 +44,9 @@ const DrillScreen = ({ navigation, route }) => {
         options,
       }),
   });
-  // Deferred, so that the verdict is painted first.
-  const runLength = useDeferredValue(drill.runLength);
-  // A parent's effect runs last, so no announcement of a child interrupts this.
-  useAnnouncement(describeResult(drill));
+  const hasResult = drill.result !== null;
+  // Deferred like the children, whose own announcements would interrupt it.
+  useAnnouncement(useDeferredValue(describeResult(drill)));
 
   const handleSwitchToLearn = () =>
     navigation.replace(ROUTES.Drill, { ...route.params, learnMode: true });
@@ -56,16 +56,23 @@ const DrillScreen = ({ navigation, route }) => {
       <Page
         scrollable={false}
         header={
-          <DrillHeader
-            title={MODES[mode].title}
-            itemNumber={drill.index + 1}
-            itemCount={drill.itemCount}
-            runLength={runLength}
-            onClose={navigation.goBack}
-          />
+          <Deferred enabled={hasResult}>
+            <DrillHeader
+              title={MODES[mode].title}
+              itemNumber={drill.index + 1}
+              itemCount={drill.itemCount}
+              runLength={drill.runLength}
+              onClose={navigation.goBack}
+            />
+          </Deferred>
         }
         footer={
-          <DrillControls drill={drill} onSwitchToLearn={handleSwitchToLearn} />
+          <Deferred enabled={hasResult}>
+            <DrillControls
+              drill={drill}
+              onSwitchToLearn={handleSwitchToLearn}
+            />
+          </Deferred>
         }
       >
         <DrillContent drill={drill} mode={mode} options={options} />

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { SCENARIOS } from '../../atc/tower/scenarios';
+import { Deferred } from '../../components/common/Deferred';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { getAircraftViews } from '../../components/Tower/aircraftView';
@@ -90,13 +91,19 @@ const TowerScreen = ({ navigation, route }) => {
 
   return (
     <MaxFontScaleContext value={Metrics.fixedLayoutFontScale}>
-      <Page scrollable={false} header={header} footer={footer}>
-        <TowerRadar aircraftViews={aircraftViews} isSweeping={isRunning} />
-        <StatusLight
-          isRunning={isRunning}
-          isTransmitting={pushToTalk.status === 'listening'}
-        />
-        <GroundDiagram aircraftViews={aircraftViews} />
+      <Page
+        scrollable={false}
+        header={<Deferred>{header}</Deferred>}
+        footer={<Deferred>{footer}</Deferred>}
+      >
+        <Deferred>
+          <TowerRadar aircraftViews={aircraftViews} isSweeping={isRunning} />
+          <StatusLight
+            isRunning={isRunning}
+            isTransmitting={pushToTalk.status === 'listening'}
+          />
+          <GroundDiagram aircraftViews={aircraftViews} />
+        </Deferred>
         <ShiftConsole
           shift={shift}
           aircraftViews={aircraftViews}
