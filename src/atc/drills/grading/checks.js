@@ -37,29 +37,35 @@ const formatLabel = label => {
   return label.includes(' you ') ? lowercaseLabel : `the ${lowercaseLabel}`;
 };
 
-/**
- * Completes { key, label, expected, steps, correct } with the standard
- * feedback.
- */
+/** Adds feedback to `check`: { key, label, expected, steps, correct }. */
 export const createCheck = (reading, check) => {
   if (check.correct) {
     return check;
   }
-  const isGarbled = couldBeMisheard(reading, check.steps, check.expected);
+  const { key, label, expected, steps } = check;
+  const isGarbled = couldBeMisheard(reading, steps, expected);
+  // "Line up" and "do not cross" are attempts, although they give no steps.
+  const isAttempted =
+    steps.length > 0 ||
+    (key === 'instruction' &&
+      !isGarbled &&
+      (reading.hasNegation || reading.noiseTokens.length > 0));
   const missingText = isGarbled ? 'Didn’t catch' : 'You left out';
-  const problem = check.steps.length > 0 ? 'Check' : missingText;
-  return {
-    ...check,
-    isGarbled,
-    feedback: `${problem} ${formatLabel(check.label)}. Say “${
-      check.expected
-    }”.`,
-  };
+  const problem = `${isAttempted ? 'Check' : missingText} ${formatLabel(
+    label,
+  )}`;
+  return { ...check, isGarbled, feedback: `${problem}. Say “${expected}”.` };
 };
 
 // Every wind under 3 knots is written the same way.
 const serializeValue = (slotName, value) =>
   slotName === 'wind' ? formatSlot(slotName, value).written : String(value);
+
+/** A position may add the side of the pattern: "midfield right downwind". */
+const isSameValue = (slotName, heardValue, value) =>
+  serializeValue(slotName, heardValue) === serializeValue(slotName, value) ||
+  (slotName === 'position' &&
+    heardValue?.replace(/(left|right) /, '') === value);
 
 /**
  * Checks a slot in each of `segments`, so that several guesses are wrong.
@@ -67,8 +73,7 @@ const serializeValue = (slotName, value) =>
  */
 export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
   const { spoken } = formatSlot(slotName, value);
-  const isEqual = heardValue =>
-    serializeValue(slotName, heardValue) === serializeValue(slotName, value);
+  const isEqual = heardValue => isSameValue(slotName, heardValue, value);
   const filled = segments.filter(segment => {
     const steps = getSlotSteps(segment, slotName);
     return steps.length > 0 && !steps.some(step => step.isDoubtful);
@@ -93,31 +98,49 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
   });
 };
 
+/** Finds the check that contains `steps`, or the instruction they replace. */
+const findCheckIndex = (checks, steps) => {
+  const index = checks.findIndex(check => check.steps.includes(steps.at(-1)));
+  return index >= 0
+    ? index
+    : checks.findIndex(
+        check => check.key === 'instruction' && check.steps.length === 0,
+      );
+};
+
 /**
  * Returns { checks, tips } with the non-standard wordings of `reading` applied.
- * One that is not tolerated fails the check that contains it, or a check of its
- * own.
+ * One that is not tolerated fails the check that it concerns, or a new check.
  */
-export const applyWordingErrors = (reading, originalChecks, tips = []) => {
+export const applyWordingErrors = (
+  reading,
+  originalChecks,
+  originalTips = [],
+) => {
   const checks = [...originalChecks];
-  const errors = findWordingErrors(reading);
-  for (const { id, steps, message, correction } of errors.filter(
-    error => !error.isTolerated,
-  )) {
+  const tips = [...originalTips];
+  for (const error of findWordingErrors(reading)) {
+    const { steps, message, correction } = error;
     const failure = { correct: false, isGarbled: false, feedback: message };
-    const index = checks.findIndex(check => check.steps.includes(steps.at(-1)));
-    if (index >= 0) {
-      checks[index] = { ...checks[index], ...failure };
+    const index = findCheckIndex(checks, steps);
+    if (error.isTolerated) {
+      tips.push(message);
+    } else if (index >= 0) {
+      const check = checks[index];
+      checks[index] = {
+        ...check,
+        ...failure,
+        steps: check.steps.length > 0 ? check.steps : steps,
+      };
     } else {
       checks.push({
         key: 'instruction',
         label: 'Wording',
-        expected: id === 'group_form' ? 'one digit at a time' : correction,
+        expected: correction,
         steps,
         ...failure,
       });
     }
   }
-  const tolerated = errors.filter(error => error.isTolerated);
-  return { checks, tips: [...tips, ...tolerated.map(error => error.message)] };
+  return { checks, tips };
 };

@@ -7,10 +7,11 @@ import { attachFavoredPattern } from '../../radio/reader/grammar/templatePattern
 import { fillsClause } from '../../radio/reader/instructions';
 import {
   isInstruction,
-  isReliable,
+  isReliablePhrase,
   listSteps,
   quoteSteps,
 } from '../../radio/reader/segments';
+import { decodeSlot } from '../../radio/reader/slotValues';
 import { WORDINGS } from '../../radio/reader/wordings';
 import { checkCallsign } from './checkCallsign';
 import { checkInstruction } from './checkInstruction';
@@ -55,27 +56,33 @@ const matchParts = (reading, phrase, seat) => {
       clause.isHead
         ? (segment.clause.id === clause.id ||
             segment.clause.phrase === phrase) &&
-          isReliable(segment.steps)
+          isReliablePhrase(segment)
         : fillsClause(segment, clause),
     ),
   }));
 };
 
+/** Tells whether `segment` names a runway other than those of `call`. */
+const hasOtherRunway = (segment, { instructions }) => {
+  const runways = instructions.flatMap(({ slots }) => slots.runway ?? []);
+  const runway = decodeSlot(segment, 'runway');
+  return Boolean(runway) && runways.length > 0 && !runways.includes(runway);
+};
+
 /** Finds a clearly heard instruction that the call should not contain. */
-const findExtraInstruction = (reading, parts, allowedPhrases) =>
+const findExtraInstruction = (reading, call, parts, allowedPhrases) =>
   reading.segments.find(
     segment =>
       isInstruction(segment) &&
       PHRASES[segment.clause.phrase].controller &&
-      !allowedPhrases.includes(segment.clause.phrase) &&
+      (!allowedPhrases.includes(segment.clause.phrase) ||
+        hasOtherRunway(segment, call)) &&
       segment.steps.every(step => step.cost === 0 && !isAcknowledgment(step)) &&
       segment.steps.some(step => !step.slotName) &&
       !parts.some(part => part.segments.includes(segment)),
   );
 
-/**
- * Shows an extra instruction in place of a missing one, or as its own element.
- */
+/** Shows an extra instruction in place of a missing one, or by itself. */
 const reportExtraInstruction = (reading, checks, { steps }) => {
   const missing = checks.find(isFailedInstruction);
   const heard = quoteSteps(reading, steps);
@@ -99,9 +106,7 @@ const reportExtraInstruction = (reading, checks, { steps }) => {
   );
 };
 
-/**
- * Explains the missing elements of a call in which "roger" took their place.
- */
+/** Explains the missing elements of a call in which "roger" replaced them. */
 const reportAcknowledgment = (checks, { seat, instructions }) => {
   const isApproval = instructions.some(({ phrase }) =>
     phrase.endsWith('approved'),
@@ -133,7 +138,7 @@ const checkInstructions = (reading, call) => {
   const parts = partsByInstruction.flat();
   let checks = results.flatMap(result => result.checks);
   const tips = results.flatMap(result => result.tips);
-  const extraInstruction = findExtraInstruction(reading, parts, [
+  const extraInstruction = findExtraInstruction(reading, call, parts, [
     ...(call.allowedPhrases ?? []),
     ...(checks.some(isFailedInstruction) ? [] : FOLLOW_UP_PHRASES),
   ]);

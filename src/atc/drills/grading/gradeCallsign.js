@@ -73,9 +73,7 @@ const alignSteps = (tokens, steps) => {
   return aligned;
 };
 
-/**
- * Tells whether garbled words lie between the steps around `aligned[index]`.
- */
+/** Tells whether garbled words lie where `aligned[index]` should be. */
 const isGapGarbled = (reading, aligned, index) => {
   const start = aligned.slice(0, index).flat().at(-1)?.end ?? 0;
   const end = aligned.slice(index + 1).flat()[0]?.start ?? Infinity;

@@ -35,7 +35,8 @@ export const DEPARTURE_PHRASES = {
     usage:
       'Passes a flight that gets radar service to the departure controller, about half a mile past the end of the runway.',
     controller: 'contact [Niner] departure [{frequency}]',
-    pilot: '[(contact|contacting|over to)] departure [{frequency}]',
+    pilot:
+      '([(contact|contacting|over to)] departure [{frequency}]|{frequency})',
     reference: 'JO 7110.65 2-1-17',
   },
   frequency_change_approved: {

@@ -29,7 +29,7 @@ export const GROUND_PHRASES = {
     usage:
       'Lets an aircraft taxi across one runway. Every runway needs its own crossing, and the word “cleared” is never used. Add “without delay” when traffic is close.',
     controller:
-      'cross runway {runway} [at [taxiway] {taxiway}] [without delay]',
+      '(cross|taxi across) runway {runway} [at [taxiway] {taxiway}] [without delay]',
     pilot: '<(cross|crossing) runway {runway}> [at [taxiway] {taxiway}]',
     omissionTips: { taxiway: 'Name the taxiway where the aircraft crosses.' },
     reference: 'JO 7110.65 3-7-2',
@@ -67,7 +67,7 @@ export const GROUND_PHRASES = {
     usage:
       'Passes an aircraft that is off the runways to the ground controller, who looks after the taxiways. A frequency of 121.7 may be shortened to “point seven”.',
     controller: 'contact [Niner] ground [{frequency}]',
-    pilot: '[(contact|contacting|over to)] ground [{frequency}]',
+    pilot: '([(contact|contacting|over to)] ground [{frequency}]|{frequency})',
     reference: 'JO 7110.65 2-1-17',
   },
 };

@@ -59,10 +59,7 @@ const restatesCharacters = (restated, previous) => {
   );
 };
 
-/**
- * Replaces the latest value of the restated slot. Returns that segment's index,
- * or -1.
- */
+/** Replaces the latest value of the restated slot. Returns its index, or -1. */
 const correctSlot = (segments, restated) => {
   const steps = restated.steps.filter(step => step.slotName);
   const slotName = steps[0]?.slotName;
@@ -97,12 +94,16 @@ const correctElement = (segments, restated) => {
   return index;
 };
 
+/** Tells a leftover number or noise from a callsign that was restated. */
+const isStrayCallsign = segment =>
+  isCallsign(segment) &&
+  segment.steps.filter(step => !isNearMiss(step)).length < ABBREVIATED_LENGTH;
+
 /** Merges the segments before a "correction" with those after it. */
 export const applyCorrection = (original, restatedSegments, knownCallsigns) => {
   const segments = [...original];
   const additions = [];
-  // A new instruction replaces the latest one after the point where the speaker
-  // restarted.
+  // A new instruction replaces the latest one that follows this index.
   let restartIndex = -1;
   restatedSegments.forEach((restated, order) => {
     let index = segments.length - 1;
@@ -112,6 +113,8 @@ export const applyCorrection = (original, restatedSegments, knownCallsigns) => {
         restated,
         knownCallsigns,
       );
+    } else if (order > 0 && isStrayCallsign(restated)) {
+      index = -1;
     } else {
       index = correctElement(segments, restated);
     }

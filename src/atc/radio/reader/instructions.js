@@ -1,5 +1,10 @@
 import { getPhraseClauses } from './grammar/phraseClauses';
-import { isCallsign, isNearMiss, isReliable, listSteps } from './segments';
+import {
+  isCallsign,
+  isNearMiss,
+  isReliablePhrase,
+  listSteps,
+} from './segments';
 import { decodeSlot } from './slotValues';
 
 // How far from its head, in segments, a clause of the same phrase may be.
@@ -8,10 +13,7 @@ const MAX_CLAUSE_DISTANCE = 6;
 // More noise than this means that the message is outside the phrase table.
 const MAX_NOISE_COUNT = 2;
 
-/**
- * Tells whether a segment can stand for `expected`, a clause that is not a
- * head.
- */
+/** Tells whether a segment can stand for `expected`, which is not a head. */
 export const fillsClause = ({ clause, steps }, expected) =>
   clause.id === expected.id ||
   steps.map(({ word }) => word).join(' ') === expected.id ||
@@ -21,15 +23,23 @@ export const fillsClause = ({ clause, steps }, expected) =>
     String(clause.slotNames) === String(expected.slotNames));
 
 /** Tells an instruction from ordinary speech that resembles or mentions one. */
-const isConvincing = ({ clause, steps }, noiseCount) => {
+const isConvincing = (head, noiseCount) => {
+  const { clause, steps } = head;
   const isLoneVerb = steps.length === 1 && clause.slotNames.length > 0;
   if (isLoneVerb && noiseCount > 0) {
     return false;
   }
   return noiseCount > MAX_NOISE_COUNT
     ? !steps.some(isNearMiss)
-    : isReliable(steps);
+    : isReliablePhrase(head);
 };
+
+/** By itself, a detail such as "traffic, Cirrus on final" is an advisory. */
+const getPhrase = ({ clause, steps }) =>
+  clause.phrase ??
+  (clause.kind === 'phrase' && steps[0].word === 'traffic'
+    ? 'traffic_advisory'
+    : null);
 
 const findNearest = (segments, headIndex, expected) => {
   for (let distance = 1; distance <= MAX_CLAUSE_DISTANCE; distance += 1) {
@@ -64,7 +74,7 @@ export const assembleInstructions = ({ segments, noiseTokens }) => {
     noiseTokens.length +
     listSteps(segments.filter(isCallsign).slice(1)).filter(isNearMiss).length;
   const groups = segments.flatMap((head, index) => {
-    const { phrase } = head.clause;
+    const phrase = getPhrase(head);
     if (!phrase || !isConvincing(head, noiseCount)) {
       return [];
     }

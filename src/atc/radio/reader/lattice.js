@@ -1,4 +1,4 @@
-import { sumGapCosts } from './sound/phonemes';
+import { sumDeletionCosts } from './sound/phonemes';
 import { pronounceRadioWord, pronounceWord } from './sound/pronounce';
 import { getVariantsByForm } from './text/variants';
 import { PROTECTED_WORDS } from './text/words';
@@ -6,26 +6,47 @@ import { PROTECTED_WORDS } from './text/words';
 const MAX_JOINED_TOKENS = 3;
 const OPTIONAL_TOKEN_COST = 0.5;
 
-// Skipping a whole token is a little cheaper than absorbing its phonemes.
-const NOISE_COST_FACTOR = 0.9;
+// The cost of skipping a token, as a fraction of its weight.
+const NOISE_COST_FACTOR = 0.7;
 const PROTECTED_NOISE_COST = 20;
 
 /**
  * Adds an edge: one way to read the phonemes from `start` to `end`. `word` is a
  * word of the grammar, or null to skip the phonemes. `kind` is 'exact',
- * 'near_miss', a kind from variants.js, or for a skip 'noise' or 'optional'.
+ * 'near_miss', a kind from variants.js, or for a skip 'noise' or 'optional'. An
+ * edge with a `slotName` can fill only that slot. A strict lattice ignores near
+ * misses.
  */
-export const addEdge = (lattice, start, end, { word, kind, cost }) => {
-  lattice.edges[start] ??= [];
-  lattice.edges[start].push({
+export const addEdge = (
+  lattice,
+  start,
+  end,
+  { word, kind, cost, slotName },
+) => {
+  if (lattice.isStrict && kind === 'near_miss') {
+    return;
+  }
+  const firstToken = lattice.tokenByOffset[start];
+  const lastToken = lattice.tokenByOffset[end - 1];
+  const edge = {
     word,
     kind,
     cost,
+    slotName,
     start,
     end,
-    firstToken: lattice.tokenByOffset[start],
-    lastToken: lattice.tokenByOffset[end - 1],
-  });
+    firstToken,
+    lastToken,
+  };
+  lattice.nodes[start] ??= { edgesByWord: new Map(), skipEdges: [] };
+  const { edgesByWord, skipEdges } = lattice.nodes[start];
+  if (word === null) {
+    skipEdges.push(edge);
+  } else if (edgesByWord.has(word)) {
+    edgesByWord.get(word).push(edge);
+  } else {
+    edgesByWord.set(word, [edge]);
+  }
 };
 
 const addSkipEdge = (lattice, token) => {
@@ -35,14 +56,12 @@ const addSkipEdge = (lattice, token) => {
   } else {
     const cost = token.isProtected
       ? PROTECTED_NOISE_COST
-      : NOISE_COST_FACTOR * sumGapCosts(token.phonemes);
+      : NOISE_COST_FACTOR * sumDeletionCosts(token.phonemes);
     addEdge(lattice, start, end, { word: null, kind: 'noise', cost });
   }
 };
 
-/**
- * Adds the words that start at `firstToken`, including split ones ("fox trot").
- */
+/** Adds the words that start at `firstToken`, split ones ("fox trot") too. */
 const addWrittenWords = (lattice, firstToken, vocabulary) => {
   const { start, index, isOptional } = firstToken;
   const baseCost = isOptional ? OPTIONAL_TOKEN_COST : 0;
@@ -65,21 +84,32 @@ const addWrittenWords = (lattice, firstToken, vocabulary) => {
 };
 
 /**
- * Returns the word lattice of what is written: { tokens, phonemes, edges,
- * tokenByOffset }. Its nodes are phoneme offsets, and `edges[offset]` lists the
- * edges that leave a node.
+ * Returns the word lattice of what is written. `nodes[offset]` holds the edges
+ * that start at an offset in `phonemes`.
  */
-export const createLattice = (textTokens, vocabulary) => {
-  const lattice = { tokens: [], phonemes: [], edges: [], tokenByOffset: [] };
+export const createLattice = (textTokens, vocabulary, strictness) => {
+  const lattice = {
+    tokens: [],
+    phonemes: [],
+    nodes: [],
+    tokenByOffset: [],
+    isStrict: strictness === 'strict',
+  };
   textTokens.forEach((textToken, index) => {
-    const { word } = textToken;
+    const { word, spelling = word } = textToken;
     const isProtected = PROTECTED_WORDS.has(word);
     const isRadioWord = isProtected || vocabulary.has(word);
-    const phonemes = (isRadioWord ? pronounceRadioWord : pronounceWord)(word);
+    const phonemes = (isRadioWord ? pronounceRadioWord : pronounceWord)(
+      spelling,
+    );
     const start = lattice.phonemes.length;
     const end = lattice.phonemes.push(...phonemes);
     const token = {
-      ...textToken,
+      word,
+      textStart: textToken.textStart,
+      textEnd: textToken.textEnd,
+      isOptional: textToken.isOptional,
+      isGroupForm: textToken.isGroupForm,
       index,
       previousWord: textTokens[index - 1]?.word,
       isProtected,

@@ -1,31 +1,21 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import { addEdge } from './lattice';
-import { GAP_COSTS, selectConsonants } from './sound/phonemes';
-import { pronounceRadioWord } from './sound/pronounce';
-import { searchBySound } from './sound/soundSearch';
+import { DELETION_COSTS } from './sound/phonemes';
+import { addSoundEdges, UNWRITTEN_WORD_PENALTY } from './soundEdges';
 import { PROTECTED_WORDS } from './text/words';
 
-// Limits on the cost of a match, as a fraction of the cost of losing the word.
-const SAME_SOUND_LIMIT = 0.14;
-// Spelling rules are least reliable for vowels, which also vary with accent.
-const SAME_CONSONANTS_LIMIT = 0.25;
-const JOINED_WORD_LIMIT = 0.35;
-const NEAR_MISS_LIMIT = 0.4;
-
-const NEAR_MISS_PENALTY = 2;
-const SPLIT_TOKEN_PENALTY = 1;
+// The cost of skipping part of a token, as a fraction of that part's weight.
+const PARTIAL_SKIP_COST_FACTOR = 0.75;
 
 const MAX_SPELLING_EDITS = 2;
 const SPELLING_EDIT_COST = 5;
 
 // The callsign and the instruction are at the ends of a transmission. Searching
 // the middle of a long one is slow, and finds radio words in ordinary speech.
-const MAX_SEARCHED_PHONEMES_PER_END = 24;
+const MAX_SEARCHED_PHONEMES_PER_END = 18;
 
 // A radio word this short ("and", "for") is often a fragment of a longer one.
 const MAX_FRAGMENT_PHONEMES = 3;
-
-const SEPARATOR = -1;
 
 const isFragment = token => token.phonemes.length <= MAX_FRAGMENT_PHONEMES;
 
@@ -39,83 +29,24 @@ const limitToEnds = tokens => {
   });
 };
 
-/**
- * Returns the offsets of the phonemes of `tokens`, with SEPARATOR between runs.
- */
-const listOffsets = tokens =>
-  tokens.flatMap(({ start, phonemes }, index) => {
-    const offsets = phonemes.map((_, phonemeIndex) => start + phonemeIndex);
-    return index > 0 && tokens[index - 1].end < start
-      ? [SEPARATOR, ...offsets]
-      : offsets;
-  });
-
-const soundsTheSame = (word, heard, relativeCost) =>
-  relativeCost <= SAME_SOUND_LIMIT ||
-  (relativeCost <= SAME_CONSONANTS_LIMIT &&
-    String(selectConsonants(heard)) ===
-      String(selectConsonants(pronounceRadioWord(word))));
-
-const addSoundMatches = (lattice, searchedTokens, garbledTokens, grammar) => {
-  const { soundIndex, favoredWords, favoredWordLimit } = grammar;
-  const offsets = listOffsets(searchedTokens);
-  const heard = offsets.map(offset => lattice.phonemes[offset]);
-  const tokens = offsets.map(offset => lattice.tokenByOffset[offset]);
-  const isInsideToken = index => tokens[index] === tokens[index - 1];
-  const isBoundary = tokens
-    .map((token, index) => !isInsideToken(index) || garbledTokens.has(token))
-    .concat(true);
-  const clearCounts = [0];
-  tokens.forEach((token, index) =>
-    clearCounts.push(clearCounts[index] + (garbledTokens.has(token) ? 0 : 1)),
-  );
-  const getCostLimit = ({ word, weight, isAlternate }) =>
-    weight *
-    (favoredWords.has(word) && !isAlternate
-      ? favoredWordLimit
-      : NEAR_MISS_LIMIT);
-
-  searchBySound(heard, isBoundary, soundIndex, getCostLimit).forEach(
-    ({ word, weight, cost, start, end }) => {
-      // A clear word may be a part of another ("nine air"), but never all of
-      // it.
-      const clearCount = clearCounts[end] - clearCounts[start];
-      if (
-        clearCount < end - start &&
-        (clearCount === 0 || cost <= weight * JOINED_WORD_LIMIT)
-      ) {
-        const splitCount =
-          Number(isInsideToken(start)) + Number(isInsideToken(end));
-        addEdge(lattice, offsets[start], offsets[end - 1] + 1, {
-          word,
-          kind: soundsTheSame(word, heard.slice(start, end), cost / weight)
-            ? 'exact'
-            : 'near_miss',
-          cost: cost + NEAR_MISS_PENALTY + splitCount * SPLIT_TOKEN_PENALTY,
-        });
-      }
-    },
-  );
-};
-
-/**
- * A clear word can stand only for a fixed word of a phrase: "nine up and wait".
- */
-const addSpellingMatches = (lattice, token, isGarbled, favoredWords) => {
+/** A clear word can stand only for a fixed word: "nine up and wait". */
+const addSpellingEdges = (lattice, token, isGarbled, favoredWords) => {
   favoredWords.forEach(word => {
-    if (
-      Math.abs(word.length - token.word.length) <= MAX_SPELLING_EDITS &&
-      (isGarbled || !PROTECTED_WORDS.has(word))
-    ) {
-      const editCount = getEditDistance(word, token.word);
-      if (editCount <= MAX_SPELLING_EDITS && editCount < word.length / 2) {
-        const cost = editCount * SPELLING_EDIT_COST + NEAR_MISS_PENALTY;
-        addEdge(lattice, token.start, token.end, {
-          word,
-          kind: 'near_miss',
-          cost,
-        });
-      }
+    // More than half of the word must be intact.
+    const maxEditCount = Math.min(MAX_SPELLING_EDITS, (word.length - 1) / 2);
+    const isCandidate =
+      Math.abs(word.length - token.word.length) <= maxEditCount &&
+      (isGarbled || !PROTECTED_WORDS.has(word));
+    const editCount = isCandidate
+      ? getEditDistance(word, token.word)
+      : Infinity;
+    if (editCount <= maxEditCount) {
+      const cost = editCount * SPELLING_EDIT_COST + UNWRITTEN_WORD_PENALTY;
+      addEdge(lattice, token.start, token.end, {
+        word,
+        kind: 'near_miss',
+        cost,
+      });
     }
   });
 };
@@ -127,7 +58,7 @@ const addPartialSkips = (lattice, token) => {
     addEdge(lattice, start, start + 1, {
       word: null,
       kind: 'near_miss',
-      cost: GAP_COSTS[phoneme],
+      cost: PARTIAL_SKIP_COST_FACTOR * DELETION_COSTS[phoneme],
     });
   });
 };
@@ -144,7 +75,7 @@ export const addNearMisses = (lattice, unexplainedTokens, grammar) => {
     ),
   );
   const isJoinable = token =>
-    isFragment(token) &&
+    (isFragment(token) || (unexplained.has(token) && !token.isProtected)) &&
     (garbledTokens.has(lattice.tokens[token.index - 1]) ||
       garbledTokens.has(lattice.tokens[token.index + 1]));
   const searchedTokens = limitToEnds(
@@ -154,10 +85,10 @@ export const addNearMisses = (lattice, unexplainedTokens, grammar) => {
     token => garbledTokens.has(token) || isJoinable(token),
   );
   if (soundTokens.length > 0) {
-    addSoundMatches(lattice, soundTokens, garbledTokens, grammar);
+    addSoundEdges(lattice, soundTokens, garbledTokens, grammar);
   }
   for (const token of searchedTokens) {
-    addSpellingMatches(
+    addSpellingEdges(
       lattice,
       token,
       garbledTokens.has(token),

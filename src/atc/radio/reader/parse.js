@@ -1,142 +1,129 @@
-// A hypothesis that costs this much more than the best one at its offset is
-// dropped.
-const BEAM_WIDTH = 20;
+// A Viterbi beam search. `columns[offset]` holds the hypotheses that end at a
+// phoneme offset, one for each grammar state. A hypothesis is
+// { state, cost, previous, edge, arc }; `arc` is null where `edge` is skipped.
 
-// The cost of a favored word is multiplied by this. A clean word costs 0, so
-// no discount lets a near miss beat it.
-const FAVORED_COST_FACTOR = 0.7;
+// The most by which a hypothesis may exceed the best cost of its column.
+const BEAM_WIDTH = 12;
 
-const UNEXPECTED_WORD_PENALTY = 3;
+// A clean word costs 0, so this discount never lets a near miss beat it.
+const FAVORED_COST_FACTOR = 0.8;
+const UNFAVORED_NEAR_MISS_PENALTY = 3;
 
 const NOISE_IN_CLAUSE_PENALTY = 1;
 
 /** The state between two clauses. */
-const BOUNDARY = { exitCost: 0 };
+const BOUNDARY = {};
 
-/** Returns a Map from a word to the arcs or edges of `items` that have it. */
-const groupByWord = items => {
-  const groups = new Map();
-  items.forEach(item => {
-    if (groups.has(item.word)) {
-      groups.get(item.word).push(item);
-    } else {
-      groups.set(item.word, [item]);
-    }
-  });
-  return groups;
+const createColumn = () => ({
+  hypotheses: new Map(),
+  boundary: null,
+  maxCost: Infinity,
+});
+
+const getArcsByWord = state => {
+  if (!state.arcsByWord) {
+    state.arcsByWord = new Map(state.arcs.map(arc => [arc.word, []]));
+    state.arcs.forEach(arc => state.arcsByWord.get(arc.word).push(arc));
+  }
+  return state.arcsByWord;
 };
 
-const createColumn = () => ({ hypotheses: new Map(), bestCost: Infinity });
-
-const addHypothesis = (columns, state, cost, previous, edge, arc) => {
-  const column = (columns[edge.end] ??= createColumn());
-  if (cost > column.bestCost + BEAM_WIDTH) {
-    return;
-  }
-  const rival = column.hypotheses.get(state);
-  if (!rival || cost < rival.cost) {
-    column.hypotheses.set(state, { state, cost, previous, edge, arc });
-    if (cost < column.bestCost) {
-      column.bestCost = cost;
-    }
+/** Ignores the beam, so that a complete path always exists. */
+const updateBoundary = (column, cost, previous, edge, arc) => {
+  if (!column.boundary || cost < column.boundary.cost) {
+    column.boundary = { state: BOUNDARY, cost, previous, edge, arc };
   }
 };
 
-/** Moves the cheapest hypothesis that can end its clause to BOUNDARY. */
-const closeClauses = ({ hypotheses }) => {
-  let best = hypotheses.get(BOUNDARY);
-  hypotheses.forEach(hypothesis => {
-    const cost = hypothesis.cost + hypothesis.state.exitCost;
-    if (cost < (best?.cost ?? Infinity)) {
-      best = { ...hypothesis, state: BOUNDARY, cost };
+const addHypothesis = (column, state, cost, previous, edge, arc) => {
+  if (cost + BEAM_WIDTH < column.maxCost) {
+    column.maxCost = cost + BEAM_WIDTH;
+  }
+  if (state.exitCost < Infinity) {
+    updateBoundary(column, cost + state.exitCost, previous, edge, arc);
+  }
+  if (state.arcs.length > 0) {
+    const existing = column.hypotheses.get(state);
+    if (!existing || cost < existing.cost) {
+      column.hypotheses.set(state, { state, cost, previous, edge, arc });
     }
-  });
-  hypotheses.delete(BOUNDARY);
-  return best;
+  }
 };
 
-const followArcs = (columns, hypothesis, arcs, edges, isStrict) => {
-  for (let arcIndex = 0; arcIndex < arcs.length; arcIndex += 1) {
-    const arc = arcs[arcIndex];
-    const { isFavored, clause } = arc.context;
-    for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
-      const edge = edges[edgeIndex];
-      const isRefused =
-        (isStrict && arc.dropsWord) || edge.cost > clause.maxWordCost;
-      if (!isRefused) {
-        const wordCost = isFavored
-          ? edge.cost * FAVORED_COST_FACTOR
-          : edge.cost +
-            (edge.kind === 'near_miss' ? UNEXPECTED_WORD_PENALTY : 0);
-        const cost = hypothesis.cost + arc.cost + wordCost;
-        addHypothesis(columns, arc.next, cost, hypothesis, edge, arc);
+const isArcAllowed = ({ context, dropsWord }, edge, isStrict) =>
+  !(isStrict && dropsWord) &&
+  edge.cost <= (context.clause.maxWordCost ?? Infinity) &&
+  (!edge.slotName || edge.slotName === context.slotName);
+
+/** The parser's hot loop: indexed loops are faster under an interpreter. */
+const followArcs = ({ columns, isStrict }, hypothesis, arcs, edges) => {
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
+    const edge = edges[edgeIndex];
+    const column = (columns[edge.end] ??= createColumn());
+    const penalty = edge.kind === 'near_miss' ? UNFAVORED_NEAR_MISS_PENALTY : 0;
+    const favoredCost = hypothesis.cost + edge.cost * FAVORED_COST_FACTOR;
+    const unfavoredCost = hypothesis.cost + edge.cost + penalty;
+    for (
+      let arcIndex = 0;
+      arcIndex < arcs.length && favoredCost <= column.maxCost;
+      arcIndex += 1
+    ) {
+      const arc = arcs[arcIndex];
+      const cost =
+        arc.cost + (arc.context.isFavored ? favoredCost : unfavoredCost);
+      if (cost <= column.maxCost && isArcAllowed(arc, edge, isStrict)) {
+        addHypothesis(column, arc.next, cost, hypothesis, edge, arc);
       }
     }
   }
 };
 
-/**
- * Extends `hypothesis` by each word that both leaves `state` and is in
- * `edgesByWord`.
- */
-const followWords = (columns, hypothesis, state, edgesByWord, isStrict) => {
-  const arcsByWord = (state.arcsByWord ??= groupByWord(state.arcs));
+/** Extends `hypothesis` by each word of `edgesByWord` that leaves `state`. */
+const followWords = (search, hypothesis, state, edgesByWord) => {
+  const arcsByWord = getArcsByWord(state);
   const smallerMap =
     arcsByWord.size < edgesByWord.size ? arcsByWord : edgesByWord;
   smallerMap.forEach((_, word) => {
-    const arcs = arcsByWord.get(word);
-    const edges = arcs && edgesByWord.get(word);
-    if (edges) {
-      followArcs(columns, hypothesis, arcs, edges, isStrict);
+    const edges = edgesByWord.get(word);
+    const arcs = edges && arcsByWord.get(word);
+    if (arcs) {
+      followArcs(search, hypothesis, arcs, edges);
     }
   });
 };
 
-/**
- * Skips noise between clauses. It ignores the beam, so a complete path always
- * exists.
- */
-const skipBetweenClauses = (columns, boundary, edge) => {
-  const { hypotheses } = (columns[edge.end] ??= createColumn());
-  const cost = boundary.cost + edge.cost;
-  if (cost < (hypotheses.get(BOUNDARY)?.cost ?? Infinity)) {
-    hypotheses.set(BOUNDARY, {
-      state: BOUNDARY,
-      cost,
-      previous: boundary,
-      edge,
-      arc: null,
-    });
+const followSkip = ({ columns }, boundary, hypotheses, edge) => {
+  const column = (columns[edge.end] ??= createColumn());
+  if (boundary) {
+    updateBoundary(column, boundary.cost + edge.cost, boundary, edge, null);
   }
-};
-
-const expandColumn = (columns, column, edges, grammar, isStrict) => {
-  const edgesByWord = groupByWord(edges);
-  const skipEdges = edgesByWord.get(null) ?? [];
-  const boundary = closeClauses(column);
-  column.hypotheses.forEach((hypothesis, state) => {
-    if (
-      state.arcs.length === 0 ||
-      hypothesis.cost > column.bestCost + BEAM_WIDTH
-    ) {
-      return;
-    }
-    followWords(columns, hypothesis, state, edgesByWord, isStrict);
-    skipEdges.forEach(edge => {
-      if (edge.kind === 'optional') {
-        addHypothesis(columns, state, hypothesis.cost, hypothesis, edge, null);
-      } else if (!edge.firstToken.isProtected) {
-        const cost = hypothesis.cost + edge.cost + NOISE_IN_CLAUSE_PENALTY;
-        addHypothesis(columns, state, cost, hypothesis, edge, null);
+  const isOptional = edge.kind === 'optional';
+  // A clause cannot continue across a protected word.
+  if (isOptional || !edge.firstToken.isProtected) {
+    const skipCost = isOptional ? 0 : edge.cost + NOISE_IN_CLAUSE_PENALTY;
+    hypotheses.forEach(hypothesis => {
+      const cost = hypothesis.cost + skipCost;
+      if (cost <= column.maxCost) {
+        addHypothesis(column, hypothesis.state, cost, hypothesis, edge, null);
       }
     });
-  });
-  if (boundary) {
-    grammar.startStates.forEach(state =>
-      followWords(columns, boundary, state, edgesByWord, isStrict),
-    );
-    skipEdges.forEach(edge => skipBetweenClauses(columns, boundary, edge));
   }
+};
+
+const expandColumn = (search, column, { edgesByWord, skipEdges }) => {
+  const { boundary, maxCost } = column;
+  const hypotheses = [...column.hypotheses.values()].filter(
+    hypothesis => hypothesis.cost <= maxCost,
+  );
+  hypotheses.forEach(hypothesis =>
+    followWords(search, hypothesis, hypothesis.state, edgesByWord),
+  );
+  if (boundary) {
+    search.startStates.forEach(state =>
+      followWords(search, boundary, state, edgesByWord),
+    );
+  }
+  skipEdges.forEach(edge => followSkip(search, boundary, hypotheses, edge));
 };
 
 const collectSegments = lastHypothesis => {
@@ -157,21 +144,18 @@ const collectSegments = lastHypothesis => {
 };
 
 /**
- * Returns the cheapest reading of `lattice` as clauses of `grammar` and noise
- * (a Viterbi beam search). The result is [{ clause, steps }], where a step is a
- * word edge with the `slotName` that it fills.
+ * Returns the cheapest reading of `lattice` as clauses of `grammar` and noise.
+ * The result is [{ clause, steps }], where a step is a word edge with the
+ * `slotName` that it fills.
  */
-export const parseLattice = (lattice, grammar, strictness) => {
-  const isStrict = strictness === 'strict';
+export const parseLattice = ({ nodes, phonemes, isStrict }, grammar) => {
   const columns = [createColumn()];
-  columns[0].hypotheses.set(BOUNDARY, { state: BOUNDARY, cost: 0 });
-  lattice.edges.forEach((edges, offset) => {
+  columns[0].boundary = { state: BOUNDARY, cost: 0 };
+  const search = { columns, isStrict, startStates: grammar.startStates };
+  nodes.forEach((node, offset) => {
     if (columns[offset]) {
-      const allowedEdges = isStrict
-        ? edges.filter(edge => edge.kind !== 'near_miss')
-        : edges;
-      expandColumn(columns, columns[offset], allowedEdges, grammar, isStrict);
+      expandColumn(search, columns[offset], node);
     }
   });
-  return collectSegments(closeClauses(columns[lattice.phonemes.length]));
+  return collectSegments(columns[phonemes.length].boundary);
 };

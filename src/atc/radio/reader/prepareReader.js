@@ -6,7 +6,7 @@ const GRAMMARS_BY_MODE = {
   callsign: ['callsign'],
   traffic: ['traffic'],
   phrase: ['controller', 'pilot', 'repeatRequest'],
-  tower: ['controller'],
+  tower: ['tower'],
 };
 
 // Uses every letter's spelling rules and the search by sound.

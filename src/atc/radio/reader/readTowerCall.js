@@ -1,4 +1,4 @@
-import { findAddressee } from './addressee';
+import { findAddressee } from './addressee/findAddressee';
 import { createAircraftClause } from './grammar/callsignClauses';
 import { extendGrammar, getGrammar } from './grammar/grammars';
 import { assembleInstructions } from './instructions';
@@ -14,9 +14,9 @@ const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
   noiseTokens.length === 0 &&
   !hasNegation;
 
-const interpretReading = (reading, aircraft) => ({
+const interpretReading = (reading, aircraft, strictness) => ({
   status: reading.status,
-  addressee: findAddressee(reading, aircraft),
+  addressee: findAddressee(reading, aircraft, strictness),
   instructions: assembleInstructions(reading),
   isAcknowledgment: isAcknowledgment(reading),
   wordingErrors: findWordingErrors(reading).map(
@@ -38,9 +38,7 @@ const isGarbled = ({ segments, noiseTokens, hasNegation }) =>
   (noiseTokens.some(token => !token.isRadioWord) ||
     listSteps(segments).some(isNearMiss));
 
-/**
- * Tells whether `alternative` keeps every clear word of `reading`, in order.
- */
+/** Tells whether `alternative` keeps the clear words of `reading` in order. */
 const isRepairOf = (alternative, reading) =>
   containsClearWords(
     listSteps(alternative.segments).map(({ word }) => word),
@@ -56,20 +54,20 @@ const isRepairOf = (alternative, reading) =>
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
   const options = {
     grammar: extendGrammar(
-      getGrammar('controller'),
+      getGrammar('tower'),
       aircraft.map(createAircraftClause),
     ),
     strictness,
     knownCallsigns: aircraft.map(({ callsign }) => callsign),
   };
   const reading = readText(transcript.text, options);
-  const call = interpretReading(reading, aircraft);
+  const call = interpretReading(reading, aircraft, strictness);
   if (isUnderstood(call) || !isGarbled(reading)) {
     return call;
   }
   for (const text of transcript.alternatives.slice(0, MAX_ALTERNATIVES)) {
     const alternative = readText(text, options);
-    const alternativeCall = interpretReading(alternative, aircraft);
+    const alternativeCall = interpretReading(alternative, aircraft, strictness);
     if (
       alternativeCall.addressee.status === 'matched' &&
       isUnderstood(alternativeCall) &&

@@ -1,9 +1,19 @@
 import { applyCorrection } from './corrections';
+import { NEGATION_TEXTS } from './grammar/fixedTexts';
 import { isCallsign, isInstruction } from './segments';
-import { NEGATION_WORDS } from './text/words';
 
 const CLEARANCE_PATTERN = /^(cleared|cross|line_up|taxi)/;
-const LINKING_WORDS = [...NEGATION_WORDS, 'to', 'a', 'the', 'be', 'yet', 'or'];
+
+/** An instruction after one of these words continues the negation. */
+const LINKING_WORDS = [
+  ...NEGATION_TEXTS.map(text => text.split(' ').at(-1)),
+  'to',
+  'a',
+  'the',
+  'be',
+  'yet',
+  'or',
+];
 
 /**
  * Tells "do not land, go around" from "no need to go around". A clearance is
@@ -48,13 +58,26 @@ const removeWithdrawn = segments => {
     : [...segments.slice(0, index).filter(isCallsign), ...remaining];
 };
 
+/** Tells whether `next` restarts `segment`: "runway two, runway two seven". */
+const isFalseStart = (segment, next) =>
+  segment.clause.id === next?.clause.id &&
+  segment.steps.length < next.steps.length &&
+  segment.steps.every(({ word }, index) => word === next.steps[index].word);
+
+const removeFalseStarts = segments =>
+  segments.filter(
+    (segment, index) => !isFalseStart(segment, segments[index + 1]),
+  );
+
 /**
  * Returns the segments that the speaker still means at the end of a
  * transmission.
  */
 export const applyRevisions = (segments, knownCallsigns) => {
   const groups = [[]];
-  for (const segment of removeNegated(removeWithdrawn(segments))) {
+  for (const segment of removeNegated(
+    removeWithdrawn(removeFalseStarts(segments)),
+  )) {
     if (segment.clause.kind === 'correction') {
       groups.push([]);
     } else {

@@ -1,3 +1,5 @@
+import { sumWordWeights } from './sound/pronounce';
+
 // A segment is one heard clause: { clause, steps }. A step is one of its words:
 // { word, kind, cost, slotName, firstToken, lastToken }.
 
@@ -11,7 +13,10 @@ const INFORMATION_PHRASES = new Set([
   'not_in_sight',
 ]);
 
-const MAX_MEAN_WORD_COST = 8;
+// The near misses in a run of words may cost this fraction of its weight, less
+// a constant, because noise resembles a short run more often than a long one.
+const RELIABLE_COST_LIMIT = 0.4;
+const RELIABLE_COST_OFFSET = 1;
 
 export const isCallsign = ({ clause }) => clause.kind === 'callsign';
 
@@ -26,18 +31,31 @@ export const isSubstitute = ({ kind }) =>
 
 export const listSteps = segments => segments.flatMap(({ steps }) => steps);
 
+/** Returns the index of the first token of `segment`, which may be undefined. */
+export const getFirstIndex = segment => segment?.steps[0].firstToken.index;
+
 export const getSlotSteps = (segment, slotName) =>
   segment.steps.filter(step => step.slotName === slotName);
 
 /** Tells whether `steps` as a whole are close enough to the text to rely on. */
-export const isReliable = steps =>
-  steps.reduce((sum, step) => sum + step.cost, 0) <=
-  MAX_MEAN_WORD_COST * steps.length;
+export const isReliable = steps => {
+  const cost = steps.reduce((sum, step) => sum + step.cost, 0);
+  const weight = sumWordWeights(steps.map(step => step.word));
+  return (
+    !steps.some(isNearMiss) ||
+    cost <= RELIABLE_COST_LIMIT * weight - RELIABLE_COST_OFFSET
+  );
+};
 
-/**
- * Tells whether `words` contains, in order, each of `steps` that is not a near
- * miss.
- */
+/** Judges a phrase by the words that identify it, not by its runway. */
+export const isReliablePhrase = ({ steps }) => {
+  const keywordSteps = steps.filter(
+    step => !step.slotName && step.word !== 'runway',
+  );
+  return isReliable(keywordSteps) && isReliable(steps);
+};
+
+/** Tells whether `words` has every clear word of `steps`, in order. */
 export const containsClearWords = (words, steps) => {
   let nextIndex = 0;
   return steps
@@ -48,10 +66,7 @@ export const containsClearWords = (words, steps) => {
     });
 };
 
-/**
- * Returns the ranges of the transcript that `steps` came from, as [{ start, end
- * }].
- */
+/** Returns the [{ start, end }] ranges of the text that `steps` came from. */
 export const getTextRanges = steps => {
   const ranges = [];
   steps.forEach(({ firstToken, lastToken }, index) => {

@@ -4,17 +4,14 @@ import { memoize } from './memoize';
 import { getSlotSteps } from './segments';
 import { ZERO_MINUTES } from './text/numbers';
 import { splitWords } from './text/tokenize';
-import { CHARACTERS_BY_WORD } from './text/words';
+import { CHARACTERS_BY_WORD, listSpokenForms } from './text/words';
 
 // JO 7110.65 2-1-17: a ground frequency may omit these digits.
 const GROUND_FREQUENCY_MHZ = '121';
 
 const SIDE_LETTERS = { left: 'L', right: 'R', center: 'C' };
 
-const joinContentWords = words =>
-  words.filter(word => word !== 'the').join(' ');
-
-const getComparableText = memoize(text => joinContentWords(splitWords(text)));
+const getComparableText = memoize(text => splitWords(text).join(' '));
 
 const decodeCharacters = words =>
   words
@@ -29,7 +26,7 @@ const decodeGroups = (words, separatorPattern) =>
     .map(group => decodeCharacters(group.split(' ')));
 
 const decodeAircraftType = words => {
-  const text = joinContentWords(words);
+  const text = words.join(' ');
   return AIRCRAFT_TYPE_CODES.find(code => {
     const { name, aliases, designators } = AIRCRAFT_TYPES[code];
     return [name, ...aliases, ...designators].some(form =>
@@ -39,7 +36,8 @@ const decodeAircraftType = words => {
 };
 
 const DECODERS = {
-  runway: words => decodeCharacters(words) + (SIDE_LETTERS[words.at(-1)] ?? ''),
+  runway: words =>
+    decodeCharacters(words) + words.map(word => SIDE_LETTERS[word]).join(''),
   letter: decodeCharacters,
   letters: words => decodeCharacters(words).split(''),
   wind: words => {
@@ -56,13 +54,15 @@ const DECODERS = {
   },
   digits: words =>
     decodeCharacters(words) + (words.includes('hundred') ? '00' : ''),
-  clock: words => Number(decodeCharacters(words.slice(0, -1))),
+  clock: words =>
+    Number(decodeCharacters(words.filter(word => word !== ZERO_MINUTES))),
   distance: words => {
     const [whole, fraction] = decodeGroups(
       words,
       /less|and|point|one half|half/,
     );
-    return Number(whole) + (fraction === undefined ? 0 : 0.5);
+    // "A mile" has neither part.
+    return fraction === undefined ? Number(whole || 1) : Number(whole) + 0.5;
   },
   altitude: words => {
     const [remainder, thousands = 0] = decodeGroups(
@@ -73,7 +73,9 @@ const DECODERS = {
   },
   aircraftType: decodeAircraftType,
   choice: (words, { values }) =>
-    values.find(value => getComparableText(value) === joinContentWords(words)),
+    values.find(value =>
+      listSpokenForms(value).map(getComparableText).includes(words.join(' ')),
+    ),
 };
 
 const getSlotWords = (segment, slotName) =>

@@ -1,9 +1,8 @@
-import { LETTERS } from '../alphabet';
+import { spellCharacters } from '../alphabet';
 import {
   getSlotSteps,
   isInstruction,
   isNearMiss,
-  isSubstitute,
   listSteps,
   quoteSteps,
 } from './segments';
@@ -108,14 +107,32 @@ const DETECTORS = {
     ),
 };
 
-/** Names the letter in a spelling error's message: "P is Papa." */
-const describeLetter = (id, step) => {
-  if (id !== step.kind || !isSubstitute(step)) {
-    return {};
-  }
-  const letter = CHARACTERS_BY_WORD.get(step.word);
-  const { word } = LETTERS[letter];
-  return { correction: word, message: `${letter} is ${word}.` };
+const describeLetter = (reading, [{ word }]) => {
+  const letter = CHARACTERS_BY_WORD.get(word);
+  const correction = spellCharacters(letter);
+  return { correction, message: `${letter} is ${correction}.` };
+};
+
+const describeGroupForm = (reading, [firstStep]) => {
+  const segment = reading.segments.find(({ steps }) =>
+    steps.includes(firstStep),
+  );
+  const steps = getSlotSteps(segment, firstStep.slotName)
+    .filter(step => step.start >= firstStep.start)
+    .slice(0, 2);
+  const correction = steps.map(({ word }) => word).join(' ');
+  const heard = quoteSteps(reading, steps);
+  return {
+    correction,
+    message: `Say each digit by itself: “${correction}”, not “${heard}”.`,
+  };
+};
+
+/** Each function fits a row's `correction` and `message` to what was said. */
+const DESCRIBERS = {
+  letter_name: describeLetter,
+  wrong_code_word: describeLetter,
+  group_form: describeGroupForm,
 };
 
 /**
@@ -140,7 +157,7 @@ export const findWordingErrors = reading => {
         ? {
             id,
             ...WORDINGS[id],
-            ...describeLetter(id, steps[0]),
+            ...DESCRIBERS[id]?.(reading, steps),
             steps,
             heard: quoteSteps(reading, steps),
           }

@@ -147,6 +147,16 @@ export const WORDINGS = {
     phrase: 'contact_ground',
     seat: 'controller',
   },
+  make_closed_traffic: {
+    example: 'make left closed traffic',
+    correction: 'left closed traffic approved',
+    message: 'The standard wording is “closed traffic approved”.',
+    reference: 'JO 7110.65 3-10-11',
+    isTolerated: true,
+    template: 'make {side} closed traffic',
+    phrase: 'closed_traffic_approved',
+    seat: 'controller',
+  },
   degrees: {
     example: 'heading two seven zero degrees',
     correction: 'heading two seven zero',

@@ -49,7 +49,11 @@ test.each([
   ['479 Charlie Papa', 'Start with “November”', gradeRegistration],
   ['November 49 Charlie Papa', 'You left out “seven”', gradeRegistration],
   ['November 4779 Charlie Papa', 'You added a character', gradeRegistration],
-  ['November four seventy-nine Charlie Papa', 'each digit', gradeRegistration],
+  [
+    'November four seventy-nine Charlie Papa',
+    '“seven niner”, not “seventy-nine”',
+    gradeRegistration,
+  ],
   ['traffic 2:00 3 miles westbound', 'You left out the type', gradeAdvisory],
   [
     `${CALLSIGN} runway 27 line up and wait`,
@@ -71,6 +75,8 @@ test.each([
     'P is Papa',
     gradeLineUp,
   ],
+  [`${CALLSIGN} runway 27L line up`, 'Check the instruction', gradeLineUp],
+  [`${CALLSIGN} proceed as requested`, 'lets nobody onto', gradeCrossing],
   [`roger ${CALLSIGN}`, '“Roger” is not a readback', gradeReadback],
   [`${CALLSIGN} roger`, '“Roger” only means', gradeApproval],
 ])('the feedback for "%s" says: %s', (text, expected, gradeText) => {
@@ -117,6 +123,25 @@ test.each([
 ])('"%s" offers a retry: %s', (text, canRetry, gradeText) => {
   expect(gradeText(text)).toMatchObject({ correct: false, canRetry });
 });
+
+test.each([
+  ['27L', true],
+  ['27R', false],
+])(
+  'an allowed addition that names runway %s passes: %s',
+  (runway, expected) => {
+    const gradeText = bindGrader(gradeCall, {
+      seat: 'controller',
+      aircraft: { callsign: 'N472CP', type: 'C172' },
+      instructions: [
+        { phrase: 'read_back_hold_instructions', slots: { runway: '27L' } },
+      ],
+      allowedPhrases: ['hold_short'],
+    });
+    const text = `${CALLSIGN} hold short of runway ${runway}, read back hold instructions`;
+    expect(gradeText(text).correct).toBe(expected);
+  },
+);
 
 test('the wrong word is highlighted in the transcript', () => {
   expect(

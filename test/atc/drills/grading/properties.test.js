@@ -86,7 +86,13 @@ const VALUE_CHANGERS = {
   distance: (random, miles) => miles + random.drawInteger(2, 9),
   altitude: (random, feet) => feet + 100 * random.drawInteger(1, 20),
   aircraftType: (random, type) => pickOther(random, AIRCRAFT_TYPE_CODES, type),
-  choice: (random, value, slot) => pickOther(random, slot.values, value),
+  // A position that only adds the side of the pattern is the same position.
+  choice: (random, value, slot) =>
+    pickOther(
+      random,
+      slot.values.filter(other => other.replace(/(left|right) /, '') !== value),
+      value,
+    ),
 };
 
 const changeSlot = (random, instruction, slotNames) => {

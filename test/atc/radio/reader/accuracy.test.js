@@ -27,16 +27,16 @@ describe.each([
   },
   {
     name: 'practice-whisper-base',
-    rightFailed: 35,
+    rightFailed: 32,
     wrongPassed: 1,
-    lostCalls: 2,
+    lostCalls: 1,
     absentAnswered: 0,
   },
   {
     name: 'practice-pocketsphinx',
-    rightFailed: 112,
+    rightFailed: 90,
     wrongPassed: 1,
-    lostCalls: 4,
+    lostCalls: 1,
     absentAnswered: 0,
   },
 ])('$name', limits => {

@@ -55,6 +55,20 @@ test.each([
       turn_heading: { side: 'right', heading: '360' },
     },
   ],
+  [
+    'runway 27L, wind 270, cleared to land',
+    { cleared_to_land: { runway: '27L' } },
+  ],
+  ['follow the traffic on final', { follow_traffic: { position: 'final' } }],
+  [
+    'traffic, Cirrus on short final',
+    { traffic_advisory: { type: 'SR22', position: 'short final' } },
+  ],
+  ['make left closed traffic', { closed_traffic_approved: { side: 'left' } }],
+  ['cross 27L, hold short of Echo', { cross_runway: { runway: '27L' } }],
+  ['traffic no factor', {}],
+  ['possible go around', {}],
+  ['if possible, make short approach', { make_short_approach: {} }],
   ['continue downwind', { continue: {} }],
   ['expect to be cleared to land, continue', { continue: {} }],
   ['radar contact, climb and maintain five thousand', {}],
@@ -68,6 +82,14 @@ test.each([
   ['go around', 'omitted'],
   ['Niner Tower, wind 270 at 5, runway 27R, cleared to land', 'omitted'],
   ['turn left heading 085', 'omitted'],
+  ['I need you to go around', 'omitted'],
+  ['JetBlue, go around', 'unknown'],
+  ['twelve, go around', 'unknown'],
+  ['go around, Cessna', 'unknown'],
+  [
+    "N472CP, traffic nine, correction, three o'clock, southeast bound, VFR",
+    'matched',
+  ],
   ['Cessna, go around', 'unknown'],
   ['blah blah blah go around', 'unknown'],
   ['Mooney six Tango Kilo go around', 'unknown'],
@@ -135,6 +157,7 @@ describe('wording errors', () => {
 test.each([
   ['fillers alone', 'empty', 'uh, okay'],
   ['2,000 characters', 'read', 'a'.repeat(2000)],
+  ['601 words', 'too_long', `${'1'.repeat(600)}2`],
   ['2,001 characters', 'too_long', 'a'.repeat(2001)],
 ])('the status of %s is %s', (_, status, text) => {
   expect(readCall(text)).toMatchObject({ status, instructions: [] });

@@ -1,16 +1,22 @@
+import { parseTemplate } from '../../template';
 import { memoize } from '../memoize';
 import { createSoundIndex } from '../sound/soundSearch';
-import { NEGATION_WORDS } from '../text/words';
 import { WORDINGS } from '../wordings';
+import { listAdvisoryClauses } from './advisoryClauses';
 import { createCallsignClause } from './callsignClauses';
 import { CLAUSE_COSTS } from './clauseCosts';
+import {
+  ADVISORY_TEXTS,
+  NEGATION_TEXTS,
+  REVISION_TEXTS,
+  UNGRADED_TEMPLATES,
+  UNGRADED_TEXTS,
+} from './fixedTexts';
 import {
   addCost,
   collectArcs,
   compileClauses,
   matchAny,
-  matchOmissible,
-  matchSequence,
   matchText,
 } from './patterns';
 import {
@@ -19,64 +25,34 @@ import {
   splitTemplate,
 } from './phraseClauses';
 import { DIGIT, LETTER } from './slotPatterns';
-import { attachFavoredPattern, attachPattern } from './templatePatterns';
+import { attachPattern } from './templatePatterns';
 
-const REVISION_TEXTS = {
-  correction: ['correction', 'I mean', 'make that'],
-  withdrawal: [
-    'disregard',
-    'never mind',
-    'scratch that',
-    'cancel that',
-    'cancel landing clearance',
-  ],
-};
-
-const UNGRADED_TEXTS = [
-  'good day',
-  'good morning',
-  'good afternoon',
-  'good evening',
-  'hello',
-  'thanks',
-  'thank you',
-  'see you',
-  'negative',
-  'not a factor',
+// Most of a shift's calls. They are favored whatever state an aircraft is in.
+const COMMON_TOWER_PHRASES = [
+  'cleared_to_land',
+  'go_around',
+  'cross_runway',
+  'taxi_to_parking',
+  'contact_ground',
 ];
 
-// JO 7110.65 2-1-21: valid in an advisory, and not graded.
-const ADVISORY_TEXTS = [
-  'altitude indicates',
-  'altitude unknown',
-  'opposite direction',
-  'same direction',
-  'crossing left to right',
-  'crossing right to left',
-  'converging',
-  'closing',
-];
-
-// Exceeds the cost of a type and an altitude, so that "Cirrus 3000" is a
-// callsign only before the word "traffic".
-const UNANNOUNCED_CALLSIGN_COST = 8;
-
-// The cost limit of a favored word's near miss, as a fraction of the cost of
-// losing the word. The longer the answer, the more its other words corroborate
-// it.
+// The most that a favored word's near miss may cost, as a fraction of its
+// weight. The longer the answer, the more its other words corroborate it.
 const FAVORED_WORD_LIMITS = {
-  alphabet: 0.48,
-  repeatRequest: 0.48,
-  callsign: 0.6,
-  traffic: 0.6,
-  controller: 0.7,
-  pilot: 0.7,
+  alphabet: 0.38,
+  repeatRequest: 0.38,
+  callsign: 0.5,
+  traffic: 0.5,
+  controller: 0.56,
+  pilot: 0.56,
+  tower: 0.54,
 };
 
 // These clauses override the rest, so their words must be heard almost exactly.
 const MAX_WORD_COSTS = {
   repeat_request: 3,
   negation: 4,
+  wording: 5,
   withdrawal: 8,
   correction: 8,
 };
@@ -95,15 +71,6 @@ export const createCharacterClause = (cost, pattern) => ({
   pattern: addCost(cost, pattern),
 });
 
-const createAdvisoryCallsignClause = () => {
-  const clause = createCallsignClause(CLAUSE_COSTS.favored + 1);
-  const traffic = matchOmissible(
-    matchText('traffic'),
-    UNANNOUNCED_CALLSIGN_COST,
-  );
-  return { ...clause, pattern: matchSequence(clause.pattern, traffic) };
-};
-
 const listWordingClauses = seat =>
   Object.entries(WORDINGS)
     .filter(([, row]) => row.template && (row.seat ?? seat) === seat)
@@ -113,16 +80,33 @@ const listWordingClauses = seat =>
         wording,
         phrase,
         isHead: Boolean(phrase),
+        maxWordCost: MAX_WORD_COSTS.wording,
       }),
     );
 
-const listCallClauses = seat => [
+const createUngradedClause = template =>
+  attachPattern({
+    id: template,
+    kind: 'ungraded',
+    nodes: parseTemplate(template),
+  });
+
+const listRequiredClauseIds = phrases =>
+  phrases
+    .flatMap(phrase => getPhraseClauses(phrase, 'controller'))
+    .filter(clause => !clause.isOptional)
+    .map(clause => clause.id);
+
+const listCallClauses = (seat, favoredIds = []) => [
   createCallsignClause(),
   createTextClause('acknowledgment', ['roger', 'wilco']),
-  ...listSeatClauses(seat).map(attachPattern),
+  ...listSeatClauses(seat).map(clause =>
+    attachPattern(clause, favoredIds.includes(clause.id)),
+  ),
   ...listWordingClauses(seat),
-  createTextClause('negation', [...NEGATION_WORDS, 'no need']),
-  createTextClause('cleared', ['cleared to', 'cleared for']),
+  ...UNGRADED_TEMPLATES.map(createUngradedClause),
+  createTextClause('negation', NEGATION_TEXTS),
+  createTextClause('cleared', ['cleared', 'cleared to', 'cleared for']),
   createTextClause('ungraded', [
     ...UNGRADED_TEXTS,
     ...(seat === 'controller' ? ['Niner Tower', 'Niner Ground', 'tower'] : []),
@@ -132,17 +116,17 @@ const listCallClauses = seat => [
 const CLAUSE_FACTORIES = {
   alphabet: () => [
     createCharacterClause(CLAUSE_COSTS.favored, matchAny(LETTER, DIGIT)),
-    createTextClause('negation', ['not']),
+    createTextClause('negation', ['not', 'dont', 'cant']),
   ],
   callsign: () => [createCallsignClause()],
   traffic: () => [
-    createAdvisoryCallsignClause(),
-    ...getPhraseClauses('traffic_advisory', 'controller').map(clause =>
-      attachFavoredPattern(clause),
-    ),
+    ...listAdvisoryClauses(),
+    createTextClause('negation', ['not']),
     createTextClause('ungraded', ADVISORY_TEXTS),
   ],
   controller: () => listCallClauses('controller'),
+  tower: () =>
+    listCallClauses('controller', listRequiredClauseIds(COMMON_TOWER_PHRASES)),
   pilot: () => listCallClauses('pilot'),
   repeatRequest: () => [
     createTextClause('ungraded', ['I say again', 'I repeat']),
@@ -161,9 +145,7 @@ const isSearched = ({ context: { clause, isOptional } }) =>
 const listFavoredWords = arcs =>
   arcs.filter(arc => arc.context.isFavored).map(arc => arc.word);
 
-/**
- * Returns everything that can be said in a situation, by CLAUSE_FACTORIES key.
- */
+/** Returns all that can be said in a situation, by CLAUSE_FACTORIES key. */
 export const getGrammar = memoize(name => {
   const startArcs = compileClauses([
     ...CLAUSE_FACTORIES[name](),
@@ -182,9 +164,7 @@ export const getGrammar = memoize(name => {
   };
 });
 
-/**
- * Returns `grammar` with favored `clauses`, whose words it already contains.
- */
+/** Returns `grammar` with favored `clauses`, whose words it already has. */
 export const extendGrammar = (grammar, clauses) => {
   const startArcs = compileClauses(clauses);
   return {

@@ -44,9 +44,7 @@ export const addCost = (cost, pattern) => (next, context) => {
   };
 };
 
-/**
- * Matches `pattern` or nothing. Its words are too minor to search for by sound.
- */
+/** Matches `pattern` or nothing. Its words are not searched for by sound. */
 export const matchOptional = pattern =>
   matchAny(
     (next, context) => pattern(next, { ...context, isOptional: true }),
@@ -79,9 +77,7 @@ export const matchRepeated = pattern => (next, context) => {
 export const captureSlot = (slotName, pattern) => (next, context) =>
   pattern(next, { ...context, slotName });
 
-/**
- * Marks `pattern` as likely in the situation, which discounts its near misses.
- */
+/** Marks `pattern` as likely, which discounts its near misses. */
 export const favorPattern = pattern => (next, context) =>
   pattern(next, { ...context, isFavored: true });
 

@@ -4,7 +4,7 @@ import { formatSlot } from '../../slotFormats';
 import { SLOTS } from '../../slots';
 import { memoize } from '../memoize';
 import { ZERO_MINUTES } from '../text/numbers';
-import { DIGIT_WORDS, LETTER_WORDS } from '../text/words';
+import { DIGIT_WORDS, LETTER_WORDS, listSpokenForms } from '../text/words';
 import {
   addCost,
   captureSlot,
@@ -24,10 +24,18 @@ const UNLIKELY_VALUE_COST = 6;
 // Makes "2.5 miles" cheaper than the 25 miles that skipping its point gives.
 const SECOND_DIGIT_COST = 1;
 
+// Makes "2:00" a clock position before it is the digits 200.
+const ZERO_MINUTES_COST = 3;
+
 export const DIGIT = matchOneOf(DIGIT_WORDS);
 export const LETTER = matchOneOf(LETTER_WORDS);
 export const DIGIT_STRING = matchRepeated(
-  matchOneOf([...DIGIT_WORDS, ZERO_MINUTES]),
+  matchAny(DIGIT, addCost(ZERO_MINUTES_COST, matchWord(ZERO_MINUTES))),
+);
+
+export const HOUR = matchAny(
+  matchOneOf(DIGIT_WORDS.slice(1)),
+  matchText('10', '11', '12'),
 );
 
 export const SMALL_NUMBER = matchSequence(
@@ -35,8 +43,7 @@ export const SMALL_NUMBER = matchSequence(
   matchOptional(addCost(SECOND_DIGIT_COST, DIGIT)),
 );
 
-// A stray "to" or "for" before a distance or altitude is likelier than 20 or
-// 40.
+// A stray "to" or "for" before a quantity is likelier than 20 or 40.
 const QUANTITY = matchAny(
   DIGIT,
   addCost(SECOND_DIGIT_COST, matchSequence(matchWord('one'), DIGIT)),
@@ -69,6 +76,8 @@ const PATTERN_FACTORIES = {
           matchText('left', 'right', 'center'),
           UNLIKELY_VALUE_COST,
         ),
+        // Two guesses at the side decode as a runway that does not exist.
+        matchOptionalText('or left', 'or right'),
       ),
     ),
   letter: () => LETTER,
@@ -118,7 +127,8 @@ const PATTERN_FACTORIES = {
         ),
   clock: () =>
     matchSequence(
-      matchAny(matchOneOf(DIGIT_WORDS.slice(1)), matchText('10', '11', '12')),
+      matchOptionalText('zero'),
+      HOUR,
       matchOneOf(['oclock', ZERO_MINUTES]),
     ),
   distance: () =>
@@ -128,7 +138,14 @@ const PATTERN_FACTORIES = {
           QUANTITY,
           matchOptionalText('and a half', 'and one half', 'point five'),
         ),
-        matchText('less than one', 'less than a', 'half', 'half a', 'one half'),
+        matchText(
+          'a',
+          'less than one',
+          'less than a',
+          'half',
+          'half a',
+          'one half',
+        ),
       ),
       matchOptionalText('nautical'),
       matchText('miles', 'mile'),
@@ -147,10 +164,7 @@ const PATTERN_FACTORIES = {
     ),
   aircraftType: () =>
     matchAny(...Object.values(AIRCRAFT_TYPES).map(matchAircraftType)),
-  choice: ({ values }) =>
-    matchText(
-      ...new Set(values.flatMap(value => [value, value.replace(/\bthe /, '')])),
-    ),
+  choice: ({ values }) => matchText(...values.flatMap(listSpokenForms)),
 };
 
 const getValuePattern = memoize(slotName =>

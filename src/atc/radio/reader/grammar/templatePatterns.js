@@ -93,14 +93,15 @@ const getStartCost = clause => {
 };
 
 /** Returns a clause of splitTemplate with its `pattern`. */
-export const attachPattern = clause => ({
+export const attachPattern = (clause, hasFavoredWords = false) => ({
   ...clause,
-  pattern: addCost(getStartCost(clause), matchNodes(clause.nodes)),
+  pattern: addCost(
+    getStartCost(clause),
+    matchNodes(clause.nodes, hasFavoredWords ? {} : undefined),
+  ),
 });
 
-/**
- * Like attachPattern, but favors the clause's words and the values of `slots`.
- */
+/** Like attachPattern, for a clause that is expected with the values `slots`. */
 export const attachFavoredPattern = (clause, slots = {}) => ({
   ...clause,
   pattern: addCost(CLAUSE_COSTS.favored, matchNodes(clause.nodes, slots)),

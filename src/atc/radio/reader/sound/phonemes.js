@@ -48,42 +48,67 @@ const CONSONANTS = {
 };
 
 const OBSTRUENTS = ['stop', 'fricative', 'sibilant'];
+const LIQUID_PAIRS = ['L R', 'R L'];
 const SEMIVOWEL_PAIRS = ['IY Y', 'IH Y', 'UW W', 'OW W', 'OW L', 'AH RR'];
 
 const VOWEL_DISTANCE_COST = 1.3;
 const MAX_VOWEL_COST = 6;
-const MANNER_COST = 3;
+const STOP_FOR_FRICATIVE_COST = 2;
+const MANNER_COST = 5;
 // Between an obstruent and a nasal or approximant.
-const CLASS_COST = 6;
+const CLASS_COST = 7;
 const PLACE_COST = 2;
 const MAX_PLACE_COST = 3;
 const VOICING_COST = 2;
 const MAX_CONSONANT_COST = 10;
-const SEMIVOWEL_COST = 4;
+// Rarely confused, and all that separates a garbled "left" from "right".
+const L_FOR_R_COST = 5;
+const SEMIVOWEL_COST = 3;
 const VOWEL_FOR_CONSONANT_COST = 12;
 
-/** The cost of inserting or deleting a phoneme, where it is not the default. */
-const WEAK_PHONEME_COSTS = {
-  RR: 1,
-  AH: 3,
+// By phoneme, or else by manner. A recognizer adds a sound to complete an
+// English word more often than it loses one, and it rarely mistakes a sibilant.
+const DELETION_CLASS_COSTS = {
+  vowel: 7,
+  stop: 6,
+  fricative: 6,
+  sibilant: 8,
+  nasal: 6,
+  approximant: 6,
+  AH: 5,
+  Y: 4,
   HH: 3,
-  Y: 3,
-  W: 4,
-  DH: 4,
-  T: 4,
-  D: 4,
+  RR: 1,
 };
-const DEFAULT_GAP_COST = 5;
+const INSERTION_CLASS_COSTS = {
+  vowel: 3,
+  stop: 4,
+  fricative: 3,
+  sibilant: 6,
+  nasal: 5,
+  approximant: 5,
+  RR: 1,
+};
 
 export const PHONEMES = [...Object.keys(VOWELS), ...Object.keys(CONSONANTS)];
 
-/** The insertion and deletion cost, by index in PHONEMES. */
-export const GAP_COSTS = PHONEMES.map(
-  name => WEAK_PHONEME_COSTS[name] ?? DEFAULT_GAP_COST,
-);
+const listCosts = classCosts =>
+  PHONEMES.map(
+    name => classCosts[name] ?? classCosts[CONSONANTS[name]?.[0] ?? 'vowel'],
+  );
 
-export const sumGapCosts = phonemes =>
-  phonemes.reduce((sum, phoneme) => sum + GAP_COSTS[phoneme], 0);
+/** The cost of a spoken phoneme that was not heard, by index in PHONEMES. */
+export const DELETION_COSTS = listCosts(DELETION_CLASS_COSTS);
+
+/** The cost of a heard phoneme that was not spoken, by index in PHONEMES. */
+export const INSERTION_COSTS = listCosts(INSERTION_CLASS_COSTS);
+
+/** Returns the weight of `phonemes`: the cost of losing all of them. */
+export const sumDeletionCosts = phonemes =>
+  phonemes.reduce((sum, phoneme) => sum + DELETION_COSTS[phoneme], 0);
+
+export const sumInsertionCosts = phonemes =>
+  phonemes.reduce((sum, phoneme) => sum + INSERTION_COSTS[phoneme], 0);
 
 /** Omits the vowels, with the Y and RR that color them. */
 export const selectConsonants = phonemes =>
@@ -100,12 +125,22 @@ const compareVowels = (first, second) => {
   );
 };
 
+const compareManners = (first, second) => {
+  if (first === second) {
+    return 0;
+  }
+  if (OBSTRUENTS.includes(first) !== OBSTRUENTS.includes(second)) {
+    return CLASS_COST;
+  }
+  const manners = [first, second];
+  return manners.includes('stop') && manners.includes('fricative')
+    ? STOP_FOR_FRICATIVE_COST
+    : MANNER_COST;
+};
+
 const compareConsonants = (first, second) => {
-  const isSameClass =
-    OBSTRUENTS.includes(first[0]) === OBSTRUENTS.includes(second[0]);
-  const mannerCost = isSameClass ? MANNER_COST : CLASS_COST;
   const cost =
-    (first[0] === second[0] ? 0 : mannerCost) +
+    compareManners(first[0], second[0]) +
     Math.min(MAX_PLACE_COST, PLACE_COST * Math.abs(first[1] - second[1])) +
     VOICING_COST * Math.abs(first[2] - second[2]);
   return Math.min(MAX_CONSONANT_COST, cost);
@@ -114,6 +149,9 @@ const compareConsonants = (first, second) => {
 const comparePhonemes = (first, second) => {
   if (VOWELS[first] && VOWELS[second]) {
     return compareVowels(VOWELS[first], VOWELS[second]);
+  }
+  if (LIQUID_PAIRS.includes(`${first} ${second}`)) {
+    return L_FOR_R_COST;
   }
   if (CONSONANTS[first] && CONSONANTS[second]) {
     return compareConsonants(CONSONANTS[first], CONSONANTS[second]);

@@ -1,5 +1,5 @@
 import { memoize } from '../memoize';
-import { PHONEMES } from './phonemes';
+import { PHONEMES, sumDeletionCosts } from './phonemes';
 import {
   ALTERNATE_PRONUNCIATIONS,
   IRREGULAR_WORDS,
@@ -51,15 +51,21 @@ const applySpellingRules = word => {
   return phonemes.length > 0 ? phonemes : [PHONEMES.indexOf('HH')];
 };
 
-/**
- * Returns the phonemes of a token's word, as one or more indexes in PHONEMES.
- */
+/** Returns the phonemes of a token's word: one or more indexes in PHONEMES. */
 export const pronounceWord = word =>
   getPronunciations(IRREGULAR_WORDS).get(word) ??
   applySpellingRules(word.slice(0, MAX_WORD_LENGTH));
 
 /** The cached pronounceWord, for words of the grammar only. */
 export const pronounceRadioWord = memoize(pronounceWord);
+
+/** Returns the cost of losing a word of the grammar. */
+export const getWordWeight = memoize(radioWord =>
+  sumDeletionCosts(pronounceRadioWord(radioWord)),
+);
+
+export const sumWordWeights = radioWords =>
+  radioWords.reduce((sum, word) => sum + getWordWeight(word), 0);
 
 export const listPronunciations = radioWord =>
   [

@@ -1,5 +1,13 @@
-import { GAP_COSTS, getSubstitutionCosts, sumGapCosts } from './phonemes';
+import {
+  DELETION_COSTS,
+  getSubstitutionCosts,
+  INSERTION_COSTS,
+  sumDeletionCosts,
+} from './phonemes';
 import { listPronunciations } from './pronounce';
+
+// Weighted edit distance between phoneme strings. The table has a row for each
+// expected phoneme and a column for each heard one.
 
 // A cell packs a cost and the start offset of its match into one integer, so
 // that one comparison selects both. The offset is always less than this.
@@ -8,7 +16,9 @@ const IMPOSSIBLE_COST = 1000;
 const MAX_FINAL_INSERTION_COST = 1;
 
 const countSharedPhonemes = (first, second) => {
-  const index = first.findIndex((phoneme, at) => phoneme !== second[at]);
+  const index = first.findIndex(
+    (phoneme, offset) => phoneme !== second[offset],
+  );
   return index < 0 ? first.length : index;
 };
 
@@ -31,17 +41,14 @@ export const createSoundIndex = words =>
       word,
       phonemes,
       isAlternate,
-      weight: sumGapCosts(phonemes),
+      weight: sumDeletionCosts(phonemes),
       sharedCount: countSharedPhonemes(
         phonemes,
         entries[index - 1]?.phonemes ?? [],
       ),
     }));
 
-/**
- * Computes one row of the edit-distance table and returns its lowest cell. This
- * is the reader's hot loop.
- */
+/** Computes one row and returns its lowest cell. This is the hottest loop. */
 const fillRow = (row, previousRow, substitutions, insertions, deletion) => {
   const length = insertions.length;
   let diagonal = previousRow[0];
@@ -67,23 +74,29 @@ const fillRow = (row, previousRow, substitutions, insertions, deletion) => {
   return lowestCell;
 };
 
+/** A match can start at offset 0, and wherever `isBoundary` is true. */
 const createTable = (heard, isBoundary) => {
   const scaleCosts = costs =>
     heard.map(phoneme => (costs[phoneme] ?? IMPOSSIBLE_COST) * COST_SCALE);
+  const insertions = scaleCosts(INSERTION_COSTS);
+  const firstRow = [0];
+  insertions.forEach((insertion, offset) =>
+    firstRow.push(
+      isBoundary[offset + 1] ? offset + 1 : firstRow[offset] + insertion,
+    ),
+  );
   return {
-    insertions: scaleCosts(GAP_COSTS),
+    insertions,
     substitutions: getSubstitutionCosts().map(scaleCosts),
-    rows: [
-      isBoundary.map((canStart, offset) =>
-        canStart ? offset : IMPOSSIBLE_COST * COST_SCALE,
-      ),
-    ],
+    rows: [firstRow],
     lowestCells: [0],
     filledDepth: 0,
   };
 };
 
-/** Returns the last row for `entry`, or null once no cell is under `cellLimit`. */
+const getCellLimit = costLimit => (Math.floor(costLimit) + 1) * COST_SCALE;
+
+/** Returns the last row for an entry, or null once no cell is under the limit. */
 const fillRows = (table, { phonemes, sharedCount }, cellLimit) => {
   const { rows, lowestCells, substitutions, insertions } = table;
   let depth = Math.min(sharedCount, table.filledDepth);
@@ -96,7 +109,7 @@ const fillRows = (table, { phonemes, sharedCount }, cellLimit) => {
       rows[depth - 1],
       substitutions[phoneme],
       insertions,
-      GAP_COSTS[phoneme] * COST_SCALE,
+      DELETION_COSTS[phoneme] * COST_SCALE,
     );
   }
   table.filledDepth = depth;
@@ -109,17 +122,16 @@ const endsWithInsertion = ({ insertions }, row, end) =>
   row[end] === row[end - 1] + insertions[end - 1];
 
 /**
- * Finds the words of `soundIndex` anywhere in the phonemes `heard`, by weighted
- * edit distance (Sellers' algorithm). A match starts and ends at offsets where
- * `isBoundary` is true, spans no undefined entry of `heard`, and costs at most
- * `getCostLimit(entry)`. Returns [{ word, weight, cost, start, end }]; `weight`
- * is the cost of losing the word.
+ * Finds the words of `soundIndex` anywhere in the phonemes `heard` (Sellers'
+ * algorithm). A match starts and ends at offsets where `isBoundary` is true,
+ * spans no undefined entry of `heard`, and costs at most `getCostLimit(entry)`.
+ * Returns [{ word, weight, cost, start, end }].
  */
 export const searchBySound = (heard, isBoundary, soundIndex, getCostLimit) => {
   const table = createTable(heard, isBoundary);
   const matches = [];
   soundIndex.forEach(entry => {
-    const cellLimit = (Math.floor(getCostLimit(entry)) + 1) * COST_SCALE;
+    const cellLimit = getCellLimit(getCostLimit(entry));
     const row = fillRows(table, entry, cellLimit);
     for (let end = heard.length; row && end > 0; end -= 1) {
       if (
@@ -127,17 +139,33 @@ export const searchBySound = (heard, isBoundary, soundIndex, getCostLimit) => {
         isBoundary[end] &&
         !endsWithInsertion(table, row, end)
       ) {
+        const { word, weight } = entry;
         const start = row[end] % COST_SCALE;
         const cost = (row[end] - start) / COST_SCALE;
-        matches.push({
-          word: entry.word,
-          weight: entry.weight,
-          cost,
-          start,
-          end,
-        });
+        matches.push({ word, weight, cost, start, end });
       }
     }
   });
   return matches;
+};
+
+/**
+ * Returns those of `entries` ([{ phonemes, costLimit }]) that match the start
+ * of `heard`, each with its `cost` and its `end` offset.
+ */
+export const matchOpening = (heard, entries) => {
+  const table = createTable(heard, []);
+  return entries.flatMap(entry => {
+    const { phonemes, costLimit } = entry;
+    const row = fillRows(
+      table,
+      { phonemes, sharedCount: 0 },
+      getCellLimit(costLimit),
+    );
+    if (!row) {
+      return [];
+    }
+    const cell = Math.min(...row);
+    return { ...entry, cost: cell / COST_SCALE, end: row.indexOf(cell) };
+  });
 };

@@ -49,6 +49,7 @@ export const IRREGULAR_WORDS = `
   approach=AH P R OW CH, follow=F AA L OW, hundred=HH AH N D R AH D,
   thousand=TH AW Z AH N D, roger=R AA JH AH RR, skyhawk=S K AY HH AO K,
   warrior=W AO R IY AH RR, calm=K AA M, fuel=F Y UW L,
+  ty=T IY, te=T EH, ve=V,
   a=EY, b=B IY, c=S IY, d=D IY, e=IY, f=EH F, g=JH IY, h=EY CH, i=AY, j=JH EY,
   k=K EY, l=EH L, m=EH M, n=EH N, o=OW, p=P IY, q=K Y UW, r=AA RR, s=EH S,
   t=T IY, u=Y UW, v=V IY, w=D AH B AH L Y UW, x=EH K S, y=W AY, z=Z IY,
@@ -58,7 +59,7 @@ export const IRREGULAR_WORDS = `
   have=HH AE V, said=S EH D, says=S EH Z, many=M EH N IY, any=EH N IY,
   now=N AW, how=HH AW, some=S AH M, come=K AH M, done=D AH N, none=N AH N,
   won=W AH N, money=M AH N IY, answer=AE N S AH RR, serious=S IH R IY AH S,
-  give=G IH V, move=M UW V, movie=M UW V IY, maybe=M EY B IY, your=Y AO RR`;
+  queue=K Y UW, give=G IH V, move=M UW V, movie=M UW V IY, maybe=M EY B IY, your=Y AO RR`;
 
 /** A second way to say a radio word. */
 export const ALTERNATE_PRONUNCIATIONS = `

@@ -22,6 +22,7 @@ const WRITTEN_DIGITS = new Map([
   ...mapToNumerals('fourth fifth sixth seventh eighth ninth', 4, 1),
 ]);
 
+const GROUP_FORM_PARTS_PATTERN = /^(.+?)(teen|ty|ven?|n)$/;
 const UNIT_PATTERN = /^(one|two|three|four|five|six|seven|eight|niner?)$/;
 
 export const getDigitWords = numeral =>
@@ -46,6 +47,8 @@ export const expandNumberWords = tokens =>
       ...token,
       word,
       isGroupForm: true,
+      // The two digits share the sound of the word that was written.
+      spelling: GROUP_FORM_PARTS_PATTERN.exec(token.word)[digitIndex + 1],
       // "sixty two" is 62, or 60 followed by a callsign that starts with 2.
       isOptional: hasUnit && digitIndex === 1,
     }));

@@ -4,7 +4,10 @@ const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
 const LEXEME_PATTERN = new RegExp(
   [
     '\\b1/2(?= ?(?:mi|nm|naut))|½',
-    ':00(?!\\d)',
+    // "Two o'clock" as 2:00 or 2.00, and with "three miles" as 2:03 miles.
+    ':00|\\.00(?!\\d)|:0(?=\\d ?mi)',
+    // "November" as the month of a date.
+    '^11/(?=\\d)',
     '\\.(?=\\d)',
     // An uppercase suffix is part of a callsign, as in N59ER and N21ST.
     '9-?er\\b',
@@ -16,6 +19,7 @@ const LEXEME_PATTERN = new RegExp(
   'g',
 );
 
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 const COMPASS_PATTERN = /^(north|south)?(east|west)?(bound)?$/;
 const FILLER_PATTERN = /^(u+[hm]+|erm|a+h+|h+m+|mm+|ok|okay|alright|please)$/;
 const TWO_LETTER_WORD_PATTERN =
@@ -29,7 +33,10 @@ const CANONICAL_SPELLINGS = new Map(
     '#': ['number'],
     '@': ['at'],
     '.': ['point'],
-    [ZERO_MINUTES]: [ZERO_MINUTES],
+    ':00': [ZERO_MINUTES],
+    '.00': [ZERO_MINUTES],
+    ':0': [ZERO_MINUTES],
+    '11/': ['november'],
     alpha: ['alfa'],
     juliet: ['juliett'],
     tree: ['three'],
@@ -79,7 +86,10 @@ const normalizeLexeme = (lexeme, precedingText) => {
  * fillers. Each token is { word, textStart, textEnd }. A token has `isOptional`
  * when the text does not prove that it was spoken, like the point of "6.5".
  */
-export const tokenizeText = text => {
+export const tokenizeText = originalText => {
+  const text = originalText.replace(FULL_WIDTH_PATTERN, match =>
+    match.normalize('NFKC'),
+  );
   const tokens = [];
   for (const { 0: lexeme, index } of text.matchAll(LEXEME_PATTERN)) {
     const precedingText = text.slice(Math.max(0, index - 2), index);

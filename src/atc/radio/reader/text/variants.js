@@ -10,7 +10,7 @@ const HOMOPHONES = {
   four: 'for, fore',
   eight: 'ate',
   niner: 'nine or, niner or, nine er, nine are',
-
+  november: 'nov',
   mike: 'mic',
   // "ten go", after its number is expanded.
   tango: 'one zero go',
@@ -21,20 +21,31 @@ const HOMOPHONES = {
   cleared: 'clear',
   wait: 'weight',
   base: 'bass',
-  miles: 'mi, nm',
+  miles: 'mi, m i, nm, n m',
   mile: 'mi, miles',
-  feet: 'ft',
+  feet: 'ft, f t',
 };
 
 /** Mis-hearings that recur and that the search by sound does not reach. */
 const MISHEARINGS = {
-  november: 'number, no, never mind, remember, member',
-  cirrus: 'sierra, sierras',
   lima: 'leave in',
   papa: 'proper, a par, apart, the par',
   around: 'out and',
+  cross: 'across',
+  bound: 'by',
+  line: 'one',
+  runway: 'right way, wrong way, one way, around',
+};
 
-  runway: 'right way, wrong way, one way',
+/** The same, by slot, for forms that mean something else outside that slot. */
+const TYPE_MISHEARINGS = { cirrus: 'sierra, sierras, zero', piper: 'five or' };
+const SLOT_MISHEARINGS = {
+  type: TYPE_MISHEARINGS,
+  prefix: {
+    ...TYPE_MISHEARINGS,
+    november: 'number, no, never mind, remember, member',
+  },
+  runway: { two: 'is' },
 };
 
 /** Police and old military alphabets, and words that learners substitute. */
@@ -54,24 +65,29 @@ const LETTER_NAMES = `a:ay b:bee b:be c:see c:sea c:cee d:dee f:ef f:eff g:gee
 const EVERYDAY_FORM_PATTERN = /^(a|i|be|are|you|why|how|roger|united)$/;
 
 const SUBSTITUTE_COST = 2;
+// A letter's name written as a word is often a syllable: "see" in Sierra.
+const SYLLABLE_FORM_COST = 5;
 const EVERYDAY_FORM_COST = 9;
 const MISHEARING_COST = 4;
 
-const listTable = (table, kind, cost) =>
+const listTable = (table, kind, cost, slotName) =>
   Object.entries(table).flatMap(([word, forms]) =>
-    forms.split(', ').map(form => ({ form, word, kind, cost })),
+    forms.split(', ').map(form => ({ form, word, kind, cost, slotName })),
   );
 
-const createSubstitute = (form, letter, kind) => ({
+const createSubstitute = (form, letter, kind, cost = SUBSTITUTE_COST) => ({
   form,
   word: getCharacterWord(letter.toUpperCase()),
   kind,
-  cost: EVERYDAY_FORM_PATTERN.test(form) ? EVERYDAY_FORM_COST : SUBSTITUTE_COST,
+  cost: EVERYDAY_FORM_PATTERN.test(form) ? EVERYDAY_FORM_COST : cost,
 });
 
 const listVariants = () => [
   ...listTable(HOMOPHONES, 'exact', 0),
   ...listTable(MISHEARINGS, 'near_miss', MISHEARING_COST),
+  ...Object.entries(SLOT_MISHEARINGS).flatMap(([slotName, table]) =>
+    listTable(table, 'near_miss', MISHEARING_COST, slotName),
+  ),
   // The unit in "8kg" costs as much as the two letter names in "N8KG".
   { form: 'k g', word: 'kilo', kind: 'exact', cost: 2 * SUBSTITUTE_COST },
   // These kinds are ids in WORDINGS.
@@ -85,14 +101,16 @@ const listVariants = () => [
     createSubstitute(letter, letter, 'letter_name'),
   ),
   ...LETTER_NAMES.split(/\s+/).map(entry =>
-    createSubstitute(entry.slice(2).replace('-', ' '), entry[0], 'letter_name'),
+    createSubstitute(
+      entry.slice(2).replace('-', ' '),
+      entry[0],
+      'letter_name',
+      SYLLABLE_FORM_COST,
+    ),
   ),
 ];
 
-/**
- * Returns a Map from a form (tokens joined by spaces) to [{ word, kind, cost
- * }].
- */
+/** Returns a Map from space-joined tokens to [{ word, kind, cost }]. */
 export const getVariantsByForm = memoize(() => {
   const variantsByForm = new Map();
   for (const { form, ...variant } of listVariants()) {

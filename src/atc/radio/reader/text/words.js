@@ -15,12 +15,26 @@ export const CHARACTERS_BY_WORD = new Map(
   ]),
 );
 
+/** Tells whether a token's word is `radioWord`, counting "nine" as "niner". */
+export const isSpellingOf = (tokenWord, radioWord) =>
+  tokenWord === radioWord || (tokenWord === 'nine' && radioWord === 'niner');
+
+/** Returns the value of a 'choice' slot, with its short form if it has one. */
+export const listSpokenForms = value => [
+  ...new Set([
+    value,
+    value.replace(/\bthe /, '').replace('midfield downwind', 'midfield'),
+  ]),
+];
+
 export const NEGATION_WORDS = [
   'not',
   'dont',
   'cannot',
   'cant',
   'arent',
+  'isnt',
+  'werent',
   'wont',
   'unable',
   'cancel',
@@ -35,7 +49,7 @@ export const PROTECTED_WORDS = new Set([
   ...Object.values(AIRCRAFT_TYPES)
     .flatMap(({ name, aliases }) => [name, ...aliases])
     .map(name => name.toLowerCase()),
-  ...'nine left right center north east south west'.split(' '),
+  ...'nine left right center north east south west climb descend'.split(' '),
   'correction',
   'disregard',
 ]);

@@ -1,0 +1,72 @@
+import { NEGATION_WORDS } from '../text/words';
+
+// What speakers say besides the phrases of the phrase table.
+
+/** The texts of the clauses that revise earlier words, by clause kind. */
+export const REVISION_TEXTS = {
+  correction: ['correction', 'no correction', 'I mean', 'make that'],
+  withdrawal: [
+    'disregard',
+    'never mind',
+    'scratch that',
+    'cancel that',
+    'cancel landing clearance',
+  ],
+};
+
+/** These deny, predict or ask about an instruction, and so do not give it. */
+export const NEGATION_TEXTS = [
+  ...NEGATION_WORDS,
+  'never',
+  'no longer',
+  'no need',
+  'be ready',
+  'prepare',
+  'possible',
+  'are you',
+  'confirm',
+  'verify',
+];
+
+export const UNGRADED_TEXTS = [
+  'good day',
+  'good morning',
+  'good afternoon',
+  'good evening',
+  'hello',
+  'thanks',
+  'thank you',
+  'see you',
+  'negative',
+  'not a factor',
+  'traffic no factor',
+  'make left traffic',
+  'I say again',
+  'how are you',
+  'as possible',
+  'if possible',
+  'when possible',
+  // These describe another aircraft's clearance.
+  'traffic is cleared to land',
+  'traffic will cross',
+  'traffic crossing',
+];
+
+/** These resemble a phrase of the table, but must not be read as it. */
+export const UNGRADED_TEMPLATES = [
+  'wind {heading}',
+  'hold short of [taxiway] {taxiway}',
+];
+
+// JO 7110.65 2-1-21: valid in an advisory, and not graded.
+export const ADVISORY_TEXTS = [
+  'altitude indicates',
+  'altitude unknown',
+  'type unknown',
+  'opposite direction',
+  'same direction',
+  'crossing left to right',
+  'crossing right to left',
+  'converging',
+  'closing',
+];
