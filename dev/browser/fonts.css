@@ -22,8 +22,3 @@
   font-family: JetBrainsMono-Regular;
   src: url('../../src/assets/fonts/JetBrainsMono-Regular.ttf');
 }
-
-@font-face {
-  font-family: JetBrainsMono-Bold;
-  src: url('../../src/assets/fonts/JetBrainsMono-Bold.ttf');
-}

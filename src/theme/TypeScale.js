@@ -5,7 +5,6 @@ export const Fonts = {
   bold: 'Inter-Bold',
   extraBold: 'Inter-ExtraBold',
   mono: 'JetBrainsMono-Regular',
-  monoBold: 'JetBrainsMono-Bold',
 };
 
 const defineStyle = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({
