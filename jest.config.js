@@ -20,6 +20,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
   projects: [
     {
       ...sharedConfig,

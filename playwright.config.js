@@ -31,6 +31,8 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Without a GPU, Chromium emulates one, which is slower than using none.
+      args: ['--disable-gpu'],
     },
   },
   webServer: {

@@ -40,7 +40,7 @@ test('the Space key holds the talk button for one transmission', async ({
   await talkButton.press('Space', HOLD_OPTIONS);
 
   await expect(page.getByText('Correct', { exact: true })).toBeVisible();
-  expect(await talkButton.textContent()).toBe('Hold to talk');
+  await expect(talkButton).toHaveText('Hold to talk', { timeout: 5000 });
 });
 
 test('a hold that starts on the icon and slides off ends on release', async ({
