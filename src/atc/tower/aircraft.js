@@ -70,8 +70,14 @@ export const needsCrossing = aircraft =>
   aircraft.y - RUNWAYS[INNER_RUNWAY].y >= RUNWAY_HALF_WIDTH_NM;
 
 /** True for a pilot who is cleared to go again, but not to stay in the pattern. */
-export const needsClosedTraffic = ({ state, clearance, isClosedTraffic }) =>
-  state === 'cleared_land' && clearance !== 'full_stop' && !isClosedTraffic;
+export const needsClosedTraffic = aircraft =>
+  aircraft.state === 'cleared_land' &&
+  aircraft.clearance !== 'full_stop' &&
+  !aircraft.isClosedTraffic &&
+  !isClosedTrafficRefused(aircraft);
+
+export const isClosedTrafficRefused = ({ obeyedPhrases }) =>
+  obeyedPhrases.includes('unable_closed_traffic');
 
 /** Returns the runway on whose side of the field the aircraft is flying. */
 export const getPatternRunway = ({ y }) => RUNWAYS[y > 0 ? '27R' : '27L'];

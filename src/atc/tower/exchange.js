@@ -15,13 +15,32 @@ const formatModelCall = (shift, aircraft, accepted) => {
     : null;
 };
 
+/** After a wrong readback, "negative" and a runway alone restate the clearance. */
+const getInstructions = (
+  { clearance, readbackError },
+  { instructions, correctedRunway },
+) =>
+  instructions.length === 0 &&
+  correctedRunway &&
+  clearance &&
+  readbackError?.kind === 'wrong_runway'
+    ? readbackError.correction.map(instruction => ({
+        ...instruction,
+        slots: { runway: correctedRunway },
+      }))
+    : instructions;
+
 /**
  * Gathers all that is known about one transmission to one aircraft: the `shift`
  * and `aircraft` before it, the `heard` text, the `call` read from it, the
  * result of executeInstructions, the kind of `reply`, and the `modelCall`.
  */
 export const createExchange = (shift, aircraft, call, heard) => {
-  const execution = executeInstructions(shift, aircraft, call.instructions);
+  const execution = executeInstructions(
+    shift,
+    aircraft,
+    getInstructions(aircraft, call),
+  );
   const { accepted, failure } = execution;
   const isUnderstood = accepted.length > 0 || call.isAcknowledgment;
   return {

@@ -25,6 +25,7 @@ const FOLLOW_UP_PHRASES = [
   'contact_ground',
   'fly_runway_heading',
   'follow_traffic',
+  'make_left_traffic',
   'make_right_traffic',
   'report_position',
   'taxi_to_parking',

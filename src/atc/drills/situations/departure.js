@@ -22,6 +22,12 @@ const createDepartureRequest = ({ random, runway }) =>
         request: 'holding short of runway {runway}, ready for departure',
       };
 
+// The turn is toward the pattern side, away from the parallel runway.
+const drawDepartureHeading = ({ random, runway }) => {
+  const turnAngle = RUNWAYS[runway].sideSign * random.drawInteger(2, 12) * 10;
+  return padNumber((RUNWAY_HEADING + turnAngle) % 360 || 360, 3);
+};
+
 export const DEPARTURE_SITUATIONS = {
   cleared_for_takeoff: scene => {
     const { intersection: taxiway, ...request } = createDepartureRequest(scene);
@@ -85,10 +91,17 @@ export const DEPARTURE_SITUATIONS = {
     task: 'Before you clear it, tell it to keep pointing the way the runway does once it is airborne.',
     instructions: { fly_runway_heading: {} },
   }),
-  turn_heading: ({ random, runway, side }) => {
-    // The turn is toward the pattern side, away from the parallel runway.
-    const turnAngle = RUNWAYS[runway].sideSign * random.drawInteger(2, 12) * 10;
-    const heading = padNumber((RUNWAY_HEADING + turnAngle) % 360 || 360, 3);
+  fly_heading: scene => {
+    const heading = drawDepartureHeading(scene);
+    return {
+      location: locateClimbingOut(scene.runway, 0.6),
+      task: `The radar controller wants it pointing ${heading}°. Name no side.`,
+      instructions: { fly_heading: { heading } },
+    };
+  },
+  turn_heading: scene => {
+    const { runway, side } = scene;
+    const heading = drawDepartureHeading(scene);
     return {
       location: locateClimbingOut(runway, 0.6),
       task: `The radar controller wants it pointing ${heading}°. Bring it round to the ${side}.`,

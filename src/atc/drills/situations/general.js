@@ -91,6 +91,12 @@ export const GENERAL_SITUATIONS = {
       reply: isInSight ? { traffic_in_sight: {} } : { negative_contact: {} },
     };
   },
+  traffic_no_factor: ({ runway, trafficName }) => ({
+    location: locateClimbingOut(runway, 1.5),
+    task: `The pilot never saw the ${trafficName} that you pointed out, and it has now passed. Say that it does not matter any more.`,
+    pilotNote: `You are still looking for a ${trafficName}.`,
+    instructions: { traffic_no_factor: {} },
+  }),
   wind: scene => {
     const wind = scene.random.drawBoolean(CALM_PROBABILITY)
       ? { direction: scene.wind.direction, speed: 2 }

@@ -23,6 +23,22 @@ const defineClearance = (phrase, intention) => scene => {
   };
 };
 
+const defineRefusal =
+  (phrase, intention) =>
+  ({ random, runway }) => {
+    const [alternative, outcome] = random.pickItem([
+      ['full stop', 'land and stay down'],
+      ['low approach', 'fly along the runway without touching it'],
+    ]);
+    return {
+      location: locateOnDownwind(runway),
+      request: `{position}, runway {runway}, request ${intention}`,
+      task: `Refuse, and tell it to ${outcome} instead. Do not clear it yet.`,
+      pilotNote: `You have asked for ${intention}.`,
+      instructions: { [phrase]: { alternative } },
+    };
+  };
+
 export const LANDING_SITUATIONS = {
   cleared_to_land: defineClearance('cleared_to_land', 'full stop'),
   change_runway: ({ random, runway, parallelRunway, trafficName }) => ({
@@ -75,19 +91,15 @@ export const LANDING_SITUATIONS = {
     'cleared_low_approach',
     'request low approach',
   ),
-  unable_option: ({ random, runway }) => {
-    const [alternative, outcome] = random.pickItem([
-      ['full stop', 'land and stay down'],
-      ['low approach', 'fly along the runway without touching it'],
-    ]);
-    return {
-      location: locateOnDownwind(runway),
-      request: '{position}, runway {runway}, request the option',
-      task: `Refuse, and tell it to ${outcome} instead. Do not clear it yet.`,
-      pilotNote: 'You have asked for the option.',
-      instructions: { unable_option: { alternative } },
-    };
-  },
+  unable_option: defineRefusal('unable_option', 'the option'),
+  unable_touch_and_go: defineRefusal('unable_touch_and_go', 'a touch-and-go'),
+  cancel_landing_clearance: ({ random, runway }) => ({
+    location: locateOnFinal(runway, random.drawInteger(4, 6)),
+    task: 'You need the runway for a departure first. Take back your permission to land, without sending it around.',
+    pilotNote: 'You have been cleared to land.',
+    instructions: { cancel_landing_clearance: {} },
+    allowedPhrases: ['continue'],
+  }),
   go_around: scene => {
     const { reason, traffic, hazardNote } = createRunwayHazard(scene);
     return {

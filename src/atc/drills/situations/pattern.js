@@ -9,10 +9,6 @@ import {
 
 export const EXTENDED_DOWNWIND_X = BASE_X + 0.9;
 
-const RIGHT_TRAFFIC_RUNWAY = RUNWAY_IDS.find(
-  id => RUNWAYS[id].patternSide === 'right',
-);
-
 export const createInboundRequest = (random, compassPoint) => ({
   location: locateInbound(compassPoint, random.drawInteger(6, 9)),
   isFirstContact: true,
@@ -20,6 +16,20 @@ export const createInboundRequest = (random, compassPoint) => ({
     '{distance} {compassPoint}, inbound for landing, with information {atis}',
   allowedPhrases: ['report_position', 'wind', 'altimeter'],
 });
+
+const definePatternSide =
+  (phrase, side, rotation) =>
+  ({ random }) => {
+    const runway = RUNWAY_IDS.find(id => RUNWAYS[id].patternSide === side);
+    return {
+      ...createInboundRequest(
+        random,
+        side === 'right' ? 'northwest' : 'southwest',
+      ),
+      task: `It will use ${runway}, where the pattern runs ${rotation}. Name no leg: just say which way it turns, and the runway.`,
+      instructions: { [phrase]: { runway } },
+    };
+  };
 
 export const PATTERN_SITUATIONS = {
   follow_traffic: ({ random, runway, trafficType: type, trafficName }) => {
@@ -71,10 +81,20 @@ export const PATTERN_SITUATIONS = {
     task: `It is already in line with ${runway}. Have it skip the pattern, but do not clear it to land yet.`,
     instructions: { make_straight_in: { runway } },
   }),
-  make_right_traffic: ({ random }) => ({
-    ...createInboundRequest(random, 'northwest'),
-    task: `It will use ${RIGHT_TRAFFIC_RUNWAY}, where the pattern runs clockwise. Name no leg: just say which way it turns, and the runway.`,
-    instructions: { make_right_traffic: { runway: RIGHT_TRAFFIC_RUNWAY } },
+  make_right_traffic: definePatternSide(
+    'make_right_traffic',
+    'right',
+    'clockwise',
+  ),
+  make_left_traffic: definePatternSide(
+    'make_left_traffic',
+    'left',
+    'anticlockwise',
+  ),
+  landing_sequence: ({ runway }) => ({
+    location: locateOnDownwind(runway),
+    task: 'Tell it that it lands first. Do not clear it yet.',
+    instructions: { landing_sequence: { sequence: '1' } },
   }),
   extend_downwind: ({ runway, trafficName }) => ({
     location: locateOnDownwind(runway, BASE_X - 1),
@@ -115,6 +135,13 @@ export const PATTERN_SITUATIONS = {
     pilotNote: 'You have asked to stay in the pattern.',
     instructions: { closed_traffic_approved: { side } },
     allowedPhrases: ['report_position'],
+  }),
+  unable_closed_traffic: ({ runway }) => ({
+    location: locateClimbingOut(runway, 0.4),
+    request: 'request to stay in the pattern',
+    task: 'It wants to fly lap after lap, but the pattern is full. Refuse.',
+    pilotNote: 'You have asked to stay in the pattern.',
+    instructions: { unable_closed_traffic: {} },
   }),
   report_position: ({ random, runway }) => {
     const [location, { position }] = random.pickItem([

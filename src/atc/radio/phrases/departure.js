@@ -55,6 +55,14 @@ export const DEPARTURE_PHRASES = {
     pilot: '[fly] <runway heading>',
     reference: 'JO 7110.65 5-8-2',
   },
+  fly_heading: {
+    title: 'Fly a heading',
+    usage:
+      'Gives a compass direction to fly, and no side: the pilot turns the shorter way.',
+    controller: 'fly heading {heading}',
+    pilot: '[fly] <heading {heading}>',
+    reference: 'JO 7110.65 5-6-2',
+  },
   turn_heading: {
     title: 'Turn to a heading',
     usage:

@@ -8,6 +8,13 @@ export const GENERAL_PHRASES = {
     pilot: '(traffic in sight|negative contact)',
     reference: 'JO 7110.65 2-1-21',
   },
+  traffic_no_factor: {
+    title: 'Traffic no factor',
+    usage: 'Tells a pilot to stop looking for traffic that you pointed out.',
+    controller: 'traffic (no factor|no longer a factor|no longer observed)',
+    pilot: '(roger|traffic no factor)',
+    reference: 'JO 7110.65 2-1-21',
+  },
   wind: {
     title: 'Wind',
     usage:

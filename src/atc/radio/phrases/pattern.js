@@ -33,6 +33,23 @@ export const PATTERN_PHRASES = {
     requiredSlots: ['runway'],
     reference: 'JO 7110.65 3-10-1',
   },
+  make_left_traffic: {
+    title: 'Make left traffic',
+    usage:
+      'Left turns are the standard, but it is customary to say so where the runway alongside has right turns.',
+    controller: '(make left traffic|left traffic approved) [, runway {runway}]',
+    pilot: '[(make|making)] left traffic <runway {runway}>',
+    requiredSlots: ['runway'],
+    reference: 'JO 7110.65 3-10-1',
+  },
+  landing_sequence: {
+    title: 'Landing sequence',
+    usage:
+      'Gives a pilot their turn in the landing order. It is not permission to land.',
+    controller: 'number {sequence}',
+    pilot: 'number {sequence}',
+    reference: 'JO 7110.65 3-8-1',
+  },
   follow_traffic: {
     title: 'Number two, follow',
     usage:
@@ -91,6 +108,13 @@ export const PATTERN_PHRASES = {
       'Lets a pilot stay in the pattern for one takeoff and landing after another. Left or right is the way the pilot turns. A point to report may follow.',
     controller: '[{side}] closed traffic approved',
     pilot: '([{side}] closed traffic [approved]|{side} traffic)',
+    reference: 'JO 7110.65 3-10-11',
+  },
+  unable_closed_traffic: {
+    title: 'Unable closed traffic',
+    usage: 'Refuses a pilot’s request to stay in the pattern.',
+    controller: 'unable [{side}] closed traffic',
+    pilot: '(roger|unable closed traffic)',
     reference: 'JO 7110.65 3-10-11',
   },
   report_position: {

@@ -1,5 +1,7 @@
+import { findSubstitutedSteps } from './doubtfulSteps';
 import { getPhraseClauses } from './grammar/phraseClauses';
 import {
+  getKeywordSteps,
   isCallsign,
   isNearMiss,
   isReliablePhrase,
@@ -73,9 +75,14 @@ export const assembleInstructions = ({ segments, noiseTokens }) => {
   const noiseCount =
     noiseTokens.length +
     listSteps(segments.filter(isCallsign).slice(1)).filter(isNearMiss).length;
+  const substitutedSteps = findSubstitutedSteps({ segments, noiseTokens });
   const groups = segments.flatMap((head, index) => {
     const phrase = getPhrase(head);
-    if (!phrase || !isConvincing(head, noiseCount)) {
+    if (
+      !phrase ||
+      !isConvincing(head, noiseCount) ||
+      getKeywordSteps(head).some(step => substitutedSteps.includes(step))
+    ) {
       return [];
     }
     const details = getPhraseClauses(phrase, 'controller')

@@ -4,6 +4,7 @@ import { extendGrammar, getGrammar } from './grammar/grammars';
 import { assembleInstructions } from './instructions';
 import { MAX_ALTERNATIVES, readText } from './readText';
 import { containsClearWords, isNearMiss, listSteps } from './segments';
+import { decodeSlot } from './slotValues';
 import { findWordingErrors } from './wordingErrors';
 
 const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
@@ -14,11 +15,20 @@ const isAcknowledgment = ({ segments, noiseTokens, hasNegation }) =>
   noiseTokens.length === 0 &&
   !hasNegation;
 
+/** Returns the runway of "negative, runway two seven right", or null. */
+const findCorrectedRunway = ({ segments, hasNegation }) => {
+  const segment = segments.find(
+    (_, index) => segments[index - 1]?.steps[0].word === 'negative',
+  );
+  return segment && !hasNegation ? decodeSlot(segment, 'runway') ?? null : null;
+};
+
 const interpretReading = (reading, aircraft, strictness) => ({
   status: reading.status,
   addressee: findAddressee(reading, aircraft, strictness),
   instructions: assembleInstructions(reading),
   isAcknowledgment: isAcknowledgment(reading),
+  correctedRunway: findCorrectedRunway(reading),
   wordingErrors: findWordingErrors(reading).map(
     ({ id, heard, correction, message, reference }) => ({
       id,
@@ -48,8 +58,8 @@ const isRepairOf = (alternative, reading) =>
 /**
  * Reads a controller's transmission to one of `aircraft` ([{ callsign, type
  * }]). Returns { status, addressee, instructions, isAcknowledgment,
- * wordingErrors }. The recognizer's alternatives can repair a garbled word, and
- * nothing else.
+ * correctedRunway, wordingErrors }. The recognizer's alternatives can repair a
+ * garbled word, and nothing else.
  */
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
   const options = {

@@ -8,9 +8,11 @@ const INFORMATION_PHRASES = new Set([
   'wind',
   'altimeter',
   'traffic_advisory',
+  'traffic_no_factor',
   'parallel_traffic',
   'caution_wake_turbulence',
   'not_in_sight',
+  'landing_sequence',
 ]);
 
 // The near misses in a run of words may cost this fraction of its weight, less
@@ -47,13 +49,12 @@ export const isReliable = steps => {
   );
 };
 
-/** Judges a phrase by the words that identify it, not by its runway. */
-export const isReliablePhrase = ({ steps }) => {
-  const keywordSteps = steps.filter(
-    step => !step.slotName && step.word !== 'runway',
-  );
-  return isReliable(keywordSteps) && isReliable(steps);
-};
+/** Returns the steps that identify a phrase, which excludes its runway. */
+export const getKeywordSteps = ({ steps }) =>
+  steps.filter(step => !step.slotName && step.word !== 'runway');
+
+export const isReliablePhrase = segment =>
+  isReliable(getKeywordSteps(segment)) && isReliable(segment.steps);
 
 /** Tells whether `words` has every clear word of `steps`, in order. */
 export const containsClearWords = (words, steps) => {

@@ -9,7 +9,7 @@ const SAME_SOUND_LIMIT = 0.11;
 // Spelling rules are least reliable for vowels, which also vary with accent.
 const SAME_CONSONANTS_LIMIT = 0.19;
 const PROTECTED_PART_LIMIT = 0.28;
-const UNFAVORED_WORD_LIMIT = 0.3;
+export const UNFAVORED_WORD_LIMIT = 0.3;
 
 /** Added to every match that is not written, so that a written word wins. */
 export const UNWRITTEN_WORD_PENALTY = 2;

@@ -1,6 +1,11 @@
 import { ORIGIN, getDistance } from '../../geometry';
 import { AIRCRAFT_TYPES } from '../../radio/aircraftTypes';
-import { getPatternRunway, isOnRunway, needsClosedTraffic } from '../aircraft';
+import {
+  getPatternRunway,
+  isOnRunway,
+  isClosedTrafficRefused,
+  needsClosedTraffic,
+} from '../aircraft';
 import { BASE_X, RUNWAYS, RUNWAY_END_X } from '../airport';
 import { getTrafficSlots } from '../positions';
 import { LANDING_SEPARATION_NM } from '../separation';
@@ -84,7 +89,7 @@ const adviseClearance = (shift, aircraft) => {
     state === 'final' ? PRIORITIES.landing : PRIORITIES.clearance;
   return intent === 'touch_and_go'
     ? createAdvice(priority, 'It wants a touch-and-go', {
-        ...closedTraffic,
+        ...(!isClosedTrafficRefused(aircraft) && closedTraffic),
         cleared_touch_and_go: { runway },
       })
     : createAdvice(priority, 'It needs a landing clearance', {

@@ -88,6 +88,23 @@ const HANDOFF_COMMAND = {
     ),
 };
 
+// With no `side`, the pilot turns the shorter way.
+const HEADING_COMMAND = {
+  fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
+  hint: HEADING_HINT,
+  execute: (aircraft, { side, heading }) =>
+    isValidHeading(heading)
+      ? acceptCommand({
+          assignedHeading: Number(heading),
+          turnSign: TURN_SIGNS[side] ?? 0,
+        })
+      : queryCommand(
+          'say again the heading for {callsign}',
+          {},
+          'Give a heading from 001 to 360.',
+        ),
+};
+
 export const DEPARTURE_COMMANDS = {
   cleared_for_takeoff: defineRunwayEntry('cleared_takeoff'),
   line_up_and_wait: defineRunwayEntry('line_up'),
@@ -110,19 +127,6 @@ export const DEPARTURE_COMMANDS = {
           )
         : acceptCommand({ assignedHeading: RUNWAY_HEADING, turnSign: 0 }),
   },
-  turn_heading: {
-    fullTowerStates: [...PRE_TAKEOFF_STATES, 'departing'],
-    hint: HEADING_HINT,
-    execute: (aircraft, { side, heading }) =>
-      side && isValidHeading(heading)
-        ? acceptCommand({
-            assignedHeading: Number(heading),
-            turnSign: TURN_SIGNS[side],
-          })
-        : queryCommand(
-            'say again the heading for {callsign}',
-            {},
-            'Give the side and a heading from 001 to 360.',
-          ),
-  },
+  fly_heading: HEADING_COMMAND,
+  turn_heading: HEADING_COMMAND,
 };

@@ -73,6 +73,8 @@ export const ACKNOWLEDGED_PHRASES = [
   'wind',
   'altimeter',
   'not_in_sight',
+  'landing_sequence',
+  'traffic_no_factor',
   'squawk',
   'squawk_vfr',
   'caution_wake_turbulence',

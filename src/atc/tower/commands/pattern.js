@@ -16,6 +16,7 @@ import {
   ARRIVAL_STATES,
   CLOSED_TRAFFIC_STATES,
   FINAL_STATES,
+  PRE_TAKEOFF_STATES,
 } from './states';
 
 const PROMPT_TURN_DISTANCE_NM = 0.5;
@@ -92,9 +93,19 @@ const approveClosedTraffic = (aircraft, slots) => {
     return queryPatternSide(runway);
   }
   return matchesRunway(slots.runway, runway.id)
-    ? acceptCommand({ isClosedTraffic: true })
+    ? acceptCommand({ isClosedTraffic: true }, { slots: { runway: runway.id } })
     : queryAssignedRunway(aircraft);
 };
+
+const definePatternSide = side => ({
+  states: ['go_around'],
+  fullTowerStates: CLOSED_TRAFFIC_STATES,
+  hint: 'That is for an aircraft that will fly the pattern.',
+  execute: (aircraft, { runway }) =>
+    aircraft.state === 'inbound_vfr'
+      ? enterPattern(aircraft, { runway, side }, 'downwind')
+      : approveClosedTraffic(aircraft, { runway, side }),
+});
 
 const followTraffic = (aircraft, slots, shift) => {
   const sequence = planSequence(shift.aircraft, aircraft.runway).map(
@@ -144,15 +155,8 @@ export const PATTERN_COMMANDS = {
   enter_downwind: defineEntry('downwind', ['pattern_downwind']),
   enter_base: defineEntry('base', ['base']),
   make_straight_in: defineEntry('final', ['inbound_ils', ...FINAL_STATES]),
-  make_right_traffic: {
-    states: ['go_around'],
-    fullTowerStates: CLOSED_TRAFFIC_STATES,
-    hint: 'That is for an aircraft that will fly the pattern.',
-    execute: (aircraft, { runway }) =>
-      aircraft.state === 'inbound_vfr'
-        ? enterPattern(aircraft, { runway, side: 'right' }, 'downwind')
-        : approveClosedTraffic(aircraft, { runway, side: 'right' }),
-  },
+  make_right_traffic: definePatternSide('right'),
+  make_left_traffic: definePatternSide('left'),
   follow_traffic: {
     states: APPROACH_STATES,
     hint: 'Only an aircraft on its way in to land can follow another.',
@@ -172,6 +176,16 @@ export const PATTERN_COMMANDS = {
     fullTowerStates: CLOSED_TRAFFIC_STATES,
     hint: 'Approve closed traffic before a takeoff or a touch-and-go.',
     execute: approveClosedTraffic,
+  },
+  unable_closed_traffic: {
+    fullTowerStates: [
+      ...APPROACH_STATES,
+      ...PRE_TAKEOFF_STATES,
+      'touch_and_go',
+      'departing',
+    ],
+    hint: 'Refuse closed traffic before a takeoff or a touch-and-go.',
+    execute: () => acceptCommand({ isClosedTraffic: false }),
   },
   report_position: {
     states: ARRIVAL_STATES,

@@ -51,6 +51,24 @@ describe('a wrong runway', () => {
     );
     expect(getTouchdownY(corrected)).toBeCloseTo(0.125);
   });
+
+  test('is corrected by "negative" and the runway alone', () => {
+    const corrected = instructAircraft(
+      misreadRunway(),
+      CESSNA,
+      'negative, runway two seven right',
+    );
+    expect(getTouchdownY(corrected)).toBeCloseTo(0.125);
+  });
+
+  test('is not corrected by "negative" and the same wrong runway', () => {
+    const shift = instructAircraft(
+      misreadRunway(),
+      CESSNA,
+      'negative, runway two seven left',
+    );
+    expect(getTouchdownY(shift)).toBeCloseTo(-0.125);
+  });
 });
 
 describe.each([

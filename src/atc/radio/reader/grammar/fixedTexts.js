@@ -5,13 +5,7 @@ import { NEGATION_WORDS } from '../text/words';
 /** The texts of the clauses that revise earlier words, by clause kind. */
 export const REVISION_TEXTS = {
   correction: ['correction', 'no correction', 'I mean', 'make that'],
-  withdrawal: [
-    'disregard',
-    'never mind',
-    'scratch that',
-    'cancel that',
-    'cancel landing clearance',
-  ],
+  withdrawal: ['disregard', 'never mind', 'scratch that', 'cancel that'],
 };
 
 /** These deny, predict or ask about an instruction, and so do not give it. */
@@ -39,8 +33,7 @@ export const UNGRADED_TEXTS = [
   'see you',
   'negative',
   'not a factor',
-  'traffic no factor',
-  'make left traffic',
+  'other options approved',
   'I say again',
   'how are you',
   'as possible',

@@ -30,6 +30,7 @@ const HOMOPHONES = {
 const MISHEARINGS = {
   lima: 'leave in',
   papa: 'proper, a par, apart, the par',
+  go: 'dollar',
   around: 'out and',
   cross: 'across',
   bound: 'by',
