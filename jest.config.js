@@ -1,5 +1,8 @@
 const UNTRANSPILED_PACKAGES = [
-  'react-native[^/]*',
+  'react-native',
+  'react-native-(drawer-layout|reanimated|worklets)',
+  'react-native-safe-area-context/jest',
+  'react-native-gesture-handler/(src|lib/module)',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

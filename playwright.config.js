@@ -1,8 +1,18 @@
 const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
-const PORT = '4173';
-const baseURL = `http://127.0.0.1:${PORT}`;
+const DEV_SERVER = {
+  command: 'npm run dev',
+  env: { PORT: '4173' },
+  url: 'http://127.0.0.1:4173',
+};
+
+const BUILD_SERVER = {
+  command:
+    'npx vite build --logLevel error && npx vite preview --port 4174 --strictPort',
+  url: 'http://127.0.0.1:4174',
+  timeout: 180000,
+};
 
 const findChromium = () => {
   try {
@@ -26,8 +36,9 @@ module.exports = defineConfig({
   timeout: 90000,
   expect: { timeout: 15000 },
   use: {
-    baseURL,
     viewport: { width: 360, height: 640 },
+    // The sweep and the pulse are costly to draw without a GPU.
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
@@ -35,10 +46,22 @@ module.exports = defineConfig({
       args: ['--disable-gpu'],
     },
   },
-  webServer: {
-    command: 'npm run dev',
-    env: { PORT },
-    url: baseURL,
-    reuseExistingServer: !process.env.CI,
-  },
+  // The production build loads in under half the time. The journey through all
+  // modes uses the dev server, where React also reports its warnings.
+  projects: [
+    {
+      name: 'dev',
+      testMatch: 'allModes.spec.js',
+      use: { baseURL: DEV_SERVER.url },
+    },
+    {
+      name: 'build',
+      testIgnore: 'allModes.spec.js',
+      use: { baseURL: BUILD_SERVER.url },
+    },
+  ],
+  webServer: [DEV_SERVER, BUILD_SERVER].map(server => ({
+    ...server,
+    cwd: __dirname,
+  })),
 });

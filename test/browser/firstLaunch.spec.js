@@ -23,11 +23,19 @@ test('onboarding leads to Home and a radio check', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('a purchase after a refusal unlocks the modes across a reload', async ({
+test('a preview from the drawer leads to a purchase that persists', async ({
   page,
 }) => {
   await openApp(page);
-  await getButton(page, 'Tower simulator, Locked').click();
+  await getButton(page, 'Open menu').click();
+  await expect(getButton(page, 'Unlock Callsigns')).toBeInViewport({
+    ratio: 1,
+  });
+  await expectAccessible(page);
+
+  await getButton(page, 'Unlock Callsigns').click();
+  await getButton(page, 'Preview Callsigns').click();
+  await getButton(page, 'Unlock to start').click();
   await setPanelField(page, 'Store outcome', 'Refuse');
   await getButton(page, 'Subscribe').click();
   await expect(page.getByText(/^The store refused/)).toBeVisible();
@@ -40,20 +48,6 @@ test('a purchase after a refusal unlocks the modes across a reload', async ({
 
   await page.reload();
   await expect(page.getByLabel('Tower simulator, Not tried yet')).toBeVisible();
-});
-
-test('the drawer leads through the paywall to a preview', async ({ page }) => {
-  await openApp(page);
-  await getButton(page, 'Open menu').click();
-  await expect(page.getByLabel('Unlock Callsigns')).toBeInViewport({
-    ratio: 1,
-  });
-  await expectAccessible(page);
-
-  await getButton(page, 'Unlock Callsigns').click();
-  await getButton(page, 'Preview Callsigns').click();
-  await expect(page.getByText('Unlock to start')).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('Settings resets progress after a confirmation', async ({ page }) => {
@@ -75,4 +69,15 @@ test('About shows the font license', async ({ page }) => {
   await getButton(page, 'Read the licence').click();
   await expect(page.getByText('PREAMBLE')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('the intro of every mode is accessible', async ({ page }) => {
+  await openApp(page, { access: true });
+  const tiles = getButton(page, /, Not tried yet$/);
+  await expect(tiles).toHaveCount(5);
+  for (const tile of await tiles.all()) {
+    await tile.click();
+    await expectAccessible(page);
+    await getButton(page, 'Back').click();
+  }
 });

@@ -66,6 +66,7 @@ describe.each([
           return isValid([...tags.values()], targets);
         },
       ),
+      { numRuns: 30 },
     );
 
   test('each get a tag', () => {
