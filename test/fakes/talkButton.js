@@ -4,6 +4,8 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MIN_HOLD_MS } from '../../src/services/speech/pushToTalk';
 
+const FRAME_MS = 17;
+
 // fireGestureHandler always completes a gesture, so it cannot hold the button.
 const emitStateChange = (oldState, state) =>
   act(async () => {
@@ -31,4 +33,5 @@ export const speakLine = async (voice, text, alternatives = []) => {
   await advanceTime(MIN_HOLD_MS);
   await releaseTalkButton();
   await act(async () => voice.emitFinal(text, ...alternatives));
+  await advanceTime(FRAME_MS);
 };

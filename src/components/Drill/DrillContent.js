@@ -48,14 +48,12 @@ export const DrillContent = ({ drill, mode, options }) => {
         </Deferred>
         {result && (
           <ResultCard result={result} isDense={isDense}>
-            <Deferred placeholder={null}>
-              <Detail
-                item={item}
-                grade={result.grade}
-                modelAnswer={modelAnswer}
-                isDense={isDense}
-              />
-            </Deferred>
+            <Detail
+              item={item}
+              grade={result.grade}
+              modelAnswer={modelAnswer}
+              isDense={isDense}
+            />
           </ResultCard>
         )}
         <Deferred enabled={hasResult}>

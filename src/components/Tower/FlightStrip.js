@@ -43,6 +43,8 @@ export const FlightStrip = memo(
         <Text
           variant="monoSmall"
           tone={warning ? 'danger' : 'secondary'}
+          // Shares one line with the callsign and the runway, which may grow.
+          allowFontScaling={false}
           numberOfLines={1}
           style={styles.shrinking}
         >
