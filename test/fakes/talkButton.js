@@ -26,6 +26,8 @@ export const releaseTalkButton = () => emitStateChange(State.BEGAN, State.END);
 export const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+export const advanceFrame = () => advanceTime(FRAME_MS);
+
 /** Holds the talk button, says `text` through the fake `voice`, and releases. */
 export const speakLine = async (voice, text, alternatives = []) => {
   await pressTalkButton();
@@ -33,5 +35,5 @@ export const speakLine = async (voice, text, alternatives = []) => {
   await advanceTime(MIN_HOLD_MS);
   await releaseTalkButton();
   await act(async () => voice.emitFinal(text, ...alternatives));
-  await advanceTime(FRAME_MS);
+  await advanceFrame();
 };

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressButton, renderApp, startMode } from '../app/renderApp';
 import {
+  advanceFrame,
   advanceTime,
   pressTalkButton,
   releaseTalkButton,
@@ -171,6 +172,7 @@ describe('the moving traffic target', () => {
     await advanceTime(14000);
     await releaseTalkButton();
     await act(async () => voice.emitFinal(text));
+    await advanceFrame();
     expect(
       screen.getByText(/Charlie Papa, traffic, twelve o'clock/),
     ).toBeOnTheScreen();
