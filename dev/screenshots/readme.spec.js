@@ -33,12 +33,14 @@ test('callsigns', async ({ page }) => {
   await startMode(page, 'Callsigns');
   const parts = await getAnswerParts(page);
   await speakLine(page, [...parts.slice(0, -1), 'Peter'].join(' '));
+  await getButton(page, 'Listen').waitFor();
   await saveScreenshot(page, 'callsigns');
 });
 
 test('traffic', async ({ page }) => {
   await startMode(page, 'Traffic calls');
   await speakModelAnswer(page);
+  await getButton(page, 'Listen').waitFor();
   await saveScreenshot(page, 'traffic');
 });
 

@@ -63,6 +63,7 @@ const OPTION_FIELDS = {
     {
       key: 'flight',
       title: 'Flight',
+      precedesExample: true,
       hint: 'You are the pilot, from the weather broadcast to the last readback.',
       choices: createChoices({
         departure: 'Departure',

@@ -18,7 +18,11 @@ export const ChoiceGroup = ({ label, choices, value, onChange }) => (
           aria-checked={isSelected}
           disabled={choice.disabled}
           onPress={() => onChange(choice.value)}
-          style={[styles.chip, isSelected && styles.selected]}
+          style={[
+            styles.chip,
+            choice.icon && styles.halfRow,
+            isSelected && styles.selected,
+          ]}
         >
           {choice.icon && <Icon icon={choice.icon} size={15} tone={tone} />}
           <Text variant="labelSmall" tone={tone} style={styles.label}>
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     borderColor: Palette.line.border,
     backgroundColor: Palette.surface.card,
   },
+  halfRow: { minWidth: '40%' },
   selected: {
     borderColor: Palette.accent.base,
     backgroundColor: Palette.accent.soft,
