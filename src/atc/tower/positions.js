@@ -6,11 +6,9 @@ import {
   getTurnAngle,
 } from '../geometry';
 import { spellCharacters } from '../radio/alphabet';
-import { getDirection } from '../radio/trafficPosition';
+import { getDirection, matchesDistance } from '../radio/trafficPosition';
 import { getPatternRunway, isOnGround } from './aircraft';
 import { getDistanceToGo } from './sequence';
-
-export const DISTANCE_TOLERANCE_NM = 1;
 
 const TURN_TOLERANCE_DEGREES = 70;
 const SHORT_FINAL_NM = 0.8;
@@ -78,8 +76,7 @@ export const matchesPosition = (aircraft, position = getPosition(aircraft)) => {
   return (
     (getPosition(aircraft).endsWith(leg) || isTurningFrom(aircraft, leg)) &&
     (!side || side === getPatternRunway(aircraft).patternSide) &&
-    (miles < 0 ||
-      Math.abs(miles - getFinalMiles(aircraft)) <= DISTANCE_TOLERANCE_NM)
+    (miles < 0 || matchesDistance(miles, getFinalMiles(aircraft)))
   );
 };
 

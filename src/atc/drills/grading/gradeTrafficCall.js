@@ -1,20 +1,14 @@
-import { getTurnAngle } from '../../geometry';
 import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { createValueClause } from '../../radio/reader/grammar/templatePatterns';
-import { DEGREES_PER_HOUR } from '../../radio/trafficPosition';
+import { matchesClock, matchesDistance } from '../../radio/trafficPosition';
 import { checkCallsign } from './checkCallsign';
 import { applyWordingErrors, checkSlot } from './checks';
 import { gradeTranscript } from './gradeTranscript';
 
-const CLOCK_TOLERANCE_HOURS = 1;
-const DISTANCE_TOLERANCE_NM = 1;
-
 const createTolerances = ({ clock, distanceNm }) => ({
-  clock: hour =>
-    Math.abs(getTurnAngle(hour * DEGREES_PER_HOUR, clock * DEGREES_PER_HOUR)) <=
-    CLOCK_TOLERANCE_HOURS * DEGREES_PER_HOUR,
-  distance: miles => Math.abs(miles - distanceNm) <= DISTANCE_TOLERANCE_NM,
+  clock: hour => matchesClock(hour, clock),
+  distance: miles => matchesDistance(miles, distanceNm),
 });
 
 /**

@@ -1,11 +1,12 @@
-import { getBearing, getDistance, getTurnAngle } from '../../geometry';
+import { getBearing, getDistance } from '../../geometry';
 import {
-  DEGREES_PER_HOUR,
   getClockPosition,
   getDirection,
+  matchesClock,
+  matchesDistance,
 } from '../../radio/trafficPosition';
 import { isOnGround } from '../aircraft';
-import { DISTANCE_TOLERANCE_NM, matchesPosition } from '../positions';
+import { matchesPosition } from '../positions';
 import { makeCircle } from './circle';
 import { acceptCommand, matchesRunway, reportNegativeContact } from './results';
 
@@ -26,10 +27,8 @@ const matchesAdvisory = (aircraft, other, slots) => {
     altitude = other.altitudeFt,
   } = slots;
   return (
-    Math.abs(
-      getTurnAngle(clock * DEGREES_PER_HOUR, actualClock * DEGREES_PER_HOUR),
-    ) <= DEGREES_PER_HOUR &&
-    Math.abs(distance - actualDistance) <= DISTANCE_TOLERANCE_NM &&
+    matchesClock(clock, actualClock) &&
+    matchesDistance(distance, actualDistance) &&
     direction === actualDirection &&
     type === other.type &&
     Math.abs(altitude - other.altitudeFt) <= ALTITUDE_TOLERANCE_FT &&
