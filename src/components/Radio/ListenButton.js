@@ -20,7 +20,6 @@ const APPEARANCES = {
 export const ListenButton = ({
   spoken,
   label = 'Listen',
-  rate,
   compact = false,
   style,
   onSpeak,
@@ -44,7 +43,7 @@ export const ListenButton = ({
     if (status !== 'speaking') {
       setStatus('speaking');
       onSpeak?.();
-      const options = { rate, owner, cancelOnPause: true };
+      const options = { owner, cancelOnPause: true };
       const { error } = await pilotVoice.speak(spoken, options);
       setStatus(error === 'voice_unavailable' ? 'failed' : 'idle');
     }

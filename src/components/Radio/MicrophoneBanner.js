@@ -38,7 +38,7 @@ const BANNERS = {
 };
 
 /** Says why the trainee cannot talk and offers the fix; null when ready. */
-export const MicrophoneBanner = ({ style }) => {
+export const MicrophoneBanner = () => {
   const { status, requestPermission, openSettings, downloadModel } =
     useMicrophone();
   const [downloadStatus, setDownloadStatus] = useState('idle');
@@ -69,7 +69,5 @@ export const MicrophoneBanner = ({ style }) => {
   const hasDownloadFailed =
     status === 'download_required' && downloadStatus === 'failed';
   const banner = BANNERS[hasDownloadFailed ? 'download_failed' : status];
-  return banner ? (
-    <Banner {...banner} {...actionsByStatus[status]} style={style} />
-  ) : null;
+  return banner ? <Banner {...banner} {...actionsByStatus[status]} /> : null;
 };

@@ -48,9 +48,8 @@ const createHoldGesture = ({ isEnabled, press, release }) =>
     .onFinalize(release);
 
 /** `pushToTalk` is the value of usePushToTalk; `notice` is the screen's own. */
-export const TalkButton = memo(({ pushToTalk, disabled, notice, style }) => {
-  const { status, press, release } = pushToTalk;
-  const isEnabled = pushToTalk.isEnabled && !disabled;
+export const TalkButton = memo(({ pushToTalk, notice }) => {
+  const { status, isEnabled, press, release } = pushToTalk;
   const isListening = status === 'listening';
   const isHeld = isListening || status === 'opening';
   const elapsedSeconds = useElapsedSeconds(isHeld);
@@ -70,7 +69,7 @@ export const TalkButton = memo(({ pushToTalk, disabled, notice, style }) => {
   const { icon, label } = APPEARANCES[status];
   const tone = isEnabled ? 'inverse' : 'secondary';
   return (
-    <View style={style}>
+    <View>
       {isListening && <TransmitPulse />}
       <GestureDetector gesture={gesture}>
         <View
