@@ -7,7 +7,7 @@ import {
 
 const HOLD_DURATION_MS = MIN_HOLD_MS + 50;
 
-const waitForDuration = durationMs =>
+export const waitForDuration = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Emits `text` word by word as partial results, and whole on stop(). */

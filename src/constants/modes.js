@@ -4,7 +4,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Radar from 'lucide-react-native/icons/radar';
 import TowerControl from 'lucide-react-native/icons/tower-control';
 
-/** Display data of the training modes, ordered from basic to advanced. */
+/** Display data of the training modes, by mode id. */
 export const MODES = {
   alphabet: {
     title: 'Phonetic alphabet',
@@ -37,5 +37,3 @@ export const MODES = {
     icon: TowerControl,
   },
 };
-
-export const MODE_IDS = Object.keys(MODES);

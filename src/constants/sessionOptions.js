@@ -1,10 +1,10 @@
+import { isFlight } from '../atc/drills/phraseDrill';
 import { TOPICS } from '../atc/radio/phrases';
 import { DEFAULT_SCENARIO_ID, SCENARIOS } from '../atc/tower/scenarios';
 
 const createChoices = labelsByValue =>
   Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 
-const isFlight = options => options.exercise === 'flight';
 const isSinglePhrases = options => !isFlight(options);
 
 const createLengthField = (title, isVisible) => ({

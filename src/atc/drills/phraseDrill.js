@@ -53,7 +53,7 @@ const createFlightItem = ({ random, options, previousItem }) => {
   return createFlightItems(options.flight, seed)[stepIndex + 1];
 };
 
-const isFlight = options => options.exercise === 'flight';
+export const isFlight = options => options.exercise === 'flight';
 
 /** Items are described in phraseItem.js. */
 export const phraseDrill = {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Lock from 'lucide-react-native/icons/lock';
-import { MODES, MODE_IDS } from '../../constants/modes';
+import { MODE_ORDER } from '../../atc/progress/sessions';
+import { MODES } from '../../constants/modes';
 import { formatPercent } from '../../utils/format';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -39,7 +40,7 @@ export const ModeTile = ({ mode, progress, isLocked, isWide, onPress }) => {
           <Icon icon={Lock} size={16} tone="secondary" />
         ) : (
           <Text variant="monoSmall" tone="secondary">
-            {MODE_IDS.indexOf(mode) + 1}
+            {MODE_ORDER.indexOf(mode) + 1}
           </Text>
         )}
       </View>

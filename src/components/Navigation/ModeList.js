@@ -1,11 +1,12 @@
-import { MODES, MODE_IDS } from '../../constants/modes';
+import { MODE_ORDER } from '../../atc/progress/sessions';
+import { MODES } from '../../constants/modes';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 
 /** Lists the five modes. `getRowProps(mode)` returns extra ListRow props. */
 export const ModeList = ({ getRowProps }) => (
   <ListCard>
-    {MODE_IDS.map(mode => (
+    {MODE_ORDER.map(mode => (
       <ListRow
         key={mode}
         icon={MODES[mode].icon}

@@ -1,5 +1,5 @@
 import { RECENT_SESSION_COUNT } from '../../atc/progress/sessions';
-import { MODE_IDS } from '../../constants/modes';
+import { MODE_ORDER } from '../../atc/progress/sessions';
 import { Section } from '../common/Section';
 import { LetterGrid } from './LetterGrid';
 import { ModeCard } from './ModeCard';
@@ -15,7 +15,7 @@ export const Statistics = ({ progress, now, onModePress }) => (
       title={`Last ${RECENT_SESSION_COUNT} sessions`}
       detail="Hollow dots are Learn"
     >
-      {MODE_IDS.map(mode => (
+      {MODE_ORDER.map(mode => (
         <ModeCard
           key={mode}
           mode={mode}

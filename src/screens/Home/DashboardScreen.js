@@ -2,6 +2,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import { getCurrentStreak } from '../../atc/progress/dailyStreak';
 import { suggestNextStep } from '../../atc/progress/nextStep';
+import { MODE_ORDER } from '../../atc/progress/sessions';
 import { Badge } from '../../components/common/Badge';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Header } from '../../components/common/Header';
@@ -15,7 +16,6 @@ import { RadioCheckOffer } from '../../components/Home/RadioCheckOffer';
 import { StorageBanner } from '../../components/Progress/StorageBanner';
 import { MicrophoneBanner } from '../../components/Radio/MicrophoneBanner';
 import { DAILY_TIPS } from '../../constants/dailyTips';
-import { MODE_IDS } from '../../constants/modes';
 import { ROUTES } from '../../constants/routes';
 import { useAccess } from '../../context/AccessContext';
 import { useMicrophone } from '../../context/MicrophoneContext';
@@ -84,7 +84,7 @@ const DashboardScreen = ({ navigation, route }) => {
       <NextStepCard {...suggestNextStep(progress, hasAccess)} />
       <Section title="Training ladder">
         <View style={styles.tiles}>
-          {MODE_IDS.map(mode => (
+          {MODE_ORDER.map(mode => (
             <ModeTile
               key={mode}
               mode={mode}
