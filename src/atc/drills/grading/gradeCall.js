@@ -5,6 +5,7 @@ import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
 import { attachFavoredPattern } from '../../radio/reader/grammar/templatePatterns';
 import { fillsClause } from '../../radio/reader/instructions';
+import { memoizeLast } from '../../radio/reader/memoize';
 import {
   isInstruction,
   isReliablePhrase,
@@ -172,9 +173,8 @@ const checkCall = (reading, call) => {
   return applyWordingErrors(reading, checks, tips);
 };
 
-/** Grades a transmission from either seat against `call` (see formatCall). */
-export const gradeCall = (call, transcript, strictness) => {
-  const grammar = extendGrammar(getGrammar(call.seat), [
+const getReadOptions = memoizeLast((call, strictness) => ({
+  grammar: extendGrammar(getGrammar(call.seat), [
     createAircraftClause(call.aircraft),
     ...call.instructions.flatMap(({ phrase, slots }) =>
       getPhraseClauses(phrase, call.seat).map(clause =>
@@ -184,11 +184,13 @@ export const gradeCall = (call, transcript, strictness) => {
         ),
       ),
     ),
-  ]);
-  const knownCallsigns = [call.aircraft.callsign];
-  return gradeTranscript(
-    transcript,
-    { grammar, strictness, knownCallsigns },
-    reading => checkCall(reading, call),
+  ]),
+  strictness,
+  knownCallsigns: [call.aircraft.callsign],
+}));
+
+/** Grades a transmission from either seat against `call` (see formatCall). */
+export const gradeCall = (call, transcript, strictness) =>
+  gradeTranscript(transcript, getReadOptions(call, strictness), reading =>
+    checkCall(reading, call),
   );
-};

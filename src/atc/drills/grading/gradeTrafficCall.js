@@ -1,6 +1,7 @@
 import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { createValueClause } from '../../radio/reader/grammar/templatePatterns';
+import { memoizeLast } from '../../radio/reader/memoize';
 import { matchesClock, matchesDistance } from '../../radio/trafficPosition';
 import { checkCallsign } from './checkCallsign';
 import { applyWordingErrors, checkSlot } from './checks';
@@ -10,6 +11,17 @@ const createTolerances = ({ clock, distanceNm }) => ({
   clock: hour => matchesClock(hour, clock),
   distance: miles => matchesDistance(miles, distanceNm),
 });
+
+const getReadOptions = memoizeLast((addressees, slots, strictness) => ({
+  grammar: extendGrammar(getGrammar('traffic'), [
+    ...addressees.map(createAircraftClause),
+    ...Object.entries(slots).map(([name, value]) =>
+      createValueClause(name, value),
+    ),
+  ]),
+  strictness,
+  knownCallsigns: addressees.map(({ callsign }) => callsign),
+}));
 
 /**
  * Grades an advisory. `expected` is { clock, distanceNm, direction, type,
@@ -26,17 +38,10 @@ export const gradeTrafficCall = (expected, transcript, strictness) => {
     type,
     ...(callForm === 'full' && { altitude: altitudeFt }),
   };
-  const grammar = extendGrammar(getGrammar('traffic'), [
-    ...addressees.map(createAircraftClause),
-    ...Object.entries(slots).map(([name, value]) =>
-      createValueClause(name, value),
-    ),
-  ]);
-  const knownCallsigns = addressees.map(({ callsign }) => callsign);
   const tolerances = createTolerances(expected);
   return gradeTranscript(
     transcript,
-    { grammar, strictness, knownCallsigns },
+    getReadOptions(addressees, slots, strictness),
     reading =>
       applyWordingErrors(reading, [
         ...addressees.map(aircraft => checkCallsign(reading, aircraft)),

@@ -1,4 +1,4 @@
-import { MAX_ALTERNATIVES, readText } from '../../radio/reader/readText';
+import { MAX_ALTERNATIVES, readTextCached } from '../../radio/reader/readText';
 import { getTextRanges, quoteSteps } from '../../radio/reader/segments';
 
 const splitHeardText = (text, wrongSteps) => {
@@ -19,7 +19,7 @@ const splitHeardText = (text, wrongSteps) => {
 };
 
 const gradeText = (text, readOptions, checkReading) => {
-  const reading = readText(text, readOptions);
+  const reading = readTextCached(text, readOptions);
   const isEmpty = reading.status !== 'read' || reading.isWithdrawn;
   const { checks, tips } = isEmpty
     ? { checks: [], tips: [] }

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { markDoubtfulSteps } from './doubtfulSteps';
 import { createLattice } from './lattice';
 import { addNearMisses } from './nearMisses';
@@ -81,3 +82,9 @@ export const readText = (
     hasNegation: kinds.includes('negation') || kinds.includes('withdrawal'),
   };
 };
+
+/**
+ * readText, reusing the last reading if `text` and the options object are the
+ * same. A final transcript often repeats the partial one that was read ahead.
+ */
+export const readTextCached = memoizeOne(readText);

@@ -2,7 +2,8 @@ import { findAddressee } from './addressee/findAddressee';
 import { createAircraftClause } from './grammar/callsignClauses';
 import { extendGrammar, getGrammar } from './grammar/grammars';
 import { assembleInstructions } from './instructions';
-import { MAX_ALTERNATIVES, readText } from './readText';
+import { memoizeLast } from './memoize';
+import { MAX_ALTERNATIVES, readTextCached } from './readText';
 import { containsClearWords, isNearMiss, listSteps } from './segments';
 import { decodeSlot } from './slotValues';
 import { findWordingErrors } from './wordingErrors';
@@ -55,6 +56,12 @@ const isRepairOf = (alternative, reading) =>
     listSteps(reading.segments),
   );
 
+const getReadOptions = memoizeLast((roster, strictness) => ({
+  grammar: extendGrammar(getGrammar('tower'), roster.map(createAircraftClause)),
+  strictness,
+  knownCallsigns: roster.map(({ callsign }) => callsign),
+}));
+
 /**
  * Reads a controller's transmission to one of `aircraft` ([{ callsign, type
  * }]). Returns { status, addressee, instructions, isAcknowledgment,
@@ -62,21 +69,15 @@ const isRepairOf = (alternative, reading) =>
  * garbled word, and nothing else.
  */
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
-  const options = {
-    grammar: extendGrammar(
-      getGrammar('tower'),
-      aircraft.map(createAircraftClause),
-    ),
-    strictness,
-    knownCallsigns: aircraft.map(({ callsign }) => callsign),
-  };
-  const reading = readText(transcript.text, options);
+  const roster = aircraft.map(({ callsign, type }) => ({ callsign, type }));
+  const options = getReadOptions(roster, strictness);
+  const reading = readTextCached(transcript.text, options);
   const call = interpretReading(reading, aircraft, strictness);
   if (isUnderstood(call) || !isGarbled(reading)) {
     return call;
   }
   for (const text of transcript.alternatives.slice(0, MAX_ALTERNATIVES)) {
-    const alternative = readText(text, options);
+    const alternative = readTextCached(text, options);
     const alternativeCall = interpretReading(alternative, aircraft, strictness);
     if (
       alternativeCall.addressee.status === 'matched' &&
