@@ -72,7 +72,8 @@ export const useDrill = ({
     },
   });
 
-  const applyGrade = (grade, heard) => {
+  const applyResult = result => {
+    const { grade, heard } = result;
     if (nextAnswer === 'first') {
       session.addAnswer(createAnswer(grade, heard));
     } else if (nextAnswer === 'retry') {
@@ -81,15 +82,21 @@ export const useDrill = ({
     const offersRetry = nextAnswer === 'first' && grade.canRetry;
     updateAnswerState({
       nextAnswer: offersRetry ? 'retry' : 'uncounted',
-      result: { grade, isCounted: nextAnswer !== 'uncounted' },
+      result,
     });
   };
 
-  const handleTranscript = transcript => {
-    const grade = drill.gradeAnswer(displayedItem, transcript, strictness);
-    if (grade.status === 'graded') {
-      applyGrade(grade, transcript.text);
-    } else if (grade.status === 'repeat_requested') {
+  const getResult = transcript => ({
+    grade: drill.gradeAnswer(displayedItem, transcript, strictness),
+    heard: transcript.text,
+    isCounted: nextAnswer !== 'uncounted',
+  });
+
+  const handleVerdictPainted = result => {
+    const { status } = result.grade;
+    if (status === 'graded') {
+      applyResult(result);
+    } else if (status === 'repeat_requested') {
       updateAnswerState({ repeatCount: repeatCount + 1 });
     } else {
       updateAnswerState({ isTranscriptEmpty: true });
@@ -101,7 +108,9 @@ export const useDrill = ({
     singleWord: mode === 'alphabet',
     enabled: !isPaused,
     resetKey: index,
-    onTranscript: handleTranscript,
+    onReadAhead: getResult,
+    onTranscript: getResult,
+    onVerdictPainted: handleVerdictPainted,
   });
 
   useEffect(() => {

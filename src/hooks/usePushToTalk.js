@@ -1,7 +1,15 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useMicrophone } from '../context/MicrophoneContext';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
+import { createValueStore } from '../utils/valueStore';
 
 export const NOTHING_HEARD_NOTICE = "Didn't catch that";
 
@@ -14,10 +22,20 @@ const NOTICES = {
   recognition_failed: 'Speech recognition failed. Try again.',
 };
 
+// A frame callback runs before its frame is painted, and a task from it after.
+const runAfterPaint = callback =>
+  requestAnimationFrame(() => setTimeout(callback, 0));
+
 /**
  * Connects the push-to-talk state machine to a screen. A capture is cancelled
  * when `resetKey` changes, `enabled` becomes false, the app leaves the
  * foreground or the component unmounts.
+ *
+ * A transcript is handled in two steps, so that nothing delays its verdict.
+ * `onTranscript(transcript)` returns the verdict, which only the caller of
+ * usePendingVerdict renders. `onVerdictPainted(verdict)` then stores it and
+ * updates the rest of the screen. While the final transcript is awaited,
+ * `onReadAhead(transcript)` receives the partial one, to fill the reader's cache.
  */
 export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   const { appState, haptics, pilotVoice, speech } = useServices();
@@ -25,6 +43,8 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   const { status: microphoneStatus, reportCaptureError } = useMicrophone();
   const [state, setState] = useState({ status: 'idle', partialText: '' });
   const [notice, setNotice] = useState(null);
+  const [verdictStore] = useState(() => createValueStore(null));
+  const [paintedVerdict, setPaintedVerdict] = useState(null);
   const isEnabled = enabled && microphoneStatus === 'ready';
 
   const latest = useRef(null);
@@ -33,6 +53,25 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   });
 
   const { press, release, cancel } = useMemo(() => {
+    let machineState;
+
+    const handleTranscript = transcript => {
+      const { onTranscript, onVerdictPainted } = latest.current;
+      const verdict = onTranscript(transcript);
+      verdictStore.setValue(verdict);
+      runAfterPaint(() => {
+        setState(machineState);
+        setPaintedVerdict(verdict);
+        onVerdictPainted?.(verdict);
+      });
+    };
+
+    const handleError = error => {
+      setState(machineState);
+      setNotice(NOTICES[error] ?? null);
+      reportCaptureError(error);
+    };
+
     const machine = speech.createPushToTalk({
       onPress: () => {
         // iOS suppresses haptics once the microphone is open.
@@ -43,15 +82,17 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
         setNotice(null);
         latest.current.onPress?.();
       },
-      onChange: setState,
-      onResult: ({ success, data, error }) => {
-        if (success) {
-          latest.current.onTranscript(data);
-        } else {
-          setNotice(NOTICES[error] ?? null);
-          reportCaptureError(error);
+      onChange: nextState => {
+        machineState = nextState;
+        // 'idle' is rendered together with the result that follows it.
+        if (nextState.status !== 'idle') {
+          setState(nextState);
         }
       },
+      onReadAhead: text =>
+        latest.current.onReadAhead?.({ text, alternatives: [] }),
+      onResult: ({ success, data, error }) =>
+        success ? handleTranscript(data) : handleError(error),
       onClose: pilotVoice.resume,
     });
     return {
@@ -63,7 +104,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
         }
       },
     };
-  }, [haptics, pilotVoice, reportCaptureError, speech]);
+  }, [haptics, pilotVoice, reportCaptureError, speech, verdictStore]);
 
   // A layout effect runs in the commit, before another speech event can arrive.
   useLayoutEffect(() => {
@@ -77,7 +118,25 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   );
 
   return useMemo(
-    () => ({ ...state, notice, isEnabled, press, release }),
-    [state, notice, isEnabled, press, release],
+    () => ({
+      ...state,
+      notice,
+      isEnabled,
+      press,
+      release,
+      verdictStore,
+      paintedVerdict,
+    }),
+    [state, notice, isEnabled, press, release, verdictStore, paintedVerdict],
   );
+};
+
+/**
+ * Returns the verdict that the rest of the screen has not rendered yet, or null.
+ * `pushToTalk` is the value of usePushToTalk.
+ */
+export const usePendingVerdict = ({ verdictStore, paintedVerdict }) => {
+  const { subscribe, getValue } = verdictStore;
+  const verdict = useSyncExternalStore(subscribe, getValue);
+  return verdict === paintedVerdict ? null : verdict;
 };

@@ -11,6 +11,7 @@ import { getRecording, getShiftAt } from '../atc/tower/replay';
 import { getDebriefEvents } from '../atc/tower/debrief';
 import { getShiftResult } from '../atc/tower/result';
 import { SCENARIOS } from '../atc/tower/scenarios';
+import { applyTransmission } from '../atc/tower/shift';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { usePushToTalk } from './usePushToTalk';
@@ -72,7 +73,7 @@ export const useShift = ({
   const [isEndRequested, setIsEndRequested] = useState(false);
   const isRunning = !isPaused && !isSuspended && !isEndRequested;
 
-  const { shift, sendTransmission } = useShiftSimulation({
+  const { shift, sendTransmission, renderShift } = useShiftSimulation({
     isRunning,
     createInitialShift: () =>
       resume
@@ -84,8 +85,11 @@ export const useShift = ({
   const pushToTalk = usePushToTalk({
     hints: useTowerHints(shift.aircraft),
     enabled: isRunning,
-    onTranscript: transcript => {
-      const { attempt } = sendTransmission({ transcript, selectedCallsign });
+    onReadAhead: transcript => applyTransmission(shift, { transcript }),
+    onTranscript: transcript =>
+      sendTransmission({ transcript, selectedCallsign }),
+    onVerdictPainted: ({ attempt }) => {
+      renderShift();
       if (attempt) {
         session.recordAttempt(attempt);
       }
@@ -120,8 +124,11 @@ export const useShift = ({
 
   // The trainee did not say this text, so it is no attempt.
   const sendText = useCallback(
-    text => sendTransmission({ transcript: { text, alternatives: [] } }),
-    [sendTransmission],
+    text => {
+      sendTransmission({ transcript: { text, alternatives: [] } });
+      renderShift();
+    },
+    [sendTransmission, renderShift],
   );
 
   return {

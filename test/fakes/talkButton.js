@@ -28,12 +28,17 @@ export const advanceTime = durationMs =>
 
 export const advanceFrame = () => advanceTime(FRAME_MS);
 
-/** Holds the talk button, says `text` through the fake `voice`, and releases. */
-export const speakLine = async (voice, text, alternatives = []) => {
+/** Holds the talk button, emits `text` as a partial result, and releases. */
+export const speakPartialLine = async (voice, text) => {
   await pressTalkButton();
   await act(async () => voice.emitPartial(text));
   await advanceTime(MIN_HOLD_MS);
   await releaseTalkButton();
+};
+
+/** Says `text` through the fake `voice`, and waits for the whole screen to update. */
+export const speakLine = async (voice, text, alternatives = []) => {
+  await speakPartialLine(voice, text);
   await act(async () => voice.emitFinal(text, ...alternatives));
   await advanceFrame();
 };

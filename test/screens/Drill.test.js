@@ -7,6 +7,7 @@ import {
   pressTalkButton,
   releaseTalkButton,
   speakLine,
+  speakPartialLine,
 } from '../fakes/talkButton';
 
 jest.useFakeTimers();
@@ -47,6 +48,43 @@ const startDrill = async (title, item, { choices, ...appOptions } = {}) => {
 
 const startAlphabet = options =>
   startDrill('Phonetic alphabet', { letter: 'Q' }, options);
+
+describe('the verdict', () => {
+  test('is rendered a frame before its detail', async () => {
+    const { voice } = await startAlphabet();
+    await speakPartialLine(voice, 'Quebec');
+
+    await act(async () => voice.emitFinal('Quebec'));
+    expect(screen.getByText('Correct')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Heard/)).toBeNull();
+
+    await advanceFrame();
+    expect(screen.getByText(/^Heard/)).toBeOnTheScreen();
+  });
+
+  test('grades the final transcript, not the text that was read ahead', async () => {
+    const { voice, getLetterStat } = await startAlphabet();
+    await speakPartialLine(voice, 'Quebec');
+    await advanceFrame();
+
+    await act(async () => voice.emitFinal('Kilo'));
+    await advanceFrame();
+
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 0 });
+  });
+
+  test('is stored when the button was pressed again before it arrived', async () => {
+    const { voice, getLetterStat } = await startAlphabet();
+    await speakPartialLine(voice, 'Quebec');
+    await pressTalkButton();
+
+    await act(async () => voice.emitFinal('Quebec'));
+    await advanceFrame();
+
+    expect(getLetterStat()).toMatchObject({ attempts: 1, correct: 1 });
+    expect(screen.getByText('Transmitting')).toBeOnTheScreen();
+  });
+});
 
 describe('counting answers', () => {
   test('a repeat after a wrong answer is graded but not counted', async () => {

@@ -3,7 +3,13 @@ import { BackHandler } from 'react-native';
 import { AircraftSymbol } from '../../src/components/Radar/AircraftSymbol';
 import { SvgLayer } from '../../src/components/Radar/SvgLayer';
 import { pressButton } from '../app/renderApp';
-import { advanceTime, pressTalkButton, speakLine } from '../fakes/talkButton';
+import {
+  advanceFrame,
+  advanceTime,
+  pressTalkButton,
+  speakLine,
+  speakPartialLine,
+} from '../fakes/talkButton';
 import {
   CESSNA_ON_FINAL,
   LANDING_CLEARANCE,
@@ -33,6 +39,18 @@ describe('the radio', () => {
     expect(screen.getByText('Cessna 472…')).toBeOnTheScreen();
     expect(screen.getByText('On air')).toBeOnTheScreen();
     expect(getRemainingTime()).toBe('09:58');
+  });
+
+  test('shows the readback once, both before and after the list holds it', async () => {
+    const { voice } = await startShift();
+    const getReadbacks = () => screen.getAllByText(/^Cleared to land runway/);
+    await speakPartialLine(voice, LANDING_CLEARANCE);
+
+    await act(async () => voice.emitFinal(LANDING_CLEARANCE));
+    expect(getReadbacks()).toHaveLength(1);
+
+    await advanceFrame();
+    expect(getReadbacks()).toHaveLength(1);
   });
 
   test('speaks the readback without repeating an interrupted call', async () => {

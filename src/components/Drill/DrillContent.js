@@ -1,18 +1,38 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { usePendingVerdict } from '../../hooks/usePushToTalk';
 import { Metrics } from '../../theme/Metrics';
-import { Deferred } from '../common/Deferred';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
 import { DRILL_VIEWS } from './drillViews';
 import { ResultCard } from './ResultCard';
 
+// The detail costs more to draw than the verdict, so it follows by a frame.
+const DrillResult = ({ drill, Detail, isDense }) => {
+  const { item, result, modelAnswer, pushToTalk } = drill;
+  const pendingResult = usePendingVerdict(pushToTalk);
+  if (pendingResult?.grade.status === 'graded') {
+    return <ResultCard result={pendingResult} isDense={isDense} />;
+  }
+  return (
+    result && (
+      <ResultCard result={result} isDense={isDense}>
+        <Detail
+          item={item}
+          grade={result.grade}
+          modelAnswer={modelAnswer}
+          isDense={isDense}
+        />
+      </ResultCard>
+    )
+  );
+};
+
 /** The area between header and controls. `drill` is the value of useDrill. */
 export const DrillContent = ({ drill, mode, options }) => {
   const { Prompt, Answer, Detail } = DRILL_VIEWS[mode];
   const { item, result, modelAnswer, showsAnswer, pushToTalk } = drill;
-  const hasResult = result !== null;
   const isDense = useIsShortScreen();
   const scrollView = useRef(null);
   // The words to say are last, so any overflow hides the top of the prompt.
@@ -31,36 +51,23 @@ export const DrillContent = ({ drill, mode, options }) => {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isDense && styles.denseContent]}
       >
-        <Deferred enabled={hasResult}>
-          <Prompt
-            item={item}
-            initialItem={drill.initialItem}
-            options={options}
-            partialText={pushToTalk.partialText}
-            repeatCount={drill.repeatCount}
-            isTalking={drill.isTalking}
-            isAnswered={drill.isAnswered}
-            hasResult={hasResult}
-            isCompact={showsAnswer || !pushToTalk.isEnabled}
-            isDense={isDense}
-            showsAnswer={showsAnswer}
-          />
-        </Deferred>
-        {result && (
-          <ResultCard result={result} isDense={isDense}>
-            <Detail
-              item={item}
-              grade={result.grade}
-              modelAnswer={modelAnswer}
-              isDense={isDense}
-            />
-          </ResultCard>
+        <Prompt
+          item={item}
+          initialItem={drill.initialItem}
+          options={options}
+          partialText={pushToTalk.partialText}
+          repeatCount={drill.repeatCount}
+          isTalking={drill.isTalking}
+          isAnswered={drill.isAnswered}
+          hasResult={result !== null}
+          isCompact={showsAnswer || !pushToTalk.isEnabled}
+          isDense={isDense}
+          showsAnswer={showsAnswer}
+        />
+        <DrillResult drill={drill} Detail={Detail} isDense={isDense} />
+        {!result && showsAnswer && Answer && (
+          <Answer modelAnswer={modelAnswer} isDense={isDense} />
         )}
-        <Deferred enabled={hasResult}>
-          {!result && showsAnswer && Answer && (
-            <Answer modelAnswer={modelAnswer} isDense={isDense} />
-          )}
-        </Deferred>
       </ScrollView>
     </View>
   );

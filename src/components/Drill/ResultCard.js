@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { Palette } from '../../theme/Palette';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -15,8 +14,6 @@ export const ResultCard = ({
   isDense,
   children,
 }) => {
-  // The detail costs more to draw than the verdict, so it follows by a frame.
-  const showsDetail = useHasPainted();
   const tone = grade.correct ? 'success' : 'danger';
   return (
     <Card
@@ -39,7 +36,7 @@ export const ResultCard = ({
         </Text>
         {!isCounted && <Badge label="Not counted" tone="secondary" />}
       </View>
-      {showsDetail && children}
+      {children}
       {grade.tips.map(tip => (
         <View key={tip} style={styles.row}>
           <Icon icon={Lightbulb} size={16} tone="accent" />

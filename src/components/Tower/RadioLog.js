@@ -1,6 +1,7 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { usePendingVerdict } from '../../hooks/usePushToTalk';
 import { Palette } from '../../theme/Palette';
 import { LogLine } from './LogLine';
 
@@ -28,26 +29,34 @@ const LogList = memo(({ log, openingHint }) => (
   />
 ));
 
-/** `openingHint`, the log so far, then `partialText` while the trainee speaks. */
-export const RadioLog = memo(({ log, openingHint, partialText }) => {
-  // A list update takes several layout passes, so a new entry is first drawn
-  // below the list, at the position that it will have in it.
-  const listedLog = useDeferredValue(log);
-  return (
-    <View testID="radio-log" style={styles.log}>
-      <View style={styles.list}>
-        <LogList log={listedLog} openingHint={openingHint} />
-      </View>
-      {log.slice(listedLog.length).map(entry => (
-        <LogLine key={entry.id} {...entry} />
-      ))}
-      {partialText ? (
-        <LogLine isPartial speaker="controller" written={`${partialText}…`} />
-      ) : null}
-      <View style={styles.topFade} />
+// A list update takes several layout passes, so a call and its reply are first
+// drawn below the list, at the positions that they will have in it.
+const CurrentExchange = ({ pushToTalk, listedCount }) => {
+  const verdict = usePendingVerdict(pushToTalk);
+  if (verdict) {
+    return verdict.log
+      .slice(listedCount)
+      .map(entry => <LogLine key={entry.id} {...entry} />);
+  }
+  return pushToTalk.partialText ? (
+    <LogLine
+      isPartial
+      speaker="controller"
+      written={`${pushToTalk.partialText}…`}
+    />
+  ) : null;
+};
+
+/** `openingHint`, the log so far, then what the trainee is saying. */
+export const RadioLog = memo(({ log, openingHint, pushToTalk }) => (
+  <View testID="radio-log" style={styles.log}>
+    <View style={styles.list}>
+      <LogList log={log} openingHint={openingHint} />
     </View>
-  );
-});
+    <CurrentExchange pushToTalk={pushToTalk} listedCount={log.length} />
+    <View style={styles.topFade} />
+  </View>
+));
 
 const styles = StyleSheet.create({
   log: {

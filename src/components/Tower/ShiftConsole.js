@@ -2,7 +2,6 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { clampValue } from '../../atc/geometry';
 import { getScenario } from '../../atc/tower/scenarios';
 import { Metrics } from '../../theme/Metrics';
-import { Deferred } from '../common/Deferred';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { LessonGoal } from './LessonGoal';
 import { RadioLog } from './RadioLog';
@@ -16,7 +15,7 @@ const NEXT_CALL_HEIGHT = 60;
 export const ShiftConsole = ({
   shift,
   aircraftViews,
-  partialText,
+  pushToTalk,
   nextCall,
   onSelect,
 }) => {
@@ -28,21 +27,19 @@ export const ShiftConsole = ({
     (BASE_HEIGHT + (nextCall ? NEXT_CALL_HEIGHT : 0)) * textScale;
   return (
     <View style={[styles.console, { flexBasis }]}>
-      <Deferred>
-        {goal && <LessonGoal goal={goal} />}
-        <StripList
-          aircraftViews={aircraftViews}
-          textScale={textScale}
-          onSelect={onSelect}
-        />
-        <StorageBanner style={styles.banner} />
-      </Deferred>
+      {goal && <LessonGoal goal={goal} />}
+      <StripList
+        aircraftViews={aircraftViews}
+        textScale={textScale}
+        onSelect={onSelect}
+      />
+      <StorageBanner style={styles.banner} />
       <RadioLog
         log={shift.log}
         openingHint="Callsign first. Tap ? to see what you can say."
-        partialText={partialText}
+        pushToTalk={pushToTalk}
       />
-      <Deferred>{nextCall}</Deferred>
+      {nextCall}{' '}
     </View>
   );
 };

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-import { Deferred } from '../../components/common/Deferred';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { DrillContent } from '../../components/Drill/DrillContent';
@@ -44,9 +42,7 @@ const DrillScreen = ({ navigation, route }) => {
         options,
       }),
   });
-  const hasResult = drill.result !== null;
-  // Deferred like the children, whose own announcements would interrupt it.
-  useAnnouncement(useDeferredValue(describeResult(drill)));
+  useAnnouncement(describeResult(drill));
 
   const handleSwitchToLearn = () =>
     navigation.replace(ROUTES.Drill, { ...route.params, learnMode: true });
@@ -56,23 +52,16 @@ const DrillScreen = ({ navigation, route }) => {
       <Page
         scrollable={false}
         header={
-          <Deferred enabled={hasResult}>
-            <DrillHeader
-              title={MODES[mode].title}
-              itemNumber={drill.index + 1}
-              itemCount={drill.itemCount}
-              runLength={drill.runLength}
-              onClose={navigation.goBack}
-            />
-          </Deferred>
+          <DrillHeader
+            title={MODES[mode].title}
+            itemNumber={drill.index + 1}
+            itemCount={drill.itemCount}
+            runLength={drill.runLength}
+            onClose={navigation.goBack}
+          />
         }
         footer={
-          <Deferred enabled={hasResult}>
-            <DrillControls
-              drill={drill}
-              onSwitchToLearn={handleSwitchToLearn}
-            />
-          </Deferred>
+          <DrillControls drill={drill} onSwitchToLearn={handleSwitchToLearn} />
         }
       >
         <DrillContent drill={drill} mode={mode} options={options} />

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { SCENARIOS } from '../../atc/tower/scenarios';
-import { Deferred } from '../../components/common/Deferred';
 import { Page } from '../../components/common/Page';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { getAircraftViews } from '../../components/Tower/aircraftView';
@@ -91,23 +90,17 @@ const TowerScreen = ({ navigation, route }) => {
 
   return (
     <MaxFontScaleContext value={Metrics.fixedLayoutFontScale}>
-      <Page
-        scrollable={false}
-        header={<Deferred>{header}</Deferred>}
-        footer={<Deferred>{footer}</Deferred>}
-      >
-        <Deferred>
-          <TowerRadar aircraftViews={aircraftViews} isSweeping={isRunning} />
-          <StatusLight
-            isRunning={isRunning}
-            isTransmitting={pushToTalk.status === 'listening'}
-          />
-          <GroundDiagram aircraftViews={aircraftViews} />
-        </Deferred>
+      <Page scrollable={false} header={header} footer={footer}>
+        <TowerRadar aircraftViews={aircraftViews} isSweeping={isRunning} />
+        <StatusLight
+          isRunning={isRunning}
+          isTransmitting={pushToTalk.status === 'listening'}
+        />
+        <GroundDiagram aircraftViews={aircraftViews} />
         <ShiftConsole
           shift={shift}
           aircraftViews={aircraftViews}
-          partialText={pushToTalk.partialText}
+          pushToTalk={pushToTalk}
           nextCall={nextCall}
           onSelect={controls.toggleSelection}
         />

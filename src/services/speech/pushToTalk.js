@@ -17,10 +17,11 @@ const RETRYABLE_CODES = [...NORMAL_END_CODES, 'interrupted', 'recognizer_busy'];
  * A session that ends while the button is held returns to `opening`. Each
  * accepted press calls onPress() once and then onResult() once, with a
  * transcript or an error code. onClose() follows when the microphone is closed.
+ * During `finishing`, the text so far goes to onReadAhead(text), not onChange().
  */
 export const createPushToTalk = (
   recognizer,
-  { onPress, onChange, onResult, onClose },
+  { onPress, onChange, onReadAhead, onResult, onClose },
 ) => {
   let status = 'idle';
   let capture = null;
@@ -33,12 +34,20 @@ export const createPushToTalk = (
     onChange({ status, partialText });
   };
 
-  const startTimeout = (callback, delayMs) =>
-    capture.timeoutIds.push(setTimeout(callback, delayMs));
+  const startTimeout = (name, callback, delayMs) => {
+    clearTimeout(capture.timeoutIds[name]);
+    capture.timeoutIds[name] = setTimeout(callback, delayMs);
+  };
+
+  // A timeout, so that later text or the final result in the same task cancels it.
+  const scheduleReadAhead = () => {
+    const { text } = joinSegments(capture.segments);
+    startTimeout('readAhead', () => onReadAhead(text), 0);
+  };
 
   const endCapture = result => {
     const { timeoutIds, queuedOptions } = capture;
-    timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
+    Object.values(timeoutIds).forEach(timeoutId => clearTimeout(timeoutId));
     capture = null;
     recognizer.closeSession().then(() => status === 'idle' && onClose());
     setStatus('idle');
@@ -63,7 +72,11 @@ export const createPushToTalk = (
       capture.segments.pop();
     }
     capture.segments.push(candidates);
-    setStatus(status);
+    if (isHeld()) {
+      setStatus(status);
+    } else {
+      scheduleReadAhead();
+    }
   };
 
   const handleSessionEnd = errorCode => {
@@ -98,9 +111,9 @@ export const createPushToTalk = (
       capture.queuedOptions = options;
     } else if (status === 'idle') {
       onPress();
-      capture = { options, segments: [], timeoutIds: [], isTap: true };
-      startTimeout(() => (capture.isTap = false), MIN_HOLD_MS);
-      startTimeout(() => isHeld() && release(), MAX_HOLD_MS);
+      capture = { options, segments: [], timeoutIds: {}, isTap: true };
+      startTimeout('minHold', () => (capture.isTap = false), MIN_HOLD_MS);
+      startTimeout('maxHold', () => isHeld() && release(), MAX_HOLD_MS);
       openSession();
     }
   };
@@ -115,8 +128,13 @@ export const createPushToTalk = (
       deliverTranscript(null);
     } else if (status === 'listening') {
       setStatus('finishing');
-      startTimeout(() => deliverTranscript(null), FINAL_RESULT_TIMEOUT_MS);
+      startTimeout(
+        'finalResult',
+        () => deliverTranscript(null),
+        FINAL_RESULT_TIMEOUT_MS,
+      );
       recognizer.requestFinalResult();
+      scheduleReadAhead();
     }
   };
 

@@ -16,10 +16,12 @@ export const createHarness = (platformName = 'ios') => {
   const states = [];
   const outcomes = [];
   const transcripts = [];
+  const readAheadTexts = [];
   const machine = speech.createPushToTalk({
     onPress: () => {},
     onClose: () => {},
     onChange: state => states.push(state),
+    onReadAhead: text => readAheadTexts.push(text),
     onResult: ({ data, error }) => {
       outcomes.push(error ?? data.text);
       transcripts.push(data);
@@ -30,6 +32,7 @@ export const createHarness = (platformName = 'ios') => {
     voice,
     outcomes,
     transcripts,
+    readAheadTexts,
     getState: () => states.at(-1),
     holdButton: (durationMs = MIN_HOLD_MS, options = {}) => {
       machine.press(options);

@@ -2,12 +2,12 @@ import { FINAL_RESULT_TIMEOUT_MS } from '../../../src/services/speech/pushToTalk
 import { advanceTime, createHarness } from './createHarness';
 
 describe.each(['ios', 'android'])('on %s', platformName => {
-  let voice, outcomes, transcripts, getState;
+  let voice, outcomes, transcripts, readAheadTexts, getState;
   let holdButton, releaseButton, cancelCapture;
 
   beforeEach(() => {
     const harness = createHarness(platformName);
-    ({ voice, outcomes, transcripts, getState } = harness);
+    ({ voice, outcomes, transcripts, readAheadTexts, getState } = harness);
     ({ holdButton, releaseButton, cancelCapture } = harness);
   });
 
@@ -39,6 +39,17 @@ describe.each(['ios', 'android'])('on %s', platformName => {
     await holdButton();
     voice.emitPartial('November 4');
     expect(getState().partialText).toBe('November 4');
+  });
+
+  test('each text between the release and the final result is read ahead', async () => {
+    await holdButton();
+    voice.emitPartial('November 4');
+    await releaseButton();
+    voice.emitPartial('November 47');
+    await advanceTime();
+    voice.emitFinal('November 472');
+    await advanceTime();
+    expect(readAheadTexts).toEqual(['November 4', 'November 47']);
   });
 
   test('a 299 ms press delivers no transcript', async () => {
