@@ -1,33 +1,11 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { usePendingVerdict } from '../../hooks/usePushToTalk';
 import { Metrics } from '../../theme/Metrics';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
+import { DrillResult } from './DrillResult';
 import { DRILL_VIEWS } from './drillViews';
-import { ResultCard } from './ResultCard';
-
-// The detail costs more to draw than the verdict, so it follows by a frame.
-const DrillResult = ({ drill, Detail, isDense }) => {
-  const { item, result, modelAnswer, pushToTalk } = drill;
-  const pendingResult = usePendingVerdict(pushToTalk);
-  if (pendingResult?.grade.status === 'graded') {
-    return <ResultCard result={pendingResult} isDense={isDense} />;
-  }
-  return (
-    result && (
-      <ResultCard result={result} isDense={isDense}>
-        <Detail
-          item={item}
-          grade={result.grade}
-          modelAnswer={modelAnswer}
-          isDense={isDense}
-        />
-      </ResultCard>
-    )
-  );
-};
 
 /** The area between header and controls. `drill` is the value of useDrill. */
 export const DrillContent = ({ drill, mode, options }) => {

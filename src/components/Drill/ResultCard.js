@@ -12,13 +12,14 @@ import { Text } from '../common/Text';
 export const ResultCard = ({
   result: { grade, isCounted },
   isDense,
+  style,
   children,
 }) => {
   const tone = grade.correct ? 'success' : 'danger';
   return (
     <Card
       role="status"
-      style={[styles.card, styles[tone], isDense && styles.dense]}
+      style={[styles.card, styles[tone], isDense && styles.dense, style]}
     >
       <View style={styles.row}>
         <Icon

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../common/Text';
@@ -10,11 +11,13 @@ const REQUIRED_ELEMENTS = {
 
 export const TrafficPrompt = ({ item, initialItem, showsAnswer }) => {
   useAnnouncement(describeScope(initialItem));
+  // Redrawing the scope is slow, so the result card does not wait for it.
+  const highlightsAnswer = useDeferredValue(showsAnswer) && showsAnswer;
   return (
     <>
       <TrafficScope
         item={item}
-        showsAnswer={showsAnswer}
+        showsAnswer={highlightsAnswer}
         style={styles.scope}
       />
       {!showsAnswer && (

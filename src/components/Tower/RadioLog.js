@@ -29,22 +29,18 @@ const LogList = memo(({ log, openingHint }) => (
   />
 ));
 
+const createPartialEntries = text =>
+  text ? [{ isPartial: true, speaker: 'controller', written: `${text}…` }] : [];
+
 // A list update takes several layout passes, so a call and its reply are first
 // drawn below the list, at the positions that they will have in it.
 const CurrentExchange = ({ pushToTalk, listedCount }) => {
   const verdict = usePendingVerdict(pushToTalk);
-  if (verdict) {
-    return verdict.log
-      .slice(listedCount)
-      .map(entry => <LogLine key={entry.id} {...entry} />);
-  }
-  return pushToTalk.partialText ? (
-    <LogLine
-      isPartial
-      speaker="controller"
-      written={`${pushToTalk.partialText}…`}
-    />
-  ) : null;
+  const entries = verdict
+    ? verdict.log.slice(listedCount)
+    : createPartialEntries(pushToTalk.partialText);
+  // Keyed by index, so that the call reuses the views of its partial text.
+  return entries.map((entry, index) => <LogLine key={index} {...entry} />);
 };
 
 /** `openingHint`, the log so far, then what the trainee is saying. */

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { usePendingVerdict } from '../../hooks/usePushToTalk';
+import { ResultCard } from './ResultCard';
+
+/**
+ * The result card, if the item has one. A new card's first frame holds only the
+ * verdict, and overlays the prompt, since its detail and the resized prompt cost
+ * more to draw. `drill` is the value of useDrill.
+ */
+export const DrillResult = ({ drill, Detail, isDense }) => {
+  const pendingResult = usePendingVerdict(drill.pushToTalk);
+  const result =
+    pendingResult?.grade.status === 'graded' ? pendingResult : drill.result;
+  if (!result) {
+    return null;
+  }
+  const isFirstFrame = drill.result === null;
+  return (
+    <ResultCard
+      result={result}
+      isDense={isDense}
+      style={isFirstFrame && styles.overlay}
+    >
+      {!isFirstFrame && (
+        <Detail
+          item={drill.item}
+          grade={result.grade}
+          modelAnswer={drill.modelAnswer}
+          isDense={isDense}
+        />
+      )}
+    </ResultCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});
