@@ -80,6 +80,7 @@ const DETECTORS = {
     steps.filter(
       step =>
         step.firstToken.isGroupForm &&
+        DIGIT_WORDS.includes(step.word) &&
         DIGIT_BY_DIGIT_SLOTS.has(step.slotName) &&
         !isNearMiss(step),
     ),
