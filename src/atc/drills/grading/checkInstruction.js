@@ -79,15 +79,15 @@ const checkLabeledRow = (reading, { phrase, slots }, parts, slotChecks) => {
     expected: formatParts(requiredParts, slots),
     steps: listSteps(parts.flatMap(part => part.segments)),
     correct:
-      requiredParts.every(part => part.segments.length > 0) &&
+      requiredParts.every(part => part.isUnderstood) &&
       slotChecks.every(check => check.correct),
   });
 };
 
 /**
  * Returns { checks, tips } for one expected instruction. `parts` has one
- * { clause, segments, isRequired } for each clause of its template, with the
- * segments that were heard for it.
+ * { clause, isRequired, isUnderstood, segments } for each clause of its
+ * template, with the segments that were heard for it.
  */
 export const checkInstruction = (reading, instruction, parts, seat) => {
   const slotChecks = checkSlots(reading, instruction, parts, seat);
@@ -111,7 +111,7 @@ export const checkInstruction = (reading, instruction, parts, seat) => {
     label: seat === 'pilot' ? 'Readback' : 'Instruction',
     expected: formatParts(wordedParts, instruction.slots),
     steps: listSteps(wordedParts.flatMap(part => part.segments.slice(0, 1))),
-    correct: wordedParts.every(part => part.segments.length > 0),
+    correct: wordedParts.every(part => part.isUnderstood),
   });
   // The checks follow the taught order, in which the runway may come first.
   const leadingSlots = parts

@@ -38,30 +38,40 @@ const isFailedInstruction = ({ key, correct }) =>
 const isAcknowledgment = ({ word }) => word === 'roger' || word === 'wilco';
 
 /**
- * Pairs each clause of `phrase` with the segments heard for it. A readback
- * needs its essential clauses; if it has none, "roger" or "wilco" can replace
- * it.
+ * Returns the `segments` heard for `clause`, and whether it `isUnderstood`. A
+ * required clause that is too garbled keeps its segments, for the feedback.
+ */
+const matchClause = (reading, phrase, clause, isRequired) => {
+  const heard = reading.segments.filter(segment =>
+    clause.isHead
+      ? segment.clause.id === clause.id || segment.clause.phrase === phrase
+      : fillsClause(segment, clause),
+  );
+  const understood = clause.isHead ? heard.filter(isReliablePhrase) : heard;
+  const isUnderstood = understood.length > 0;
+  const segments = isRequired && !isUnderstood ? heard : understood;
+  return { clause, isRequired, isUnderstood, segments };
+};
+
+/**
+ * Matches each clause of `phrase`. A readback needs its essential clauses; if
+ * it has none, "roger" or "wilco" can replace it.
  */
 const matchParts = (reading, phrase, seat) => {
   const clauses = getPhraseClauses(phrase, seat);
   const needsEssentialsOnly =
     seat === 'pilot' &&
+    !reading.hasNegation &&
     (clauses.some(clause => clause.isEssential) ||
       listSteps(reading.segments).some(isAcknowledgment));
-  return clauses.map(clause => ({
-    clause,
-    isRequired:
-      needsEssentialsOnly && !reading.hasNegation
-        ? clause.isEssential
-        : !clause.isOptional,
-    segments: reading.segments.filter(segment =>
-      clause.isHead
-        ? (segment.clause.id === clause.id ||
-            segment.clause.phrase === phrase) &&
-          isReliablePhrase(segment)
-        : fillsClause(segment, clause),
+  return clauses.map(clause =>
+    matchClause(
+      reading,
+      phrase,
+      clause,
+      needsEssentialsOnly ? clause.isEssential : !clause.isOptional,
     ),
-  }));
+  );
 };
 
 /** Tells whether `segment` names a runway other than those of `call`. */
@@ -150,7 +160,7 @@ const checkInstructions = (reading, call) => {
     checks = reportAcknowledgment(checks, call);
   }
   if (
-    parts.some(({ clause, segments }) => clause.isHead && segments.length === 0)
+    parts.some(({ clause, isUnderstood }) => clause.isHead && !isUnderstood)
   ) {
     tips.push(`The full readback is “${formatCall(call).spoken}”.`);
   }

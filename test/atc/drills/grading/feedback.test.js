@@ -120,6 +120,8 @@ test.each([
   ['November 49 Charlie Papa good day', false, gradeRegistration],
   [`${CALLSIGN} runway 27L hullabaloo`, true, gradeLineUp],
   [`${CALLSIGN} runway 27R hullabaloo`, false, gradeLineUp],
+  [`${CALLSIGN} goes runway 27L`, true, gradeCrossing],
+  [`${CALLSIGN} goes runway 27R`, false, gradeCrossing],
 ])('"%s" offers a retry: %s', (text, canRetry, gradeText) => {
   expect(gradeText(text)).toMatchObject({ correct: false, canRetry });
 });
