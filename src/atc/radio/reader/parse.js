@@ -52,6 +52,7 @@ const addHypothesis = (column, state, cost, previous, edge, arc) => {
 
 const isArcAllowed = ({ context, dropsWord }, edge, isStrict) =>
   !(isStrict && dropsWord) &&
+  !(context.forbidsNearMisses && edge.kind === 'near_miss') &&
   edge.cost <= (context.clause.maxWordCost ?? Infinity) &&
   (!edge.slotName || edge.slotName === context.slotName);
 

@@ -44,7 +44,7 @@ export const addCost = (cost, pattern) => (next, context) => {
   };
 };
 
-/** Matches `pattern` or nothing. Its words are not searched for by sound. */
+/** Matches `pattern` or nothing. It adds no word to the search by sound. */
 export const matchOptional = pattern =>
   matchAny(
     (next, context) => pattern(next, { ...context, isOptional: true }),
@@ -80,6 +80,10 @@ export const captureSlot = (slotName, pattern) => (next, context) =>
 /** Marks `pattern` as likely, which discounts its near misses. */
 export const favorPattern = pattern => (next, context) =>
   pattern(next, { ...context, isFavored: true });
+
+/** Marks `pattern` as unlikely, so that no near miss can match it. */
+export const forbidNearMisses = pattern => (next, context) =>
+  pattern(next, { ...context, forbidsNearMisses: true });
 
 /** Returns the arcs that start `clauses`, each of which has a `pattern`. */
 export const compileClauses = clauses =>

@@ -9,6 +9,7 @@ import {
   addCost,
   captureSlot,
   favorPattern,
+  forbidNearMisses,
   matchAny,
   matchOneOf,
   matchOmissible,
@@ -27,6 +28,9 @@ const SECOND_DIGIT_COST = 1;
 // Makes "2:00" a clock position before it is the digits 200.
 const ZERO_MINUTES_COST = 3;
 
+// Makes "heading 290 for traffic" cheaper than the heading 2904.
+const IRREGULAR_NUMBER_COST = 2;
+
 export const DIGIT = matchOneOf(DIGIT_WORDS);
 export const LETTER = matchOneOf(LETTER_WORDS);
 export const DIGIT_STRING = matchRepeated(
@@ -38,9 +42,12 @@ export const HOUR = matchAny(
   matchText('10', '11', '12'),
 );
 
+/** Noise after a complete value must not extend it: "seven, have a" is not 75. */
+const matchExtension = pattern => matchOptional(forbidNearMisses(pattern));
+
 export const SMALL_NUMBER = matchSequence(
   DIGIT,
-  matchOptional(addCost(SECOND_DIGIT_COST, DIGIT)),
+  matchExtension(addCost(SECOND_DIGIT_COST, DIGIT)),
 );
 
 // A stray "to" or "for" before a quantity is likelier than 20 or 40.
@@ -51,6 +58,14 @@ const QUANTITY = matchAny(
 );
 
 const matchOptionalText = (...texts) => matchOptional(matchText(...texts));
+
+// A heading, code or altimeter setting of any length, or with extra words.
+const IRREGULAR_NUMBER = matchSequence(
+  DIGIT,
+  DIGIT_STRING,
+  matchOptional(matchSequence(matchWord('point'), DIGIT_STRING)),
+  matchOptionalText('degrees', 'hundred'),
+);
 
 /** Matches the taught wording of one value, and favors it. */
 export const matchValue = (slotName, value) =>
@@ -84,7 +99,7 @@ const PATTERN_FACTORIES = {
   letters: () =>
     matchSequence(
       LETTER,
-      matchOptional(
+      matchExtension(
         matchRepeated(matchSequence(matchOptionalText('and', 'then'), LETTER)),
       ),
     ),
@@ -119,11 +134,12 @@ const PATTERN_FACTORIES = {
   digits: ({ digitCount }) =>
     digitCount === 1
       ? DIGIT
-      : matchSequence(
-          DIGIT,
-          DIGIT_STRING,
-          matchOptional(matchSequence(matchWord('point'), DIGIT_STRING)),
-          matchOptionalText('degrees', 'hundred'),
+      : matchAny(
+          matchSequence(
+            ...Array(digitCount).fill(DIGIT),
+            matchOptionalText('degrees'),
+          ),
+          addCost(IRREGULAR_NUMBER_COST, forbidNearMisses(IRREGULAR_NUMBER)),
         ),
   clock: () =>
     matchSequence(

@@ -14,6 +14,8 @@ const LEXEME_PATTERN = new RegExp(
     '\\d(?:(?:st|nd|rd|th)\\b)?',
     '[&#@]',
     'X-ray',
+    // Fillers that would otherwise be read as a side and as the letter C.
+    "(?:[Aa]ll right|[Ll]et(?:['’]?s| me) see)\\b",
     `[${LETTER}][${LETTER}\\u0300-\\u036f'’]*`,
   ].join('|'),
   'g',
@@ -21,7 +23,8 @@ const LEXEME_PATTERN = new RegExp(
 
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 const COMPASS_PATTERN = /^(north|south)?(east|west)?(bound)?$/;
-const FILLER_PATTERN = /^(u+[hm]+|erm|a+h+|h+m+|mm+|ok|okay|alright|please)$/;
+const FILLER_PATTERN =
+  /^(u+[hm]+|erm|a+h+|h+m+|mm+|ok|okay|all?right|let(s|me)see|please)$/;
 const TWO_LETTER_WORD_PATTERN =
   /^(a[hmnst]|b[ey]|[dgnst]o|er|[hmw]e|i[finstvx]|m[iy]|o[fhknr]|u[hmps]|vi|ft|nm)$/;
 
