@@ -58,16 +58,25 @@ const removeWithdrawn = segments => {
     : [...segments.slice(0, index).filter(isCallsign), ...remaining];
 };
 
-/** Tells whether `next` restarts `segment`: "runway two, runway two seven". */
-const isFalseStart = (segment, next) =>
-  segment.clause.id === next?.clause.id &&
-  segment.steps.length < next.steps.length &&
-  segment.steps.every(({ word }, index) => word === next.steps[index].word);
+/** Tells whether `later` restarts `segment`: "runway two, runway two seven". */
+const isRestartedBy = (segment, later) =>
+  segment.steps.length < later?.steps.length &&
+  segment.steps.every(({ word }, index) => word === later.steps[index].word);
 
-const removeFalseStarts = segments =>
-  segments.filter(
-    (segment, index) => !isFalseStart(segment, segments[index + 1]),
+/**
+ * A speaker restarts one clause, or the whole call. A later callsign is not a
+ * restart, because it may name another aircraft.
+ */
+const removeFalseStarts = segments => {
+  const lastByClauseId = new Map(
+    segments.map(segment => [segment.clause.id, segment]),
   );
+  const isFalseStart = (segment, index) =>
+    isRestartedBy(segment, segments[index + 1]) ||
+    (segment.clause.kind === 'phrase' &&
+      isRestartedBy(segment, lastByClauseId.get(segment.clause.id)));
+  return segments.filter((segment, index) => !isFalseStart(segment, index));
+};
 
 /**
  * Returns the segments that the speaker still means at the end of a

@@ -18,7 +18,8 @@ import { DIGIT, DIGIT_STRING, LETTER } from './slotPatterns';
 
 const MISSING_PREFIX_COST = 6;
 const MISSING_CHARACTERS_COST = 5;
-const IRREGULAR_FORMAT_COST = 6;
+// Makes "November, November four" a false start before it is NN4.
+const IRREGULAR_FORMAT_COST = 7.5;
 
 export const getPrefixWords = type =>
   [AIRCRAFT_TYPES[type].name, ...AIRCRAFT_TYPES[type].aliases].map(name =>
