@@ -1,5 +1,11 @@
 import { ABBREVIATED_LENGTH } from '../callsigns';
-import { isCallsign, isInstruction, isNearMiss, listSteps } from './segments';
+import {
+  getSlotSteps,
+  isCallsign,
+  isInstruction,
+  isNearMiss,
+  listSteps,
+} from './segments';
 import { decodeCallsign } from './slotValues';
 import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
 
@@ -27,7 +33,8 @@ const replaceSteps = (segment, start, end, steps) => ({
  * say how many characters are replaced, so a count that gives one of
  * `knownCallsigns` is preferred to the count that was restated.
  */
-const correctCharacters = (segment, { steps }, knownCallsigns) => {
+const correctCharacters = (segment, restated, knownCallsigns) => {
+  const steps = restated.steps.filter(isCharacter);
   const end = segment.steps.findLastIndex(isCharacter) + 1;
   const start =
     segment.steps.slice(0, end).findLastIndex(step => !isCharacter(step)) + 1;
@@ -49,33 +56,59 @@ const correctCharacters = (segment, { steps }, knownCallsigns) => {
   );
 };
 
+/** Characters alone parse as a callsign, or as a pilot's ATIS letter or code. */
+const isBareCharacters = segment =>
+  isCallsign(segment)
+    ? segment.steps[0].slotName === 'characters'
+    : segment.clause.isHead && segment.steps.every(isCharacter);
+
 const restatesCharacters = (restated, previous) => {
   const lastCharacter = previous?.steps.findLast(isCharacter);
   return (
     lastCharacter &&
-    restated.steps.every(step => step.slotName === 'characters') &&
+    isBareCharacters(restated) &&
     (isCallsign(previous) ||
       restated.steps.every(step => isDigit(step) === isDigit(lastCharacter)))
   );
 };
 
-/** Replaces the latest value of the restated slot. Returns its index, or -1. */
-const correctSlot = (segments, restated) => {
-  const steps = restated.steps.filter(step => step.slotName);
-  const slotName = steps[0]?.slotName;
+/** Replaces the latest value of the slot of `steps`. Returns its index, or -1. */
+const correctSlot = (segments, steps) => {
+  const [{ slotName }] = steps;
   const isReplaced =
     slotName === 'side' ? isSide : step => step.slotName === slotName;
-  const index = slotName
-    ? segments.findLastIndex(segment => segment.steps.some(isReplaced))
-    : -1;
+  const index = segments.findLastIndex(segment =>
+    segment.steps.some(isReplaced),
+  );
   if (index >= 0) {
     const target = segments[index];
     segments[index] = replaceSteps(
       target,
       target.steps.findIndex(isReplaced),
       target.steps.findLastIndex(isReplaced) + 1,
-      steps.filter(step => step.slotName === slotName),
+      steps,
     );
+  }
+  return index;
+};
+
+/**
+ * Corrects each slot of `restated`, and returns the index of the first, or -1.
+ * A later slot that is new joins it: "Cessna, correction, Piper on final".
+ */
+const correctSlots = (segments, restated) => {
+  const [firstSteps, ...laterSlots] = (restated.clause.slotNames ?? [])
+    .map(slotName => getSlotSteps(restated, slotName))
+    .filter(steps => steps.length > 0);
+  const index = firstSteps ? correctSlot(segments, firstSteps) : -1;
+  if (index < 0) {
+    return index;
+  }
+  for (const steps of laterSlots) {
+    if (correctSlot(segments, steps) < 0) {
+      const target = segments[index];
+      segments[index] = { ...target, steps: [...target.steps, ...steps] };
+    }
   }
   return index;
 };
@@ -83,7 +116,7 @@ const correctSlot = (segments, restated) => {
 /** Replaces the element that `restated` repeats. Returns its index, or -1. */
 const correctElement = (segments, restated) => {
   if (!restated.clause.isHead && !isCallsign(restated)) {
-    return correctSlot(segments, restated);
+    return correctSlots(segments, restated);
   }
   const index = segments.findLastIndex(
     ({ clause }) => clause.id === restated.clause.id,

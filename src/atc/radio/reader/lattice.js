@@ -14,14 +14,14 @@ const PROTECTED_NOISE_COST = 20;
  * Adds an edge: one way to read the phonemes from `start` to `end`. `word` is a
  * word of the grammar, or null to skip the phonemes. `kind` is 'exact',
  * 'near_miss', a kind from variants.js, or for a skip 'noise' or 'optional'. An
- * edge with a `slotName` can fill only that slot. A strict lattice ignores near
- * misses.
+ * edge with a `slotName` can fill only that slot, and one with `isCorrection`
+ * cannot start a clause. A strict lattice ignores near misses.
  */
 export const addEdge = (
   lattice,
   start,
   end,
-  { word, kind, cost, slotName },
+  { word, kind, cost, slotName, isCorrection },
 ) => {
   if (lattice.isStrict && kind === 'near_miss') {
     return;
@@ -33,6 +33,7 @@ export const addEdge = (
     kind,
     cost,
     slotName,
+    isCorrection,
     start,
     end,
     firstToken,

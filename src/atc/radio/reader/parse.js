@@ -60,6 +60,9 @@ const isArcAllowed = ({ context, dropsWord }, edge, isStrict) =>
 const followArcs = ({ columns, isStrict }, hypothesis, arcs, edges) => {
   for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
     const edge = edges[edgeIndex];
+    if (edge.isCorrection && hypothesis.state === BOUNDARY) {
+      continue;
+    }
     const column = (columns[edge.end] ??= createColumn());
     const penalty = edge.kind === 'near_miss' ? UNFAVORED_NEAR_MISS_PENALTY : 0;
     const favoredCost = hypothesis.cost + edge.cost * FAVORED_COST_FACTOR;

@@ -75,6 +75,10 @@ test.each([
     'contact ground point seven, have a safe trip',
     { contact_ground: { frequency: '121.7' } },
   ],
+  [
+    'taxi to parking, correction, the ramp',
+    { taxi_to_parking: { destination: 'the ramp' } },
+  ],
   ['contact round', { contact_ground: {} }],
   ['possible go around', {}],
   ['if possible, make short approach', { make_short_approach: {} }],
