@@ -1,6 +1,7 @@
 import {
   containsClearWords,
   getSlotSteps,
+  isDigit,
   isNearMiss,
   isSubstitute,
 } from '../../radio/reader/segments';
@@ -67,6 +68,21 @@ const isSameValue = (slotName, heardValue, value) =>
   (slotName === 'position' &&
     heardValue?.replace(/(left|right) /, '') === value);
 
+/** Tells whether "or" joins `steps` to half a guess: "six or two o'clock". */
+const isBesideGuess = ({ tokens, noiseTokens }, steps) => {
+  const isGuess = (conjunction, other) =>
+    conjunction?.word === 'or' &&
+    noiseTokens.includes(conjunction) &&
+    other?.isProtected &&
+    isDigit(other) === isDigit(steps[0]);
+  const start = steps[0].firstToken.index;
+  const end = steps.at(-1).lastToken.index;
+  return (
+    isGuess(tokens[start - 1], tokens[start - 2]) ||
+    isGuess(tokens[end + 1], tokens[end + 2])
+  );
+};
+
 /**
  * Checks a slot in each of `segments`, so that several guesses are wrong.
  * `isAccepted(heardValue)` defaults to equality with `value`.
@@ -78,8 +94,10 @@ export const checkSlot = (reading, segments, slotName, value, isAccepted) => {
     const steps = getSlotSteps(segment, slotName);
     return steps.length > 0 && !steps.some(step => step.isDoubtful);
   });
-  const accepted = filled.filter(segment =>
-    (isAccepted ?? isEqual)(decodeSlot(segment, slotName)),
+  const accepted = filled.filter(
+    segment =>
+      (isAccepted ?? isEqual)(decodeSlot(segment, slotName)) &&
+      !isBesideGuess(reading, getSlotSteps(segment, slotName)),
   );
   // A second value counts as a guess only when it was heard clearly.
   const wrong = filled.find(

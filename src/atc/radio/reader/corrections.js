@@ -2,18 +2,18 @@ import { ABBREVIATED_LENGTH } from '../callsigns';
 import {
   getSlotSteps,
   isCallsign,
+  isDigit,
   isInstruction,
   isNearMiss,
   listSteps,
 } from './segments';
 import { decodeCallsign } from './slotValues';
-import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
+import { CHARACTERS_BY_WORD } from './text/words';
 
 const MAX_REPLACED_CHARACTERS = 6;
 
 const isCharacter = step =>
   CHARACTERS_BY_WORD.has(step.word) && step.slotName !== 'prefix';
-const isDigit = step => DIGIT_WORDS.includes(step.word);
 const isSide = step => step.word === 'left' || step.word === 'right';
 
 const replaceSteps = (segment, start, end, steps) => ({

@@ -1,4 +1,4 @@
-import { isNearMiss, listSteps } from './segments';
+import { isDigit, isNearMiss, listSteps } from './segments';
 import { sumInsertionCosts } from './sound/phonemes';
 import { getWordWeight } from './sound/pronounce';
 import {
@@ -6,7 +6,7 @@ import {
   UNFAVORED_WORD_LIMIT,
   UNWRITTEN_WORD_PENALTY,
 } from './soundEdges';
-import { DIGIT_WORDS, PROTECTED_WORDS } from './text/words';
+import { PROTECTED_WORDS } from './text/words';
 
 // A step's cost includes fixed penalties, which the cost limit does not.
 const PENALTY_ALLOWANCE = 4;
@@ -30,10 +30,10 @@ const measureRemainder = (steps, index, lattice) => {
 };
 
 // The words beside a prefix confirm it, and the runways differ only in side.
-const isTestedValue = ({ word, slotName }) =>
-  PROTECTED_WORDS.has(word) &&
-  slotName !== 'prefix' &&
-  !(slotName === 'runway' && DIGIT_WORDS.includes(word));
+const isTestedValue = step =>
+  PROTECTED_WORDS.has(step.word) &&
+  step.slotName !== 'prefix' &&
+  !(step.slotName === 'runway' && isDigit(step));
 
 /**
  * Makes each step that explains only a part of its token a near miss. If the

@@ -1,4 +1,5 @@
 import { sumWordWeights } from './sound/pronounce';
+import { DIGIT_WORDS } from './text/words';
 
 // A segment is one heard clause: { clause, steps }. A step is one of its words:
 // { word, kind, cost, slotName, firstToken, lastToken }.
@@ -24,6 +25,8 @@ export const isCallsign = ({ clause }) => clause.kind === 'callsign';
 
 export const isInstruction = ({ clause }) =>
   Boolean(clause.isHead) && !INFORMATION_PHRASES.has(clause.phrase);
+
+export const isDigit = ({ word }) => DIGIT_WORDS.includes(word);
 
 export const isNearMiss = step => step.kind === 'near_miss';
 

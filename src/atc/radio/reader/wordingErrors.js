@@ -1,13 +1,14 @@
 import { spellCharacters } from '../alphabet';
 import {
   getSlotSteps,
+  isDigit,
   isInstruction,
   isNearMiss,
   listSteps,
   quoteSteps,
 } from './segments';
 import { decodeSlot } from './slotValues';
-import { CHARACTERS_BY_WORD, DIGIT_WORDS } from './text/words';
+import { CHARACTERS_BY_WORD } from './text/words';
 import { WORDINGS } from './wordings';
 
 const DIGIT_BY_DIGIT_SLOTS = new Set([
@@ -73,14 +74,12 @@ const DETECTORS = {
   go_ahead: ({ segments }) =>
     segments.some(isInstruction) ? selectWording(segments, 'go_ahead') : [],
   missing_side: ({ segments }) =>
-    findSlotSteps(segments, 'runway', steps =>
-      DIGIT_WORDS.includes(steps.at(-1).word),
-    ),
+    findSlotSteps(segments, 'runway', steps => isDigit(steps.at(-1))),
   group_form: (reading, steps) =>
     steps.filter(
       step =>
         step.firstToken.isGroupForm &&
-        DIGIT_WORDS.includes(step.word) &&
+        isDigit(step) &&
         DIGIT_BY_DIGIT_SLOTS.has(step.slotName) &&
         !isNearMiss(step),
     ),

@@ -1,11 +1,11 @@
 import {
   getFirstIndex,
+  isDigit,
   isInstruction,
   isNearMiss,
   isReliable,
   listSteps,
 } from '../segments';
-import { DIGIT_WORDS } from '../text/words';
 
 // The opening of a transmission is what precedes its message: normally the
 // callsign.
@@ -15,8 +15,8 @@ const LEAD_IN_PATTERN =
   /^(and|now|so|then|well|yes|yeah|sorry|actually|just|i|need|you|youre|are|can|to)$/;
 
 // A callsign can be misread as a type, a runway number or any near miss.
-const isMessageStep = ({ word, cost, slotName }) =>
-  cost === 0 && slotName !== 'type' && !DIGIT_WORDS.includes(word);
+const isMessageStep = step =>
+  step.cost === 0 && step.slotName !== 'type' && !isDigit(step);
 
 const startsMessage = ({ clause, steps }) =>
   clause.kind === 'phrase' && steps.some(isMessageStep) && isReliable(steps);
