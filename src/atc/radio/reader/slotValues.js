@@ -62,7 +62,10 @@ const DECODERS = {
       /less|and|point|one half|half/,
     );
     // "A mile" has neither part.
-    return fraction === undefined ? Number(whole || 1) : Number(whole) + 0.5;
+    if (fraction === undefined) {
+      return Number(whole || 1);
+    }
+    return Number(whole) + (words.includes('point') ? fraction / 10 : 0.5);
   },
   altitude: words => {
     const [remainder, thousands = 0] = decodeGroups(

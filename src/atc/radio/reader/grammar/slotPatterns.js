@@ -152,7 +152,12 @@ const PATTERN_FACTORIES = {
       matchAny(
         matchSequence(
           QUANTITY,
-          matchOptionalText('and a half', 'and one half', 'point five'),
+          matchOptional(
+            matchAny(
+              matchText('and a half', 'and one half'),
+              matchSequence(matchWord('point'), DIGIT),
+            ),
+          ),
         ),
         matchText(
           'a',

@@ -12,7 +12,7 @@ const LEXEME_PATTERN = new RegExp(
     // An uppercase suffix is part of a callsign, as in N59ER and N21ST.
     '9-?er\\b',
     '\\d(?:(?:st|nd|rd|th)\\b)?',
-    '[&#@]',
+    '[&#@]|No\\.(?= ?\\d)',
     'X-ray',
     // Fillers that would otherwise be read as a side and as the letter C.
     "(?:[Aa]ll right|[Ll]et(?:['’]?s| me) see)\\b",
@@ -23,6 +23,8 @@ const LEXEME_PATTERN = new RegExp(
 
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 const COMPASS_PATTERN = /^(north|south)?(east|west)?(bound)?$/;
+const COMPASS_ABBREVIATION_PATTERN = /^[NS][EW]$/;
+const COMPASS_WORDS = { N: 'north', E: 'east', S: 'south', W: 'west' };
 const FILLER_PATTERN =
   /^(u+[hm]+|erm|a+h+|h+m+|mm+|ok|okay|all?right|let(s|me)see|please)$/;
 const TWO_LETTER_WORD_PATTERN =
@@ -34,6 +36,7 @@ const CANONICAL_SPELLINGS = new Map(
     '½': ['and', 'a', 'half'],
     '&': ['and'],
     '#': ['number'],
+    'No.': ['number'],
     '@': ['at'],
     '.': ['point'],
     ':00': [ZERO_MINUTES],
@@ -68,6 +71,10 @@ const normalizeLexeme = (lexeme, precedingText) => {
   }
   if (lexeme[0] <= '9') {
     return getDigitWords(lexeme[0]);
+  }
+  // After a digit, these letters are the end of a callsign.
+  if (COMPASS_ABBREVIATION_PATTERN.test(lexeme) && !/\d/.test(precedingText)) {
+    return [...lexeme].map(letter => COMPASS_WORDS[letter]);
   }
   const word = lexeme
     .normalize('NFD')
