@@ -48,6 +48,11 @@ test.each([
   ['turn_base', 'turn right base'],
   ['turn_base', 'runway 27 right, base approved'],
   ['cleared_for_the_option', 'runway 27 right, option approved'],
+  ['cleared_low_approach', 'runway 27 right, cleared for the low approach'],
+  [
+    'cancel_takeoff_clearance',
+    'hold position, cancel takeoff clearance, vehicle on the runway',
+  ],
   ['unable_option', 'unable option, make a full stop'],
   ['go_around', 'go around'],
   ['go_around', 'go around, make right traffic'],
@@ -96,6 +101,7 @@ test.each([
     'at the ramp with Alpha, ready to taxi, VFR westbound',
   ],
   ['request_departure', 'Tower', 'runway 27 right, ready for departure, VFR'],
+  ['request_departure', 'Tower', 'runway 27R, holding short, ready to go'],
   ['request_departure', 'Tower', 'ready for takeoff runway 27 right'],
   [
     'request_departure',
@@ -137,6 +143,8 @@ test.each([
 
 test.each([
   ['contact_ground', 'over to ground'],
+  ['hold_short', '27 right, holding short'],
+  ['turn_heading', 'right to 290'],
   ['taxi_to_runway', 'runway 27 right, hold short of runway 27 left'],
   [
     'taxi_to_runway',

@@ -71,6 +71,7 @@ export const DEPARTURE_SITUATIONS = {
       traffic,
       task: `${hazardNote} Take back your permission to go, and say why.`,
       instructions: { cancel_takeoff_clearance: { reason } },
+      allowedPhrases: ['hold_position'],
     };
   },
   contact_departure: ({ runway }) => ({

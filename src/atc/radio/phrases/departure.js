@@ -68,7 +68,7 @@ export const DEPARTURE_PHRASES = {
     usage:
       'Gives a departure a compass direction to fly. A heading always has three digits, and “degrees” is left out.',
     controller: 'turn {side} heading {heading}',
-    pilot: '[(turn|turning)] {side} <heading {heading}>',
+    pilot: '[(turn|turning)] {side} [to] <heading {heading}>',
     reference: 'JO 7110.65 5-8-2',
   },
 };

@@ -1,3 +1,6 @@
+const HOLD_SHORT_READBACK =
+  '<((hold|holding) short (of|) runway {runway}|runway {runway} (hold|holding) short)>';
+
 export const GROUND_PHRASES = {
   hold_short: {
     title: 'Hold short',
@@ -5,7 +8,7 @@ export const GROUND_PHRASES = {
       'Stops an aircraft at the painted line before a runway. The pilot must repeat “hold short” and the runway: “roger” is never enough.',
     controller:
       'hold short (of|) runway {runway} [, traffic [a] [{type}] (on|) [a] {position}]',
-    pilot: '<(hold|holding) short (of|) runway {runway}>',
+    pilot: HOLD_SHORT_READBACK,
     reference: 'JO 7110.65 3-7-2',
   },
   hold_position: {
@@ -21,7 +24,7 @@ export const GROUND_PHRASES = {
     usage:
       'Asks for the full readback when a pilot has answered “hold short” with only “roger”, or has left out the runway.',
     controller: 'read back hold [short] instructions',
-    pilot: '<(hold|holding) short (of|) runway {runway}>',
+    pilot: HOLD_SHORT_READBACK,
     reference: 'JO 7110.65 3-7-2',
   },
   cross_runway: {

@@ -51,24 +51,30 @@ export const LANDING_PHRASES = {
   cleared_touch_and_go: {
     title: 'Cleared touch-and-go',
     usage: 'Lets a pilot land and take off again without stopping.',
-    controller: 'runway {runway}, [wind {wind},] cleared touch-and-go',
-    pilot: 'cleared touch-and-go <runway {runway}>',
+    controller:
+      'runway {runway}, [wind {wind},] (cleared touch-and-go|cleared for [the] touch-and-go)',
+    pilot:
+      '(cleared touch-and-go|cleared for [the] touch-and-go) <runway {runway}>',
     reference: 'JO 7110.65 3-8-1',
   },
   cleared_stop_and_go: {
     title: 'Cleared stop-and-go',
     usage:
       'Lets a pilot land, stop on the runway, and take off again from there.',
-    controller: 'runway {runway}, [wind {wind},] cleared stop-and-go',
-    pilot: 'cleared stop-and-go <runway {runway}>',
+    controller:
+      'runway {runway}, [wind {wind},] (cleared stop-and-go|cleared for [the] stop-and-go)',
+    pilot:
+      '(cleared stop-and-go|cleared for [the] stop-and-go) <runway {runway}>',
     reference: 'JO 7110.65 3-8-1',
   },
   cleared_low_approach: {
     title: 'Cleared low approach',
     usage:
       'Lets a pilot fly down to the runway and along it without touching it.',
-    controller: 'runway {runway}, [wind {wind},] cleared low approach',
-    pilot: 'cleared low approach <runway {runway}>',
+    controller:
+      'runway {runway}, [wind {wind},] (cleared low approach|cleared for [the] low approach)',
+    pilot:
+      '(cleared low approach|cleared for [the] low approach) <runway {runway}>',
     reference: 'JO 7110.65 3-8-1',
   },
   unable_option: {

@@ -41,7 +41,7 @@ export const PILOT_PHRASES = {
   ),
   located_holding_short: defineLocation(
     'Position at the runway',
-    '(holding short of|holding short|short of|at|) <(runway|) {runway}> [(at|on) [taxiway] {taxiway}]',
+    '((holding|hold) short (of|)|short of|at|) <(runway|) {runway}> [holding short] [(at|on) [taxiway] {taxiway}]',
   ),
   located_clear_of_runway: defineLocation(
     'Position after landing',

@@ -11,6 +11,7 @@ const LINKING_WORDS = [
   'a',
   'the',
   'be',
+  'have',
   'yet',
   'or',
 ];

@@ -57,6 +57,7 @@ export const UNGRADED_TEXTS = [
 /** These resemble a phrase of the table, but must not be read as it. */
 export const UNGRADED_TEMPLATES = [
   'wind {heading}',
+  '(no traffic|nothing) in sight',
   'hold short of [taxiway] {taxiway}',
 ];
 

@@ -116,7 +116,14 @@ const listCallClauses = (seat, favoredIds = []) => [
 const CLAUSE_FACTORIES = {
   alphabet: () => [
     createCharacterClause(CLAUSE_COSTS.favored, matchAny(LETTER, DIGIT)),
-    createTextClause('negation', ['not', 'dont', 'cant']),
+    createTextClause('negation', [
+      'not',
+      'dont',
+      'cant',
+      'no idea',
+      'no clue',
+      'dunno',
+    ]),
   ],
   callsign: () => [createCallsignClause()],
   traffic: () => [
