@@ -12,12 +12,16 @@ const MAX_HINT_COUNT = 100;
 
 const ADVISORY_HINTS = ['traffic', "o'clock", 'miles', 'altitude indicates'];
 
+const OPTIONAL_WORD_PATTERN = /\[\w+\] /g;
+const VARIABLE_PART_PATTERN = /\[[^[\]]*\]|\{\w+\}/g;
+
 /** Returns the first run of two or more fixed words in each instruction. */
 const listPhraseHints = () =>
   Object.values(PHRASES).flatMap(
     ({ controller }) =>
       controller
-        ?.replace(/\[[^[\]]*\]|\{\w+\}/g, ',')
+        ?.replace(OPTIONAL_WORD_PATTERN, '')
+        .replace(VARIABLE_PART_PATTERN, ',')
         .match(/[a-z-]+( [a-z-]+)+/i)?.[0] ?? [],
   );
 

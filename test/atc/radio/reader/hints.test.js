@@ -13,6 +13,7 @@ test.each([
   ['traffic', 'northwest bound'],
   ['phrase', 'line up and wait'],
   ['tower', 'runway two seven left'],
+  ['tower', 'contact ground'],
 ])('the %s hints include "%s"', (mode, hint) => {
   expect(getVocabularyHints(mode)).toContain(hint);
 });
