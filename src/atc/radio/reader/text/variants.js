@@ -50,13 +50,14 @@ const SLOT_MISHEARINGS = {
 };
 
 /** Police and old military alphabets, and words that learners substitute. */
-const WRONG_CODE_WORDS = `able adam apple baker beta boy carol cat charles david
-  dog easy edward elephant fox frank gamma george henry how ida igloo indigo
-  item jack jig john julia julian king kite lemon lincoln lion love mary michael
-  monkey nan nancy nora oboe ocean october omega orange paul peter queen robert
-  roger romero sam sigma sugar tare thomas tom umbrella uncle unicorn union
-  united universe victoria victory vincent william xylophone yellow yoke young
-  zebra zoo`;
+const WRONG_CODE_WORDS = `able adam albert alpine apple baker beta boy bronco
+  carol cat charles charlotte china dakota david dog easy edward elephant fox
+  frank gamma george henry how ida igloo indigo item jack jig john julia julian
+  julius king kite koala lemon lincoln lion love mary max mexico michael mickey
+  monkey nan nancy nevada nora oboe ocean october omega orange paul peter queen
+  robert roger romania romero sam sigma sugar tare thomas tom umbrella uncle
+  unicorn union united universe university victoria victory vincent william
+  xylophone yellow yoke young zebra zoo`;
 
 const LETTER_NAMES = `a:ay b:bee b:be c:see c:sea c:cee d:dee f:ef f:eff g:gee
   h:aitch i:eye j:jay k:kay l:el m:em n:en o:oh p:pee p:pea q:queue q:cue r:are
