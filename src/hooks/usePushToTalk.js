@@ -1,15 +1,8 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useMicrophone } from '../context/MicrophoneContext';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
-import { createValueStore } from '../utils/valueStore';
+import { useVerdictPublisher } from './usePendingVerdict';
 
 export const NOTHING_HEARD_NOTICE = "Didn't catch that";
 
@@ -21,10 +14,6 @@ const NOTICES = {
   recognizer_busy: 'The microphone is busy. Try again.',
   recognition_failed: 'Speech recognition failed. Try again.',
 };
-
-// A frame callback runs before its frame is painted, and a task from it after.
-const runAfterPaint = callback =>
-  requestAnimationFrame(() => setTimeout(callback, 0));
 
 /**
  * Connects the push-to-talk state machine to a screen. A capture is cancelled
@@ -43,8 +32,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   const { status: microphoneStatus, reportCaptureError } = useMicrophone();
   const [state, setState] = useState({ status: 'idle', partialText: '' });
   const [notice, setNotice] = useState(null);
-  const [verdictStore] = useState(() => createValueStore(null));
-  const [paintedVerdict, setPaintedVerdict] = useState(null);
+  const { verdictSource, publishVerdict } = useVerdictPublisher();
   const isEnabled = enabled && microphoneStatus === 'ready';
 
   const latest = useRef(null);
@@ -58,10 +46,8 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
     const handleTranscript = transcript => {
       const { onTranscript, onVerdictPainted } = latest.current;
       const verdict = onTranscript(transcript);
-      verdictStore.setValue(verdict);
-      runAfterPaint(() => {
+      publishVerdict(verdict, () => {
         setState(machineState);
-        setPaintedVerdict(verdict);
         onVerdictPainted?.(verdict);
       });
     };
@@ -104,7 +90,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
         }
       },
     };
-  }, [haptics, pilotVoice, reportCaptureError, speech, verdictStore]);
+  }, [haptics, pilotVoice, publishVerdict, reportCaptureError, speech]);
 
   // A layout effect runs in the commit, before another speech event can arrive.
   useLayoutEffect(() => {
@@ -118,25 +104,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
   );
 
   return useMemo(
-    () => ({
-      ...state,
-      notice,
-      isEnabled,
-      press,
-      release,
-      verdictStore,
-      paintedVerdict,
-    }),
-    [state, notice, isEnabled, press, release, verdictStore, paintedVerdict],
+    () => ({ ...state, notice, isEnabled, press, release, verdictSource }),
+    [state, notice, isEnabled, press, release, verdictSource],
   );
-};
-
-/**
- * Returns the verdict that the rest of the screen has not rendered yet, or null.
- * `pushToTalk` is the value of usePushToTalk.
- */
-export const usePendingVerdict = ({ verdictStore, paintedVerdict }) => {
-  const { subscribe, getValue } = verdictStore;
-  const verdict = useSyncExternalStore(subscribe, getValue);
-  return verdict === paintedVerdict ? null : verdict;
 };

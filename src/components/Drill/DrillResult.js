@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { usePendingVerdict } from '../../hooks/usePushToTalk';
+import { usePendingVerdict } from '../../hooks/usePendingVerdict';
 import { ResultCard } from './ResultCard';
 
 /**
@@ -8,7 +8,7 @@ import { ResultCard } from './ResultCard';
  * more to draw. `drill` is the value of useDrill.
  */
 export const DrillResult = ({ drill, Detail, isDense }) => {
-  const pendingResult = usePendingVerdict(drill.pushToTalk);
+  const pendingResult = usePendingVerdict(drill.pushToTalk.verdictSource);
   const result =
     pendingResult?.grade.status === 'graded' ? pendingResult : drill.result;
   if (!result) {

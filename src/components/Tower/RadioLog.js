@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
-import { usePendingVerdict } from '../../hooks/usePushToTalk';
+import { usePendingVerdict } from '../../hooks/usePendingVerdict';
 import { Palette } from '../../theme/Palette';
 import { LogLine } from './LogLine';
 
@@ -35,7 +35,7 @@ const createPartialEntries = text =>
 // A list update takes several layout passes, so a call and its reply are first
 // drawn below the list, at the positions that they will have in it.
 const CurrentExchange = ({ pushToTalk, listedCount }) => {
-  const verdict = usePendingVerdict(pushToTalk);
+  const verdict = usePendingVerdict(pushToTalk.verdictSource);
   const entries = verdict
     ? verdict.log.slice(listedCount)
     : createPartialEntries(pushToTalk.partialText);
