@@ -28,7 +28,11 @@ test('without access, only the alphabet opens', async ({ page }) => {
   await openPhrasebook(page);
   const lockedArticle = page.getByRole('heading', { name: 'Hold short' });
 
-  await page.getByRole('radio', { name: 'Ground' }).click();
+  const chip = page.getByRole('radio', { name: 'Ground' });
+  const firstChipBox = await page.getByRole('radio').first().boundingBox();
+  expect((await chip.boundingBox()).y, 'Chips in one row').toBe(firstChipBox.y);
+
+  await chip.click();
   await expect(page.getByText('This section is locked')).toBeVisible();
   await expect(lockedArticle).toHaveCount(0);
   await expectAccessible(page);

@@ -20,7 +20,7 @@ const renderEntry = ({ item: entry }) => (
   </View>
 );
 
-/** `header` and `footer` are optional elements that scroll with the entries. */
+/** `header`, which may be null, and `footer` scroll with the entries. */
 export const EntryList = ({ entries, header, footer }) => {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
@@ -37,9 +37,7 @@ export const EntryList = ({ entries, header, footer }) => {
       ListHeaderComponent={
         header ? <View style={styles.cell}>{header}</View> : null
       }
-      ListFooterComponent={
-        footer ? <View style={styles.cell}>{footer}</View> : null
-      }
+      ListFooterComponent={<View style={styles.cell}>{footer}</View>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -50,7 +48,7 @@ export const EntryList = ({ entries, header, footer }) => {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: Metrics.gutter - CELL_PADDING,
-    paddingBottom: Metrics.gutter - CELL_PADDING,
+    paddingBottom: CELL_PADDING,
   },
   cell: { padding: CELL_PADDING },
   entry: { flexGrow: 1 },
