@@ -10,16 +10,16 @@ const ProductCard = ({ product, pendingId, onPurchase }) => {
   const isLifetime = product.kind === 'lifetime';
   return (
     <Card selected={isLifetime} style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.description}>
+      <View accessible style={styles.description}>
+        <View style={styles.titleRow}>
           <Text variant="heading">{product.title}</Text>
-          <Text variant="caption" tone="secondary">
-            {isLifetime
-              ? 'Pay once, keep it for good'
-              : `Renews every ${product.period} until you cancel`}
-          </Text>
+          <Text variant="title">{product.price}</Text>
         </View>
-        <Text variant="title">{product.price}</Text>
+        <Text variant="caption" tone="secondary">
+          {isLifetime
+            ? 'Pay once, keep it for good'
+            : `Renews every ${product.period} until you cancel`}
+        </Text>
       </View>
       <Button
         label={isLifetime ? 'Buy lifetime access' : 'Subscribe'}
@@ -75,8 +75,14 @@ export const ProductList = ({
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  description: { flex: 1, gap: 2 },
+  description: { gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   loading: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,11 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getStatAccuracy } from '../../atc/progress/statistics';
 import { LETTERS } from '../../atc/radio/alphabet';
 import { Metrics } from '../../theme/Metrics';
 import { Palette, Tones } from '../../theme/Palette';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
+import { useHasLargeText } from '../common/useTextScale';
 import {
   ACCURACY_LEVELS,
   formatAccuracy,
@@ -40,8 +41,7 @@ const LetterCell = ({ letter, stat, style }) => {
 };
 
 export const LetterGrid = ({ letterStats }) => {
-  const hasLargeText =
-    useWindowDimensions().fontScale > Metrics.fixedLayoutFontScale;
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>

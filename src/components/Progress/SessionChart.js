@@ -7,11 +7,18 @@ import {
 import { formatCount, formatPercent } from '../../utils/format';
 import { AccuracyChart, AXIS_WIDTH } from '../Charts/AccuracyChart';
 import { Text } from '../common/Text';
+import { useHasLargeText } from '../common/useTextScale';
 
 const formatSessionDate = session => format(session.endedAt, 'MMM d');
 
+// The chart's own label gives a screen reader the figures.
+const AxisLabel = props => (
+  <Text aria-hidden variant="caption" tone="secondary" centered {...props} />
+);
+
 /** `sessions` is a non-empty list of graded sessions, oldest first. */
 export const SessionChart = ({ title, sessions }) => {
+  const hasLargeText = useHasLargeText();
   const values = sessions.map(session => ({
     accuracy: getSessionAccuracy(session),
     isHollow: session.learnMode,
@@ -20,33 +27,33 @@ export const SessionChart = ({ title, sessions }) => {
   const average = formatPercent(getOverallAccuracy(sessions));
   const first = formatPercent(values[0].accuracy);
   const latest = formatPercent(values.at(-1).accuracy);
+  const summary = (
+    <AxisLabel
+      style={styles.summary}
+    >{`${sessionCount} · average ${average}`}</AxisLabel>
+  );
   return (
     <View>
       <AccuracyChart
         label={`${title} accuracy over ${sessionCount}: first ${first}, latest ${latest}, average ${average}`}
         values={values}
       />
-      <View aria-hidden style={styles.axis}>
-        <Text variant="caption" tone="secondary">
-          {formatSessionDate(sessions[0])}
-        </Text>
-        <Text
-          variant="caption"
-          tone="secondary"
-          centered
-          style={styles.summary}
-        >
-          {sessionCount} · average {average}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {formatSessionDate(sessions.at(-1))}
-        </Text>
+      <View style={styles.axis}>
+        <AxisLabel>{formatSessionDate(sessions[0])}</AxisLabel>
+        {!hasLargeText && summary}
+        <AxisLabel>{formatSessionDate(sessions.at(-1))}</AxisLabel>
       </View>
+      {hasLargeText && summary}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', gap: 6, paddingLeft: AXIS_WIDTH },
-  summary: { flex: 1 },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingLeft: AXIS_WIDTH,
+  },
+  summary: { flexShrink: 1 },
 });

@@ -29,10 +29,12 @@ export const ScoreCard = ({ summary: { session, accuracy } }) => (
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 24,
+    columnGap: 24,
+    rowGap: 14,
     padding: 16,
     borderRadius: Metrics.radius.hero,
   },
-  statistics: { flex: 1, gap: 14 },
+  statistics: { gap: 14 },
 });

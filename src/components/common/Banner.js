@@ -6,10 +6,11 @@ import { Tones } from '../../theme/Palette';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useTextScale';
 
 /**
  * An inline notice. Each action is an optional { label, onPress }. `compact`
- * puts `action` beside the text, and omits the icon.
+ * puts `action` beside the text and omits the icon, unless the text is large.
  */
 export const Banner = ({
   title,
@@ -21,33 +22,37 @@ export const Banner = ({
   compact = false,
   style,
 }) => {
-  useAnnouncement(title);
+  const hasLargeText = useHasLargeText();
+  const isInline = compact && !hasLargeText;
+  const actionStyle = !hasLargeText && styles.sharedRowAction;
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <View
       role="alert"
-      style={[styles.banner, { backgroundColor: Tones[tone].fill }, style]}
+      style={[
+        styles.banner,
+        isInline && styles.inline,
+        { backgroundColor: Tones[tone].fill },
+        style,
+      ]}
     >
-      <View style={styles.content}>
-        {!compact && <Icon icon={icon} tone={tone} />}
-        <View style={styles.text}>
-          <Text variant="subheading" tone={tone}>
+      <View style={[styles.text, isInline && styles.fill]}>
+        <View style={styles.titleRow}>
+          {!isInline && <Icon icon={icon} tone={tone} />}
+          <Text variant="subheading" tone={tone} style={styles.fill}>
             {title}
           </Text>
-          {message && <Text variant="caption">{message}</Text>}
         </View>
-        {compact && (
-          <Button variant="ghost" style={styles.inlineAction} {...action} />
-        )}
+        {message && <Text variant="caption">{message}</Text>}
       </View>
-      {action && !compact && (
-        <View style={styles.content}>
-          <Button variant="ghost" style={styles.action} {...action} />
+      {isInline && (
+        <Button variant="ghost" style={styles.inlineAction} {...action} />
+      )}
+      {!isInline && action && (
+        <View style={[styles.actions, !hasLargeText && styles.row]}>
+          <Button variant="ghost" style={actionStyle} {...action} />
           {secondaryAction && (
-            <Button
-              variant="ghost"
-              style={styles.action}
-              {...secondaryAction}
-            />
+            <Button variant="ghost" style={actionStyle} {...secondaryAction} />
           )}
         </View>
       )}
@@ -57,8 +62,12 @@ export const Banner = ({
 
 const styles = StyleSheet.create({
   banner: { gap: 10, padding: 12, borderRadius: Metrics.radius.panel },
-  content: { flexDirection: 'row', gap: 10 },
-  text: { flex: 1, gap: 2 },
-  inlineAction: { alignSelf: 'center', maxWidth: '45%' },
-  action: { flex: 1, paddingHorizontal: 6 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 3 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+  actions: { gap: 8 },
+  row: { flexDirection: 'row' },
+  inlineAction: { maxWidth: '45%' },
+  sharedRowAction: { flex: 1, paddingHorizontal: 6 },
 });

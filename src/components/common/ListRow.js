@@ -4,13 +4,18 @@ import { Icon } from './Icon';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useTextScale';
 
-/** With `onPress` the row is a button and `trailing` defaults to a chevron. */
+/**
+ * With `onPress` the row is a button and `trailing` defaults to a chevron.
+ * Large text takes the width of the decorative `icon`.
+ */
 export const ListRow = ({ icon, tone, title, hint, trailing, ...props }) => {
   const Container = props.onPress ? Touchable : View;
+  const hasLargeText = useHasLargeText();
   return (
     <Container style={styles.row} {...props}>
-      {icon && <IconWell icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconWell icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="label">{title}</Text>
         {hint && (

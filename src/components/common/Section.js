@@ -9,7 +9,6 @@ export const Section = ({ title, detail, compact = false, children }) => (
         role="heading"
         variant={compact ? 'kicker' : 'heading'}
         tone={compact ? 'accent' : 'primary'}
-        style={styles.title}
       >
         {title}
       </Text>
@@ -25,6 +24,11 @@ export const Section = ({ title, detail, compact = false, children }) => (
 
 const styles = StyleSheet.create({
   section: { gap: 10 },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
 });

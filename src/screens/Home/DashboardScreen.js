@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import { getCurrentStreak } from '../../atc/progress/dailyStreak';
 import { suggestNextStep } from '../../atc/progress/nextStep';
@@ -10,6 +10,7 @@ import { Headline } from '../../components/common/Headline';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { Tip } from '../../components/common/Tip';
+import { useHasLargeText } from '../../components/common/useTextScale';
 import { ModeTile } from '../../components/Home/ModeTile';
 import { NextStepCard } from '../../components/Home/NextStepCard';
 import { RadioCheckOffer } from '../../components/Home/RadioCheckOffer';
@@ -22,7 +23,6 @@ import { useMicrophone } from '../../context/MicrophoneContext';
 import { useProgress } from '../../context/ProgressContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
-import { Metrics } from '../../theme/Metrics';
 import { formatCount } from '../../utils/format';
 
 const getGreeting = hour => {
@@ -38,8 +38,7 @@ const DashboardScreen = ({ navigation, route }) => {
   const { hasAccess } = useAccess();
   const isMicrophoneReady = useMicrophone().status === 'ready';
   const { isModeLocked, openMode } = useModeNavigation();
-  const hasLargeText =
-    useWindowDimensions().fontScale > Metrics.fixedLayoutFontScale;
+  const hasLargeText = useHasLargeText();
   const streakDays = getCurrentStreak(progress.dailyStreak, now);
   const streakLabel = formatCount(streakDays, 'day');
 

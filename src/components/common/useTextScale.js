@@ -1,0 +1,12 @@
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Metrics } from '../../theme/Metrics';
+import { MaxFontScaleContext } from './Text';
+
+/** Returns the font scale that a Text has at this position in the tree. */
+const useTextScale = () =>
+  Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
+
+/** True if text is too large to share a row with other content. */
+export const useHasLargeText = () =>
+  useTextScale() > Metrics.fixedLayoutFontScale;
