@@ -12,7 +12,7 @@ export const Palette = {
     raised: '#1F2D3D',
     scrim: 'rgba(0, 0, 0, 0.5)',
   },
-  line: { border: '#263242', divider: '#1E2938', control: '#64748B' },
+  line: { border: '#263242', control: '#64748B' },
   text: { primary: '#F8FAFC', secondary: '#94A3B8', inverse: '#0D1117' },
   success: {
     base: '#4ADE80',

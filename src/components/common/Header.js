@@ -8,44 +8,32 @@ import { Palette } from '../../theme/Palette';
 import { IconButton } from './IconButton';
 import { MaxFontScaleContext, Text } from './Text';
 
+const MIN_HEIGHT = 52;
 const VERTICAL_PADDING = 4;
 
+const getLeadingButton = ({ onMenu, onBack, onClose }) =>
+  [
+    { icon: Menu, label: 'Open menu', onPress: onMenu },
+    { icon: ArrowLeft, label: 'Back', onPress: onBack },
+    { icon: X, label: 'Close', onPress: onClose },
+  ].find(button => button.onPress);
+
 /** One of `onMenu`, `onBack` and `onClose` sets the leading button. */
-export const Header = ({
-  title,
-  leading,
-  onMenu,
-  onBack,
-  onClose,
-  children,
-}) => {
+export const Header = ({ title, leading, children, ...handlers }) => {
   const insets = useSafeAreaInsets();
+  const button = getLeadingButton(handlers);
+  const safeArea = {
+    minHeight: insets.top + MIN_HEIGHT,
+    paddingTop: insets.top + VERTICAL_PADDING,
+  };
   return (
     <MaxFontScaleContext value={Metrics.fixedLayoutFontScale}>
-      <View
-        style={[styles.header, { paddingTop: insets.top + VERTICAL_PADDING }]}
-      >
-        {onMenu && (
+      <View style={[styles.header, safeArea]}>
+        {button && (
           <IconButton
-            icon={Menu}
-            label="Open menu"
-            onPress={() => onMenu()}
-            style={styles.button}
-          />
-        )}
-        {onBack && (
-          <IconButton
-            icon={ArrowLeft}
-            label="Back"
-            onPress={() => onBack()}
-            style={styles.button}
-          />
-        )}
-        {onClose && (
-          <IconButton
-            icon={X}
-            label="Close"
-            onPress={() => onClose()}
+            icon={button.icon}
+            label={button.label}
+            onPress={() => button.onPress()}
             style={styles.button}
           />
         )}
@@ -68,7 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 52,
     paddingHorizontal: Metrics.gutter,
     paddingBottom: VERTICAL_PADDING,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -7,12 +7,14 @@ import { Palette } from '../../theme/Palette';
  * Screen layout: `header`, content, then a pinned `footer`. With
  * `scrollable={false}` the content fills the remaining height without padding.
  * A tab screen sets `insideTabs`, since the tab bar covers the bottom inset.
+ * A change of `contentKey` returns the scroll position to the top.
  */
 export const Page = ({
   header,
   footer,
   scrollable = true,
   insideTabs = false,
+  contentKey,
   contentStyle,
   children,
 }) => {
@@ -28,6 +30,7 @@ export const Page = ({
       {header}
       {scrollable ? (
         <ScrollView
+          key={contentKey}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.padded, contentStyle]}
@@ -39,7 +42,11 @@ export const Page = ({
           {children}
         </View>
       )}
-      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      {footer && (
+        <View style={scrollable && styles.divided}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      )}
     </View>
   );
 };
@@ -53,6 +60,11 @@ const styles = StyleSheet.create({
   },
   padded: { flexGrow: 1, gap: Metrics.gutter, padding: Metrics.gutter },
   fixed: { flex: 1 },
+  divided: {
+    paddingTop: 4,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: Palette.line.border,
+  },
   footer: {
     gap: 10,
     paddingHorizontal: Metrics.gutter,
