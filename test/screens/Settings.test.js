@@ -50,6 +50,15 @@ test('About shows the package version', async () => {
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 });
 
+test('a clear radio check offers a way back', async () => {
+  const { dependencies } = await openSettings();
+  await pressButton(/^Radio check/);
+  await speakLine(dependencies.voice, 'November 479 Charlie Papa');
+  await pressButton('Done');
+
+  expect(screen.queryByText('Your phone heard')).not.toBeOnTheScreen();
+});
+
 test.each([
   ['November 479 Charlie Papa', 'Loud and clear'],
   ['remember the shopping', 'Heard you, but not every word'],

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Info from 'lucide-react-native/icons/info';
 import Mic from 'lucide-react-native/icons/mic';
 import { BrandMark } from '../../components/common/BrandMark';
@@ -77,18 +76,13 @@ const OnboardingScreen = ({ navigation }) => {
         </Header>
       }
       footer={footer}
+      contentKey={stepIndex}
     >
       <Headline text={text} accent={accent} description={description} />
       {note && <Tip icon={Info}>{note}</Tip>}
-      <View style={styles.illustration}>
-        {showsModes ? <ModeList /> : <RingedIcon icon={icon} />}
-      </View>
+      {showsModes ? <ModeList /> : <RingedIcon icon={icon} />}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, justifyContent: 'center' },
-});
 
 export default OnboardingScreen;
