@@ -1,4 +1,3 @@
-import MicOff from 'lucide-react-native/icons/mic-off';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Header } from '../../components/common/Header';
@@ -9,41 +8,40 @@ import { Tip } from '../../components/common/Tip';
 import { ModeList } from '../../components/Navigation/ModeList';
 import { AccessCard } from '../../components/Paywall/AccessCard';
 import { ProductList } from '../../components/Paywall/ProductList';
+import { VoiceWarning } from '../../components/Paywall/VoiceWarning';
 import { MODES } from '../../constants/modes';
 import { ROUTES } from '../../constants/routes';
 import { useAccess } from '../../context/AccessContext';
-import { useMicrophone } from '../../context/MicrophoneContext';
 import { RESTORE_ID, useStore } from '../../hooks/useStore';
 
-const STORE_ERROR_TITLES = {
-  store_unavailable: 'Store unavailable, try later',
-  cancelled: 'Purchase cancelled. You were not charged.',
-  refused: 'The store refused the payment. You were not charged.',
-  nothing_to_restore: 'No purchase to restore on this store account.',
-};
-
-const PERMISSION_WARNING =
-  'Practice needs the microphone, which is not allowed yet';
-const DOWNLOAD_WARNING = 'Practice needs the English speech download first';
-
-const MICROPHONE_WARNINGS = {
-  permission_required: PERMISSION_WARNING,
-  permission_blocked: PERMISSION_WARNING,
-  download_required: DOWNLOAD_WARNING,
-  downloading: DOWNLOAD_WARNING,
-  unsupported: 'Voice practice will not work on this phone',
+const STORE_ERROR_NOTICES = {
+  store_unavailable: {
+    title: 'Store unavailable, try later',
+    message: 'Check your connection. If you have paid, use Restore purchase.',
+  },
+  cancelled: { title: 'Purchase cancelled', message: 'You were not charged.' },
+  refused: {
+    title: 'The store refused the payment',
+    message:
+      'You were not charged. Check the payment method in your store account.',
+  },
+  nothing_to_restore: {
+    title: 'No purchase to restore',
+    message:
+      'Sign in to the store account that you bought Niner with, then try again.',
+  },
 };
 
 const PaywallScreen = ({ navigation }) => {
   const { hasAccess, entitlement } = useAccess();
   const store = useStore();
-  const microphoneWarning = MICROPHONE_WARNINGS[useMicrophone().status];
   const isSubscribed = hasAccess && entitlement.expiresAt !== null;
   const canPurchase = !hasAccess || isSubscribed;
+  const modeVerb = hasAccess ? 'Open' : 'Preview';
 
   const footer = (store.error || hasAccess) && (
     <>
-      {store.error && <Banner title={STORE_ERROR_TITLES[store.error]} />}
+      {store.error && <Banner {...STORE_ERROR_NOTICES[store.error]} />}
       {hasAccess && (
         <Button
           variant="main"
@@ -56,8 +54,7 @@ const PaywallScreen = ({ navigation }) => {
 
   return (
     <Page
-      // The key resets the scroll position after a purchase.
-      key={hasAccess}
+      contentKey={hasAccess}
       header={<Header title="Access" onClose={navigation.goBack} />}
       footer={footer}
     >
@@ -77,13 +74,7 @@ const PaywallScreen = ({ navigation }) => {
           Buying lifetime access does not cancel it.
         </Tip>
       )}
-      {canPurchase && microphoneWarning && (
-        <Banner
-          icon={MicOff}
-          title={microphoneWarning}
-          message="Without speech recognition on the phone, you can read and listen in Learn, but Niner cannot hear or grade you."
-        />
-      )}
+      {canPurchase && <VoiceWarning />}
       {canPurchase && (
         <ProductList
           catalog={store.catalog}
@@ -103,7 +94,7 @@ const PaywallScreen = ({ navigation }) => {
       <Section title={hasAccess ? 'What you have' : 'Preview each mode'}>
         <ModeList
           getRowProps={mode => ({
-            'aria-label': `Preview ${MODES[mode].title}`,
+            'aria-label': `${modeVerb} ${MODES[mode].title}`,
             onPress: () => navigation.navigate(ROUTES.Intro, { mode }),
           })}
         />
