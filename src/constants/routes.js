@@ -15,6 +15,7 @@ export const ROUTES = {
   Paywall: 'Paywall',
   RadioCheck: 'RadioCheck',
   About: 'About',
+  FontLicense: 'FontLicense',
 };
 
 export const getSessionRoute = mode =>

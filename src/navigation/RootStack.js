@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../constants/routes';
 import { usePreferences } from '../context/PreferencesContext';
 import AboutScreen from '../screens/About/AboutScreen';
+import FontLicenseScreen from '../screens/About/FontLicenseScreen';
 import DebriefScreen from '../screens/Debrief/DebriefScreen';
 import DrillScreen from '../screens/Drill/DrillScreen';
 import IntroScreen from '../screens/Intro/IntroScreen';
@@ -42,6 +43,7 @@ export const RootStack = () => {
       <Stack.Screen name={ROUTES.Paywall} component={PaywallScreen} />
       <Stack.Screen name={ROUTES.RadioCheck} component={RadioCheckScreen} />
       <Stack.Screen name={ROUTES.About} component={AboutScreen} />
+      <Stack.Screen name={ROUTES.FontLicense} component={FontLicenseScreen} />
     </Stack.Navigator>
   );
 };

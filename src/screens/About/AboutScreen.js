@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
 import fontLicense from '../../assets/fontLicense.json';
 import { BrandMark } from '../../components/common/BrandMark';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Header } from '../../components/common/Header';
 import { ListCard } from '../../components/common/ListCard';
@@ -11,6 +9,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
+import { ROUTES } from '../../constants/routes';
 
 const STATEMENTS = [
   {
@@ -23,52 +22,41 @@ const STATEMENTS = [
   },
 ];
 
-const AboutScreen = ({ navigation }) => {
-  const [isLicenseOpen, setIsLicenseOpen] = useState(false);
-  return (
-    <Page header={<Header title="About" onBack={navigation.goBack} />}>
-      <View style={styles.identity}>
-        <BrandMark size={64} />
-        <Text variant="title" centered>
-          Niner: Air Traffic Control Trainer
-        </Text>
-        <Text variant="mono" tone="secondary">
-          {`Version ${version}`}
-        </Text>
-      </View>
-      {STATEMENTS.map(({ title, text }) => (
-        <Section key={title} title={title} compact>
-          <Card>
-            <Text variant="bodySmall">{text}</Text>
-          </Card>
-        </Section>
-      ))}
-      <Section title="Font licences" compact>
-        <ListCard>
-          {fontLicense.fonts.map(({ family, copyright }) => (
-            <ListRow
-              key={family}
-              title={family}
-              hint={`${copyright}. ${fontLicense.name}.`}
-            />
-          ))}
-          <Button
-            variant="link"
-            label={isLicenseOpen ? 'Hide the licence' : 'Read the licence'}
-            aria-expanded={isLicenseOpen}
-            onPress={() => setIsLicenseOpen(!isLicenseOpen)}
-          />
-        </ListCard>
-        {isLicenseOpen &&
-          fontLicense.paragraphs.map(paragraph => (
-            <Text key={paragraph} variant="caption" tone="secondary">
-              {paragraph}
-            </Text>
-          ))}
+const AboutScreen = ({ navigation }) => (
+  <Page header={<Header title="About" onBack={navigation.goBack} />}>
+    <View style={styles.identity}>
+      <BrandMark size={64} />
+      <Text variant="title" centered>
+        Niner: Air Traffic Control Trainer
+      </Text>
+      <Text variant="mono" tone="secondary">
+        {`Version ${version}`}
+      </Text>
+    </View>
+    {STATEMENTS.map(({ title, text }) => (
+      <Section key={title} title={title} compact>
+        <Card>
+          <Text variant="bodySmall">{text}</Text>
+        </Card>
       </Section>
-    </Page>
-  );
-};
+    ))}
+    <Section title="Font licences" compact>
+      <ListCard>
+        {fontLicense.fonts.map(({ family, copyright }) => (
+          <ListRow
+            key={family}
+            title={family}
+            hint={`${copyright}. ${fontLicense.name}.`}
+          />
+        ))}
+        <ListRow
+          title="Read the licence"
+          onPress={() => navigation.navigate(ROUTES.FontLicense)}
+        />
+      </ListCard>
+    </Section>
+  </Page>
+);
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: 8, paddingVertical: 8 },
