@@ -17,7 +17,7 @@ export const RetryButton = ({
       <Text variant="caption" tone="secondary" centered>
         {disabled
           ? 'The shift ended here. Rewind to try again.'
-          : `Starts at ${start}${reason}. Counts for no best.`}
+          : `Starts at ${start}${reason}. Sets no best.`}
       </Text>
       <Button
         variant="main"

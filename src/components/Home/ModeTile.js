@@ -35,7 +35,7 @@ export const ModeTile = ({ mode, progress, isLocked, isWide, onPress }) => {
           {status}
         </Text>
       </View>
-      <View style={styles.marker}>
+      <View style={isWide ? styles.endMarker : styles.cornerMarker}>
         {isLocked ? (
           <Icon icon={Lock} size={16} tone="secondary" />
         ) : (
@@ -50,12 +50,8 @@ export const ModeTile = ({ mode, progress, isLocked, isWide, onPress }) => {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: 10 },
-  wide: {
-    flexBasis: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: 36,
-  },
+  wide: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1, gap: 2 },
-  marker: { position: 'absolute', top: 25, right: 14 },
+  endMarker: { marginLeft: 'auto' },
+  cornerMarker: { position: 'absolute', top: 25, right: 14 },
 });

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { suggestNextStep } from '../../atc/progress/nextStep';
 import { MODES } from '../../constants/modes';
 import { getDefaultOptions } from '../../constants/sessionOptions';
+import { useAccess } from '../../context/AccessContext';
+import { useProgress } from '../../context/ProgressContext';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
 import { Metrics } from '../../theme/Metrics';
 import { Button } from '../common/Button';
@@ -9,14 +12,20 @@ import { Card } from '../common/Card';
 import { IconWell } from '../common/IconWell';
 import { Text } from '../common/Text';
 
-export const NextStepCard = ({ mode, learnMode, reason }) => {
+/** The suggested session. With `replace` it replaces the current screen. */
+export const NextStepCard = ({ replace = false }) => {
+  const progress = useProgress();
+  const { hasAccess } = useAccess();
   const { openMode, openSession } = useModeNavigation();
+  const { mode, learnMode, reason } = suggestNextStep(progress, hasAccess);
   const { title, icon, unit } = MODES[mode];
   const options = getDefaultOptions(mode);
 
   // Learn goes through the intro, which shows the worked example.
   const handleStart = () =>
-    learnMode ? openMode(mode) : openSession({ mode, learnMode, options });
+    learnMode
+      ? openMode(mode)
+      : openSession({ mode, learnMode, options }, { replace });
 
   return (
     <Card style={styles.card}>

@@ -34,7 +34,7 @@ export const AchievementCard = ({ achievement }) => {
           <Badge
             icon={Check}
             tone="warning"
-            label={`Unlocked ${format(unlockedAt, 'MMM d, yyyy')}`}
+            label={`Unlocked ${format(unlockedAt, 'd MMM yyyy')}`}
           />
         ) : (
           <>

@@ -15,7 +15,7 @@ const describeBest = (best, sessions) => {
   }
   return sessions.length > 0
     ? 'Ten answers in Practice set a best'
-    : 'Finish a session to start this chart';
+    : 'Finish a session to see a chart here';
 };
 
 const describeShift = ({ score, handled, conflicts }) =>
@@ -25,8 +25,13 @@ const describeShift = ({ score, handled, conflicts }) =>
     formatCount(conflicts, 'conflict'),
   ].join(' · ');
 
-export const ModeCard = ({ mode, progress, onPress }) => {
-  const { title, icon } = MODES[mode];
+/** The bests, chart and weakest elements of `mode`. */
+export const ModeCard = ({
+  mode,
+  title = MODES[mode].title,
+  progress,
+  onPress,
+}) => {
   const recentSessions = progress.recentSessions[mode] ?? [];
   const sessions = recentSessions.filter(session => session.itemCount > 0);
   const lastShift = recentSessions.at(-1)?.shift;
@@ -34,14 +39,14 @@ export const ModeCard = ({ mode, progress, onPress }) => {
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={icon}
+        icon={MODES[mode].icon}
         title={title}
         hint={describeBest(progress.personalBests[mode], sessions)}
         onPress={onPress}
       />
       {sessions.length > 0 && (
         <View style={styles.part}>
-          <SessionChart title={title} sessions={sessions} />
+          <SessionChart title={MODES[mode].title} sessions={sessions} />
         </View>
       )}
       {lastShift && (

@@ -9,7 +9,7 @@ import { AccuracyChart, AXIS_WIDTH } from '../Charts/AccuracyChart';
 import { Text } from '../common/Text';
 import { useHasLargeText } from '../common/useTextScale';
 
-const formatSessionDate = session => format(session.endedAt, 'MMM d');
+const formatSessionDate = session => format(session.endedAt, 'd MMM');
 
 // The chart's own label gives a screen reader the figures.
 const AxisLabel = props => (

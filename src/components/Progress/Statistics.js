@@ -1,5 +1,4 @@
-import { RECENT_SESSION_COUNT } from '../../atc/progress/sessions';
-import { MODE_ORDER } from '../../atc/progress/sessions';
+import { MODE_ORDER, RECENT_SESSION_COUNT } from '../../atc/progress/sessions';
 import { Section } from '../common/Section';
 import { LetterGrid } from './LetterGrid';
 import { ModeCard } from './ModeCard';

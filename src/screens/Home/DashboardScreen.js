@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import { getCurrentStreak } from '../../atc/progress/dailyStreak';
-import { suggestNextStep } from '../../atc/progress/nextStep';
 import { MODE_ORDER } from '../../atc/progress/sessions';
 import { Badge } from '../../components/common/Badge';
 import { BrandMark } from '../../components/common/BrandMark';
@@ -18,7 +17,6 @@ import { StorageBanner } from '../../components/Progress/StorageBanner';
 import { MicrophoneBanner } from '../../components/Radio/MicrophoneBanner';
 import { DAILY_TIPS } from '../../constants/dailyTips';
 import { ROUTES } from '../../constants/routes';
-import { useAccess } from '../../context/AccessContext';
 import { useMicrophone } from '../../context/MicrophoneContext';
 import { useProgress } from '../../context/ProgressContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -35,7 +33,6 @@ const getGreeting = hour => {
 const DashboardScreen = ({ navigation, route }) => {
   const now = useCurrentTime();
   const progress = useProgress();
-  const { hasAccess } = useAccess();
   const isMicrophoneReady = useMicrophone().status === 'ready';
   const { isModeLocked, openMode } = useModeNavigation();
   const hasLargeText = useHasLargeText();
@@ -80,7 +77,7 @@ const DashboardScreen = ({ navigation, route }) => {
           onDismiss={handleOfferDismiss}
         />
       )}
-      <NextStepCard {...suggestNextStep(progress, hasAccess)} />
+      <NextStepCard />
       <Section title="Training ladder">
         <View style={styles.tiles}>
           {MODE_ORDER.map(mode => (

@@ -12,6 +12,7 @@ import { ChoiceField } from '../../components/common/ChoiceField';
 import { Header } from '../../components/common/Header';
 import { Page } from '../../components/common/Page';
 import { WorkedExample } from '../../components/Drill/WorkedExample';
+import { ModeCard } from '../../components/Progress/ModeCard';
 import { MicrophoneBanner } from '../../components/Radio/MicrophoneBanner';
 import { ScenarioPicker } from '../../components/Tower/ScenarioPicker';
 import { MODES } from '../../constants/modes';
@@ -24,17 +25,23 @@ import { useAccess } from '../../context/AccessContext';
 import { useProgress } from '../../context/ProgressContext';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
 
-const LEARN_HINT = 'See and hear the answer first. Counts for no best.';
-const PRACTICE_HINT = 'Answer from memory, for bests and achievements.';
+const describeSession = ({ learnMode, allowsLearn }) => {
+  if (!allowsLearn) {
+    return 'This shift has no prompts, so it is always Practice.';
+  }
+  return learnMode
+    ? 'See and hear the answer first. Sets no personal best.'
+    : 'Answer from memory, for bests and achievements.';
+};
 
 const IntroScreen = ({ navigation, route }) => {
   const { mode } = route.params;
   const { hasAccess } = useAccess();
-  const { recentSessions, passedLessons } = useProgress();
+  const progress = useProgress();
   const { isModeLocked, openSession } = useModeNavigation();
   const [options, setOptions] = useState(() => getDefaultOptions(mode));
   const [prefersLearn, setPrefersLearn] = useState(
-    !hasAccess || !recentSessions[mode]?.length,
+    !hasAccess || !progress.recentSessions[mode]?.length,
   );
 
   const allowsLearn =
@@ -77,7 +84,7 @@ const IntroScreen = ({ navigation, route }) => {
       {canStart && <MicrophoneBanner />}
       <ChoiceField
         title="Session"
-        hint={learnMode ? LEARN_HINT : PRACTICE_HINT}
+        hint={describeSession({ learnMode, allowsLearn })}
         choices={[
           {
             value: true,
@@ -93,7 +100,7 @@ const IntroScreen = ({ navigation, route }) => {
       {mode === 'tower' && (
         <ScenarioPicker
           scenarioId={options.scenarioId}
-          passedLessons={passedLessons}
+          passedLessons={progress.passedLessons}
           onChange={scenarioId => updateOption('scenarioId', scenarioId)}
         />
       )}
@@ -111,6 +118,9 @@ const IntroScreen = ({ navigation, route }) => {
             })
           }
         />
+      )}
+      {!learnMode && (
+        <ModeCard mode={mode} title="Your results" progress={progress} />
       )}
     </Page>
   );

@@ -6,36 +6,22 @@ import Target from 'lucide-react-native/icons/target';
 import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { Header } from '../../components/common/Header';
-import { Headline } from '../../components/common/Headline';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { Tip } from '../../components/common/Tip';
+import { NextStepCard } from '../../components/Home/NextStepCard';
 import { StorageBanner } from '../../components/Progress/StorageBanner';
 import { AwardList } from '../../components/Summary/AwardList';
 import { MissCard } from '../../components/Summary/MissCard';
+import {
+  DrillHeadline,
+  ShiftHeadline,
+} from '../../components/Summary/OutcomeHeadline';
 import { ScoreCard } from '../../components/Summary/ScoreCard';
 import { ShiftResultCard } from '../../components/Tower/ShiftResultCard';
 import { MODES } from '../../constants/modes';
 import { ROUTES, getHomeTabParams } from '../../constants/routes';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
-
-const GOOD_ACCURACY = 0.8;
-
-const describeOutcome = ({ session, accuracy }, shiftResult) => {
-  if (shiftResult?.lesson) {
-    return shiftResult.lesson.passed ? 'well done' : 'give it another go';
-  }
-  if (shiftResult) {
-    return shiftResult.conflicts > 0 ? 'time to debrief' : 'no conflicts';
-  }
-  if (session.itemCount === 0) {
-    return 'nothing graded';
-  }
-  if (accuracy === 1) {
-    return 'loud and clear';
-  }
-  return accuracy >= GOOD_ACCURACY ? 'nearly perfect' : 'keep at it';
-};
 
 const SummaryScreen = ({ navigation, route }) => {
   const {
@@ -100,14 +86,19 @@ const SummaryScreen = ({ navigation, route }) => {
       }
       footer={footer}
     >
-      <Headline
-        text={shiftResult ? 'Shift complete,' : 'Session complete,'}
-        accent={describeOutcome(summary, shiftResult)}
-      />
+      {shiftResult ? (
+        <ShiftHeadline
+          shiftResult={shiftResult}
+          eventCount={debrief.events.length}
+        />
+      ) : (
+        <DrillHeadline summary={summary} />
+      )}
       <StorageBanner />
       {shiftResult && <ShiftResultCard shiftResult={shiftResult} />}
       {summary.session.itemCount > 0 && <ScoreCard summary={summary} />}
       <AwardList summary={summary} />
+      {!shiftResult && misses.length === 0 && <NextStepCard replace />}
       {learnMode && (
         <Tip>
           Learn keeps your daily streak alive. Bests and achievements come from
