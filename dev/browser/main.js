@@ -7,6 +7,7 @@ import { name as appName } from '../../app.json';
 import { createServices } from '../../src/services/createServices';
 import { Palette } from '../../src/theme/Palette';
 import { createLocalStore } from '../localStore';
+import { createBrowserContent } from './content';
 import { createBrowserLibraries } from './libraries/createBrowserLibraries';
 import { TestPanel } from './panel/TestPanel';
 import { createPanelSettings } from './panelSettings';
@@ -26,12 +27,9 @@ const CSS_COLORS = {
 const appElement = document.getElementById('app');
 const panelElement = document.getElementById('panel');
 
-// ?seed=N repeats the same items and traffic. ?fullscreen gives the app the
-// whole of a narrow window, with the panel below the fold.
+// ?fullscreen gives the app the whole of a narrow window, with the panel below
+// the fold.
 const query = new URLSearchParams(location.search);
-const content = query.has('seed')
-  ? { createSeed: () => Number(query.get('seed')) }
-  : undefined;
 appElement.classList.toggle('fullscreen', query.has('fullscreen'));
 
 Object.entries(CSS_COLORS).forEach(([name, color]) =>
@@ -51,6 +49,7 @@ const libraries = createBrowserLibraries({
 });
 const { storage } = libraries;
 const localStore = createLocalStore({ storage });
+const content = createBrowserContent(settings, query.get('seed'));
 const services = createServices({ ...libraries, billing: localStore, content });
 
 AppRegistry.registerComponent(appName, () => App);

@@ -6,6 +6,8 @@ const DEFAULT_SETTINGS = {
   languagePack: 'unavailable',
   permission: 'denied',
   modelStatus: 'ready',
+  storageStatus: 'working',
+  drillStatus: 'working',
   simulatorSpeed: '1',
 };
 

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
+import { createBrowserStorage } from './storage';
 import { createBrowserTts } from './tts';
 import { createBrowserVoice } from './voice';
 
@@ -68,7 +68,7 @@ export const createBrowserLibraries = ({
   permissions: createPermissions(settings),
   timer: createTimer(settings),
   keepAwake: { activateKeepAwake: doNothing, deactivateKeepAwake: doNothing },
-  storage: AsyncStorage,
+  storage: createBrowserStorage(settings),
   appState: createAppState(settings),
   linking: { openSettings: onOpenSettings },
   platform: { OS: 'android' },

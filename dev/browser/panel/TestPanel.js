@@ -24,6 +24,14 @@ const PHONE_FIELDS = {
       unsupported: 'Unavailable',
     },
   },
+  storageStatus: {
+    label: 'Storage',
+    options: { working: 'Working', full: 'Full', unreadable: 'Unreadable' },
+  },
+  drillStatus: {
+    label: 'Drills',
+    options: { working: 'Working', crashing: 'Crashing' },
+  },
   simulatorSpeed: {
     label: 'Simulator speed',
     options: { 1: '1×', 2: '2×', 5: '5×', 10: '10×', 30: '30×' },
