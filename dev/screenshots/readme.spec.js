@@ -4,10 +4,11 @@ import {
   getButton,
   loadSampleHistory,
   openTab,
+  speakLine,
   speakModelAnswer,
   startMode,
 } from '../../test/browser/actions';
-import { openApp, speakLine, test } from '../../test/browser/fixtures';
+import { openApp, test } from '../../test/browser/fixtures';
 
 const OPENING_CALL_COUNT = 4;
 

@@ -1,9 +1,27 @@
-import { expect, setPanelField, speakLine } from './fixtures';
+import { expect } from './fixtures';
 
 export const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Says `text` through the test panel, and resolves after the release. */
+export const speakLine = async (page, text) => {
+  const form = page.locator('#panel form');
+  await form.getByRole('textbox').fill(text);
+  await form.getByRole('textbox').press('Enter');
+  await page.evaluate(() => window.scrollTo(0, 0));
+  await page.waitForFunction(
+    () => document.querySelector('#panel form').ariaBusy === 'false',
+  );
+};
+
+/** Chooses `optionLabel` in a field of the test panel, even while it is folded. */
+export const setPanelField = (page, label, optionLabel) =>
+  page
+    .locator('#panel')
+    .getByLabel(label)
+    .selectOption({ label: optionLabel }, { force: true });
 
 /** From Home, opens the mode titled `title`, selects `choices` and starts. */
 export const startMode = async (page, title, choices = []) => {

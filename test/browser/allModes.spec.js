@@ -3,10 +3,11 @@ import {
   advanceDrill,
   getButton,
   openTab,
+  speakLine,
   speakModelAnswer,
   startMode,
 } from './actions';
-import { expect, openApp, speakLine, test } from './fixtures';
+import { expect, openApp, test } from './fixtures';
 
 const SESSION_LENGTH = 10;
 

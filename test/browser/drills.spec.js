@@ -1,16 +1,16 @@
 import { LETTERS } from '../../src/atc/radio/alphabet';
-import { advanceDrill, getAnswerParts, getButton, startMode } from './actions';
+import { expectAccessible } from './accessibility';
 import {
-  expect,
-  expectAccessible,
-  openApp,
+  advanceDrill,
+  getAnswerParts,
+  getButton,
   setPanelField,
   speakLine,
-  test,
-} from './fixtures';
+  startMode,
+} from './actions';
+import { expect, openApp, test } from './fixtures';
 
-const getTalkButtonBox = page =>
-  page.getByRole('button', { name: 'Hold to talk' }).boundingBox();
+const getTalkButtonBox = page => getButton(page, 'Hold to talk').boundingBox();
 
 const expectNoOverflow = page =>
   expect
@@ -51,9 +51,7 @@ test('"Practise these" replays the missed letters of a session', async ({
     await advanceDrill(page);
   }
   await getButton(page, 'Home').click();
-  await expect(
-    page.getByRole('button', { name: /^Phonetic alphabet,.*80%/ }),
-  ).toBeVisible();
+  await expect(getButton(page, /^Phonetic alphabet,.*80%/)).toBeVisible();
 });
 
 test('a callsign result marks the wrong token, and the talk button stays in position', async ({
@@ -89,9 +87,7 @@ test('a full traffic call fits the screen in Learn, with a banner and with a res
 
   await getButton(page, 'Next').click();
   await setPanelField(page, 'Microphone permission', 'Denied');
-  await expect(
-    page.getByRole('button', { name: 'Open settings' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
   await expectNoOverflow(page);
   await expectAccessible(page);
 });

@@ -1,12 +1,6 @@
-import { getButton, openTab } from './actions';
-import {
-  expect,
-  expectAccessible,
-  openApp,
-  setPanelField,
-  speakLine,
-  test,
-} from './fixtures';
+import { expectAccessible } from './accessibility';
+import { getButton, openTab, setPanelField, speakLine } from './actions';
+import { expect, openApp, test } from './fixtures';
 
 test('onboarding leads to Home and a radio check', async ({ page }) => {
   await openApp(page, { onboarded: false });
@@ -43,7 +37,7 @@ test('a preview from the drawer leads to a purchase that persists', async ({
 
   await setPanelField(page, 'Store outcome', 'Succeed');
   await getButton(page, 'Subscribe').click();
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();

@@ -1,5 +1,6 @@
-import { openTab } from './actions';
-import { expect, expectAccessible, openApp, test } from './fixtures';
+import { expectAccessible } from './accessibility';
+import { getButton, openTab } from './actions';
+import { expect, openApp, test } from './fixtures';
 
 const openPhrasebook = async (page, options) => {
   await openApp(page, options);
@@ -9,6 +10,7 @@ const openPhrasebook = async (page, options) => {
 
 test('the list follows the search text', async ({ page }) => {
   await openPhrasebook(page, { access: true });
+  await expectAccessible(page);
   await page.getByRole('searchbox').fill('Wake Turbulance!');
 
   await expect(
@@ -20,7 +22,7 @@ test('the list follows the search text', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'No match' })).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await getButton(page, 'Clear search').click();
   await expect(page.getByText('AL-fah')).toBeVisible();
 });
 
@@ -41,8 +43,6 @@ test('without access, only the alphabet opens', async ({ page }) => {
   await expect(page.getByText('No match in the alphabet')).toBeVisible();
   await expect(lockedArticle).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'See plans' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Buy lifetime access' }),
-  ).toBeVisible();
+  await getButton(page, 'See plans').click();
+  await expect(getButton(page, 'Buy lifetime access')).toBeVisible();
 });

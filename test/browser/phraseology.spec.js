@@ -1,5 +1,11 @@
-import { advanceDrill, speakModelAnswer, startMode } from './actions';
-import { expect, expectAccessible, openApp, speakLine, test } from './fixtures';
+import { expectAccessible } from './accessibility';
+import {
+  advanceDrill,
+  speakLine,
+  speakModelAnswer,
+  startMode,
+} from './actions';
+import { expect, openApp, test } from './fixtures';
 
 const startPhraseology = async (page, choices) => {
   await openApp(page, { access: true });

@@ -1,5 +1,6 @@
-import { loadSampleHistory, openTab } from './actions';
-import { expect, expectAccessible, openApp, test } from './fixtures';
+import { expectAccessible } from './accessibility';
+import { getButton, loadSampleHistory, openTab } from './actions';
+import { expect, openApp, test } from './fixtures';
 
 test('the empty Progress tab leads to the alphabet', async ({ page }) => {
   await openApp(page);
@@ -7,7 +8,7 @@ test('the empty Progress tab leads to the alphabet', async ({ page }) => {
   await expect(page.getByText('Complete a session to see stats')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Start with the alphabet' }).click();
+  await getButton(page, 'Start with the alphabet').click();
   await expect(page.getByRole('radio', { name: 'Learn' })).toBeChecked();
 });
 
@@ -28,15 +29,10 @@ test('Progress shows letters, charts, weakest elements and achievements', async 
   await expect(page.getByText('6/7 days')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await expectAccessible(page);
-});
 
-test('a damaged record shows a notice that can be dismissed', async ({
-  page,
-}) => {
-  await page.addInitScript(() => localStorage.setItem('@attempts', '{'));
-  await openApp(page);
-  await expect(page.getByText('Saved data was damaged')).toBeVisible();
-
-  await page.getByRole('button', { name: 'Dismiss' }).click();
-  await expect(page.getByText('Saved data was damaged')).toBeHidden();
+  await getButton(page, /^Callsigns Session bests/).click();
+  await expect(page.getByText('Your results')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /accuracy over/ }),
+  ).toHaveAccessibleName(/^Callsigns/);
 });

@@ -1,14 +1,8 @@
 import { LETTERS } from '../../src/atc/radio/alphabet';
 import { installFakeWebSpeech } from '../fakes/fakeWebSpeech';
-import { getButton, startMode } from './actions';
-import {
-  expect,
-  expectAccessible,
-  openApp,
-  setPanelField,
-  speakLine,
-  test,
-} from './fixtures';
+import { expectAccessible } from './accessibility';
+import { getButton, setPanelField, speakLine, startMode } from './actions';
+import { expect, openApp, test } from './fixtures';
 
 const WIDE_VIEWPORT = { width: 1280, height: 800 };
 const HOLD_OPTIONS = { delay: 600 };

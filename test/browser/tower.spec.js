@@ -1,5 +1,6 @@
-import { fastForwardUntil, getButton, startMode } from './actions';
-import { expect, expectAccessible, openApp, speakLine, test } from './fixtures';
+import { expectAccessible } from './accessibility';
+import { fastForwardUntil, getButton, speakLine, startMode } from './actions';
+import { expect, openApp, test } from './fixtures';
 
 const startShift = async (page, choices) => {
   await openApp(page, { access: true });
