@@ -79,6 +79,10 @@ test('the debrief replays a late clearance, and the retry prevents it', async ({
     .click();
   await expectAccessible(page);
 
+  await getButton(page, 'Radio log').click();
+  await expect(page.getByRole('log')).toBeVisible();
+  await expectAccessible(page);
+
   await getButton(page, 'Try again from here').click();
   await expectAccessible(page);
   await getButton(page, 'Resume').click();

@@ -24,6 +24,14 @@ test('an event shows what was said, what to say and the FAA paragraph', async ()
   );
 });
 
+test('the radio log shows the calls up to the replay position', async () => {
+  await openDebrief();
+
+  await pressButton('Radio log');
+
+  expect(screen.getByTestId('radio-log')).toHaveTextContent(/Cessna 472CP/);
+});
+
 test('a screen reader moves the slider', async () => {
   await openDebrief();
 

@@ -43,13 +43,15 @@ const CurrentExchange = ({ pushToTalk, listedCount }) => {
   return entries.map((entry, index) => <LogLine key={index} {...entry} />);
 };
 
-/** `openingHint`, the log so far, then what the trainee is saying. */
+/** `openingHint`, the log so far and, with `pushToTalk`, the call in progress. */
 export const RadioLog = memo(({ log, openingHint, pushToTalk }) => (
   <View testID="radio-log" style={styles.log}>
     <View style={styles.list}>
       <LogList log={log} openingHint={openingHint} />
     </View>
-    <CurrentExchange pushToTalk={pushToTalk} listedCount={log.length} />
+    {pushToTalk && (
+      <CurrentExchange pushToTalk={pushToTalk} listedCount={log.length} />
+    )}
     <View style={styles.topFade} />
   </View>
 ));

@@ -39,7 +39,7 @@ export const ShiftConsole = ({
         openingHint="Callsign first. Tap ? to see what you can say."
         pushToTalk={pushToTalk}
       />
-      {nextCall}{' '}
+      {nextCall}
     </View>
   );
 };
