@@ -13,6 +13,7 @@ import {
   quoteSteps,
 } from '../../radio/reader/segments';
 import { decodeSlot } from '../../radio/reader/slotValues';
+import { hasSubstitutedRadioWord } from '../../radio/reader/substitutions';
 import { WORDINGS } from '../../radio/reader/wordings';
 import { checkCallsign } from './checkCallsign';
 import { checkInstruction } from './checkInstruction';
@@ -47,7 +48,12 @@ const matchClause = (reading, phrase, clause, isRequired) => {
       ? segment.clause.id === clause.id || segment.clause.phrase === phrase
       : fillsClause(segment, clause),
   );
-  const understood = clause.isHead ? heard.filter(isReliablePhrase) : heard;
+  const understood = clause.isHead
+    ? heard.filter(
+        head =>
+          isReliablePhrase(head) && !hasSubstitutedRadioWord(head, reading),
+      )
+    : heard;
   const isUnderstood = understood.length > 0;
   const segments = isRequired && !isUnderstood ? heard : understood;
   return { clause, isRequired, isUnderstood, segments };

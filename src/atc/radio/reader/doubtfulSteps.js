@@ -1,11 +1,7 @@
-import { isDigit, isNearMiss, listSteps } from './segments';
+import { isDigit, listSteps } from './segments';
 import { sumInsertionCosts } from './sound/phonemes';
 import { getWordWeight } from './sound/pronounce';
-import {
-  getWordLimit,
-  UNFAVORED_WORD_LIMIT,
-  UNWRITTEN_WORD_PENALTY,
-} from './soundEdges';
+import { getWordLimit } from './soundEdges';
 import { PROTECTED_WORDS } from './text/words';
 
 // A step's cost includes fixed penalties, which the cost limit does not.
@@ -52,21 +48,4 @@ export const markDoubtfulSteps = (segments, lattice, grammar) => {
         isTestedValue(step) && step.cost > costLimit + PENALTY_ALLOWANCE;
     }
   });
-};
-
-const isDistantMatch = ({ word, cost }) =>
-  cost > UNFAVORED_WORD_LIMIT * getWordWeight(word) + UNWRITTEN_WORD_PENALTY;
-
-/**
- * Returns the steps for which the speaker probably said another word: distant
- * matches of the only garbled token of a reading. "Find" for "land" is
- * plausible only from a recognizer that makes other errors too.
- */
-export const findSubstitutedSteps = ({ segments, noiseTokens }) => {
-  const steps = listSteps(segments).filter(isNearMiss);
-  const garbledTokens = new Set([
-    ...noiseTokens,
-    ...steps.map(step => step.firstToken),
-  ]);
-  return garbledTokens.size === 1 ? steps.filter(isDistantMatch) : [];
 };

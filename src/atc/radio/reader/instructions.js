@@ -1,13 +1,12 @@
-import { findSubstitutedSteps } from './doubtfulSteps';
 import { getPhraseClauses } from './grammar/phraseClauses';
 import {
-  getKeywordSteps,
   isCallsign,
   isNearMiss,
   isReliablePhrase,
   listSteps,
 } from './segments';
 import { decodeSlot } from './slotValues';
+import { findSubstitutedKeyword } from './substitutions';
 
 // How far from its head, in segments, a clause of the same phrase may be.
 const MAX_CLAUSE_DISTANCE = 6;
@@ -70,18 +69,18 @@ const decodeSlots = segments =>
  * without repeats. Each head clause collects the nearest other clauses of its
  * phrase.
  */
-export const assembleInstructions = ({ segments, noiseTokens }) => {
+export const assembleInstructions = reading => {
+  const { segments, noiseTokens } = reading;
   // Unrecognized speech is often read as further callsigns.
   const noiseCount =
     noiseTokens.length +
     listSteps(segments.filter(isCallsign).slice(1)).filter(isNearMiss).length;
-  const substitutedSteps = findSubstitutedSteps({ segments, noiseTokens });
   const groups = segments.flatMap((head, index) => {
     const phrase = getPhrase(head);
     if (
       !phrase ||
       !isConvincing(head, noiseCount) ||
-      getKeywordSteps(head).some(step => substitutedSteps.includes(step))
+      findSubstitutedKeyword(head, reading)
     ) {
       return [];
     }
