@@ -1,5 +1,4 @@
 import { formatCall } from '../../radio/formatCall';
-import { PHRASES } from '../../radio/phrases';
 import { createAircraftClause } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
 import { getPhraseClauses } from '../../radio/reader/grammar/phraseClauses';
@@ -7,36 +6,22 @@ import { attachFavoredPattern } from '../../radio/reader/grammar/templatePattern
 import { fillsClause } from '../../radio/reader/instructions';
 import { memoizeLast } from '../../radio/reader/memoize';
 import {
-  isInstruction,
+  isAcknowledgment,
   isReliablePhrase,
   listSteps,
-  quoteSteps,
 } from '../../radio/reader/segments';
-import { decodeSlot } from '../../radio/reader/slotValues';
 import { hasSubstitutedRadioWord } from '../../radio/reader/substitutions';
 import { WORDINGS } from '../../radio/reader/wordings';
 import { checkCallsign } from './checkCallsign';
 import { checkInstruction } from './checkInstruction';
 import { applyWordingErrors } from './checks';
+import {
+  findExtraInstruction,
+  reportExtraInstruction,
+} from './extraInstruction';
 import { gradeTranscript } from './gradeTranscript';
 
 const FULL_CALLSIGN_TIP = 'Use the full callsign on first contact.';
-
-/** Instructions that may follow any other without being a second guess. */
-const FOLLOW_UP_PHRASES = [
-  'contact_ground',
-  'fly_runway_heading',
-  'follow_traffic',
-  'make_left_traffic',
-  'make_right_traffic',
-  'report_position',
-  'taxi_to_parking',
-];
-
-const isFailedInstruction = ({ key, correct }) =>
-  key === 'instruction' && !correct;
-
-const isAcknowledgment = ({ word }) => word === 'roger' || word === 'wilco';
 
 /**
  * Returns the `segments` heard for `clause`, and whether it `isUnderstood`. A
@@ -80,50 +65,6 @@ const matchParts = (reading, phrase, seat) => {
   );
 };
 
-/** Tells whether `segment` names a runway other than those of `call`. */
-const hasOtherRunway = (segment, { instructions }) => {
-  const runways = instructions.flatMap(({ slots }) => slots.runway ?? []);
-  const runway = decodeSlot(segment, 'runway');
-  return Boolean(runway) && runways.length > 0 && !runways.includes(runway);
-};
-
-/** Finds a clearly heard instruction that the call should not contain. */
-const findExtraInstruction = (reading, call, parts, allowedPhrases) =>
-  reading.segments.find(
-    segment =>
-      isInstruction(segment) &&
-      PHRASES[segment.clause.phrase].controller &&
-      (!allowedPhrases.includes(segment.clause.phrase) ||
-        hasOtherRunway(segment, call)) &&
-      segment.steps.every(step => step.cost === 0 && !isAcknowledgment(step)) &&
-      segment.steps.some(step => !step.slotName) &&
-      !parts.some(part => part.segments.includes(segment)),
-  );
-
-/** Shows an extra instruction in place of a missing one, or by itself. */
-const reportExtraInstruction = (reading, checks, { steps }) => {
-  const missing = checks.find(isFailedInstruction);
-  const heard = quoteSteps(reading, steps);
-  const failure = { steps, correct: false, isGarbled: false };
-  if (!missing) {
-    const feedback = `“${heard}” does not belong in this call.`;
-    return [
-      ...checks,
-      {
-        key: 'instruction',
-        label: 'Extra',
-        expected: 'nothing more',
-        feedback,
-        ...failure,
-      },
-    ];
-  }
-  const feedback = `Say “${missing.expected}”, not “${heard}”.`;
-  return checks.map(check =>
-    check === missing ? { ...check, ...failure, feedback } : check,
-  );
-};
-
 /** Explains the missing elements of a call in which "roger" replaced them. */
 const reportAcknowledgment = (checks, { seat, instructions }) => {
   const isApproval = instructions.some(({ phrase }) =>
@@ -156,10 +97,7 @@ const checkInstructions = (reading, call) => {
   const parts = partsByInstruction.flat();
   let checks = results.flatMap(result => result.checks);
   const tips = results.flatMap(result => result.tips);
-  const extraInstruction = findExtraInstruction(reading, call, parts, [
-    ...(call.allowedPhrases ?? []),
-    ...(checks.some(isFailedInstruction) ? [] : FOLLOW_UP_PHRASES),
-  ]);
+  const extraInstruction = findExtraInstruction(reading, call, parts, checks);
   if (extraInstruction) {
     checks = reportExtraInstruction(reading, checks, extraInstruction);
   } else if (listSteps(reading.segments).some(isAcknowledgment)) {

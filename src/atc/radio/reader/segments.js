@@ -28,6 +28,9 @@ export const isInstruction = ({ clause }) =>
 
 export const isDigit = ({ word }) => DIGIT_WORDS.includes(word);
 
+export const isAcknowledgment = ({ word }) =>
+  word === 'roger' || word === 'wilco';
+
 export const isNearMiss = step => step.kind === 'near_miss';
 
 /** Tells whether a step is a letter's name or a wrong code word. */
