@@ -6,10 +6,8 @@ import {
 } from '../../../src/atc/radio/formatCall';
 import { PHRASES } from '../../../src/atc/radio/phrases';
 import { parseTemplate } from '../../../src/atc/radio/template';
+import { gradeText } from './drillHelpers';
 import { createAllItems } from './phraseItems';
-
-const gradeText = (item, text, strictness = 'strict') =>
-  phraseDrill.gradeAnswer(item, { text, alternatives: [] }, strictness);
 
 const collectRequiredSlots = (nodes, isRequired) =>
   nodes.flatMap(node => {
@@ -66,7 +64,12 @@ test.each(['spoken', 'written'])(
   form => {
     assertNoFailures(item => {
       const text = phraseDrill.getModelAnswer(item)[form];
-      const { correct, feedback } = gradeText(item, text);
+      const { correct, feedback } = gradeText(
+        phraseDrill,
+        item,
+        text,
+        'strict',
+      );
       return correct ? [] : { text, feedback };
     }, 6);
   },
@@ -76,7 +79,7 @@ test('leaving out a required slot fails and names that slot', () => {
   assertNoFailures(
     item =>
       createOmissions(item).filter(({ slot, rowLabel, text }) => {
-        const { correct, elements } = gradeText(item, text, 'lenient');
+        const { correct, elements } = gradeText(phraseDrill, item, text);
         return (
           correct ||
           !elements.some(

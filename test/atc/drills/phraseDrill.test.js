@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { phraseDrill } from '../../../src/atc/drills/phraseDrill';
 import { TOPICS } from '../../../src/atc/radio/phrases';
-import { createRandom } from '../../../src/atc/random';
+import { generateItems } from './drillHelpers';
 import { createAllItems, FLIGHT_IDS } from './phraseItems';
 
 const DEFAULT_OPTIONS = {
@@ -11,17 +11,10 @@ const DEFAULT_OPTIONS = {
   length: 300,
 };
 
-const createSession = ({ seed = 1, elementStats = {}, ...overrides } = {}) => {
+const createSession = ({ seed, elementStats, ...overrides }) => {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
-  const random = createRandom(seed);
-  const items = [];
-  while (items.length < phraseDrill.getItemCount(options)) {
-    const previousItem = items.at(-1);
-    items.push(
-      phraseDrill.createItem({ random, options, elementStats, previousItem }),
-    );
-  }
-  return items;
+  const count = phraseDrill.getItemCount(options);
+  return generateItems(phraseDrill, { count, seed, options, elementStats });
 };
 
 test.each(Object.keys(TOPICS))(

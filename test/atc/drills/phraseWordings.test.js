@@ -4,6 +4,7 @@ import { createPhraseItem } from '../../../src/atc/drills/phraseItem';
 import { SITUATIONS } from '../../../src/atc/drills/situations';
 import { createScene } from '../../../src/atc/drills/situations/scene';
 import { formatCallsign } from '../../../src/atc/radio/callsigns';
+import { gradeText } from './drillHelpers';
 
 // Selects the first item, the lower bound and false, so each situation is fixed.
 const fakeRandom = {
@@ -12,14 +13,14 @@ const fakeRandom = {
   drawBoolean: () => false,
 };
 
-const gradeText = (seat, phrase, text) => {
+const gradeSituation = (seat, phrase, text) => {
   const scene = createScene(fakeRandom, {
     aircraft: { callsign: 'N472CP', type: 'C172' },
     runway: '27R',
   });
   const situation = SITUATIONS[phrase](scene);
   const item = createPhraseItem({ phrase, scene, situation, seat });
-  return phraseDrill.gradeAnswer(item, { text, alternatives: [] }, 'lenient');
+  return gradeText(phraseDrill, item, text);
 };
 
 const PASSED = { correct: true, feedback: null };
@@ -79,7 +80,7 @@ test.each([
   ['go_around', 'go around, I say again, go around'],
 ])('%s accepts the controller\'s "%s"', (phrase, text) => {
   expect(
-    gradeText('controller', phrase, `Cessna 472 Charlie Papa, ${text}`),
+    gradeSituation('controller', phrase, `Cessna 472 Charlie Papa, ${text}`),
   ).toMatchObject(PASSED);
 });
 
@@ -137,7 +138,11 @@ test.each([
   ['request_parking', 'Niner Ground', 'on taxiway Bravo, taxi to parking'],
 ])('%s accepts the pilot\'s "%s, callsign, %s"', (phrase, facility, text) => {
   expect(
-    gradeText('pilot', phrase, `${facility}, Cessna 472 Charlie Papa, ${text}`),
+    gradeSituation(
+      'pilot',
+      phrase,
+      `${facility}, Cessna 472 Charlie Papa, ${text}`,
+    ),
   ).toMatchObject(PASSED);
 });
 
@@ -168,7 +173,7 @@ test.each([
   ['closed_traffic_approved', 'right traffic'],
 ])('%s accepts the readback "%s"', (phrase, text) => {
   expect(
-    gradeText('pilot', phrase, `${text}, Cessna 2 Charlie Papa`),
+    gradeSituation('pilot', phrase, `${text}, Cessna 2 Charlie Papa`),
   ).toMatchObject(PASSED);
 });
 
@@ -185,7 +190,7 @@ test.each([
     'Niner Ground, Cessna 472CP, at the ramp, ready to taxi, with Bravo',
   ],
 ])('a first call fails on "%s" alone', (label, text) => {
-  const { elements } = gradeText('pilot', 'request_taxi', text);
+  const { elements } = gradeSituation('pilot', 'request_taxi', text);
   expect(elements.filter(element => !element.correct)).toMatchObject([
     { label },
   ]);
@@ -195,28 +200,28 @@ test.each([
   ['controller', 'Cessna 472CP, make right traffic'],
   ['pilot', 'Roger, Cessna 472CP'],
 ])('a pattern entry from the %s fails without its runway', (seat, text) => {
-  expect(gradeText(seat, 'make_right_traffic', text).elements).toContainEqual(
-    expect.objectContaining({ key: 'runway', correct: false }),
-  );
+  expect(
+    gradeSituation(seat, 'make_right_traffic', text).elements,
+  ).toContainEqual(expect.objectContaining({ key: 'runway', correct: false }));
 });
 
 test("an arrival's entry readback may shorten the point to report", () => {
   const item = createFlightItems('arrival', 1)[1];
   const { spoken } = formatCallsign(item.call.aircraft, 'full');
   const text = `right downwind 27 right, report midfield, ${spoken}`;
-  expect(
-    phraseDrill.gradeAnswer(item, { text, alternatives: [] }, 'lenient'),
-  ).toMatchObject(PASSED);
+  expect(gradeText(phraseDrill, item, text)).toMatchObject(PASSED);
 });
 
 test('a wrong route fails when it precedes the destination', () => {
   const text = 'Cessna 472CP, taxi via Delta, Echo to parking';
-  expect(gradeText('controller', 'taxi_to_parking', text).correct).toBe(false);
+  expect(gradeSituation('controller', 'taxi_to_parking', text).correct).toBe(
+    false,
+  );
 });
 
 test('"traffic in sight" fails when the pilot sees no traffic', () => {
   const text = 'Traffic in sight, Cessna 2 Charlie Papa';
-  expect(gradeText('pilot', 'traffic_advisory', text).correct).toBe(false);
+  expect(gradeSituation('pilot', 'traffic_advisory', text).correct).toBe(false);
 });
 
 test.each([
@@ -224,5 +229,5 @@ test.each([
   ['controller', 'graded'],
 ])('"say again" from the %s has the status %s', (seat, expectedStatus) => {
   const text = 'Cessna 2 Charlie Papa, say again';
-  expect(gradeText(seat, 'go_around', text).status).toBe(expectedStatus);
+  expect(gradeSituation(seat, 'go_around', text).status).toBe(expectedStatus);
 });

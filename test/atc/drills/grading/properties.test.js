@@ -8,6 +8,8 @@ import { getGrammar } from '../../../../src/atc/radio/reader/grammar/grammars';
 import { readTowerCall } from '../../../../src/atc/radio/reader/readTowerCall';
 import { SLOTS } from '../../../../src/atc/radio/slots';
 import { createRandom } from '../../../../src/atc/random';
+import { generateItems, gradeText } from '../drillHelpers';
+import { FLIGHT_IDS } from '../phraseItems';
 
 const MODES = Object.keys(DRILLS);
 
@@ -26,29 +28,15 @@ const createItem = (mode, random) => {
   const options = {
     callForm: random.pickItem(['short', 'full']),
     exercise: random.drawBoolean(0.25) ? 'flight' : 'phrases',
-    flight: random.pickItem(['departure', 'arrival', 'pattern']),
+    flight: random.pickItem(FLIGHT_IDS),
     topic: 'all',
     seat: 'both',
     length: 1,
   };
-  let item;
-  for (
-    let count = random.drawInteger(1, DRILLS[mode].getItemCount(options));
-    count > 0;
-    count -= 1
-  ) {
-    item = DRILLS[mode].createItem({
-      random,
-      options,
-      elementStats: {},
-      previousItem: item,
-    });
-  }
-  return item;
+  const count = random.drawInteger(1, DRILLS[mode].getItemCount(options));
+  const seed = random.drawInteger(0, 2 ** 31 - 1);
+  return generateItems(DRILLS[mode], { count, seed, options }).at(-1);
 };
-
-const gradeText = (mode, item, text, strictness = 'lenient') =>
-  DRILLS[mode].gradeAnswer(item, { text, alternatives: [] }, strictness);
 
 const pickOther = (random, values, value) =>
   random.pickItem([...values].filter(candidate => candidate !== value));
@@ -199,7 +187,7 @@ describe.each(MODES)('the %s drill', mode => {
     assertProperty(random => {
       const item = createItem(mode, random);
       const { spoken } = DRILLS[mode].getModelAnswer(item);
-      const { correct, tips } = gradeText(mode, item, spoken, 'strict');
+      const { correct, tips } = gradeText(DRILLS[mode], item, spoken, 'strict');
       expect({ spoken, correct, tips }).toEqual({
         spoken,
         correct: true,
@@ -214,7 +202,7 @@ describe.each(MODES)('the %s drill', mode => {
       const { spoken } = WRONG_ANSWER_FACTORIES[mode](random, item);
       // A readback does not contain every slot of its instruction.
       fc.pre(spoken !== DRILLS[mode].getModelAnswer(item).spoken);
-      const { correct, canRetry } = gradeText(mode, item, spoken);
+      const { correct, canRetry } = gradeText(DRILLS[mode], item, spoken);
       expect({ spoken, correct, canRetry }).toEqual({
         spoken,
         correct: false,
@@ -225,7 +213,7 @@ describe.each(MODES)('the %s drill', mode => {
 
   test('grades any string and shows it unchanged', () => {
     assertProperty((random, text) => {
-      const grade = gradeText(mode, createItem(mode, random), text);
+      const grade = gradeText(DRILLS[mode], createItem(mode, random), text);
       fc.pre(grade.status !== 'repeat_requested');
       expect(grade.heardSegments.map(segment => segment.text).join('')).toBe(
         text,
