@@ -18,7 +18,7 @@ import { DIGIT, DIGIT_STRING, LETTER } from './slotPatterns';
 
 const MISSING_PREFIX_COST = 6;
 const MISSING_CHARACTERS_COST = 5;
-// Makes "November, November four" a false start before it is NN4.
+// Just over the cost of a false start: "November, November 472" is not NN472.
 const IRREGULAR_FORMAT_COST = 7.5;
 
 export const getPrefixWords = type =>

@@ -147,7 +147,9 @@ const CLAUSE_FACTORIES = {
 
 // A wording error or a negation counts only when the text proves it.
 const isSearched = ({ context: { clause, isOptional } }) =>
-  !isOptional && !clause.wording && !/negation|ungraded/.test(clause.kind);
+  !isOptional &&
+  !clause.wording &&
+  !['negation', 'ungraded'].includes(clause.kind);
 
 const listFavoredWords = arcs =>
   arcs.filter(arc => arc.context.isFavored).map(arc => arc.word);

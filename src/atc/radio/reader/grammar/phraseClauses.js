@@ -12,7 +12,9 @@ const isSeparator = node => node.type === 'comma' || node.name === 'callsign';
 /** Tells whether speakers move `node` independently of the words around it. */
 const isMovable = node =>
   node.type === 'optional'
-    ? flattenNodes(node.nodes).some(({ type }) => /slot|comma/.test(type))
+    ? flattenNodes(node.nodes).some(({ type }) =>
+        ['slot', 'comma'].includes(type),
+      )
     : node.type === 'essential' &&
       node.nodes[1]?.name === 'runway' &&
       node.nodes[0].type === 'word';
@@ -61,7 +63,7 @@ const splitNodes = (nodes, isOptional) => {
     // stays in place.
     const isEmbedded =
       pendingNodes.length > 0 &&
-      /word|slot|alternatives/.test(nodes[index + 1]?.type);
+      ['word', 'slot', 'alternatives'].includes(nodes[index + 1]?.type);
     if (isSeparator(node)) {
       flushClause();
     } else if (!isMovable(node) || isEmbedded) {

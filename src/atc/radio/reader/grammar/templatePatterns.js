@@ -65,7 +65,7 @@ const matchNodes = (nodes, expectedSlots) => {
         nodes[index + 1]?.name === node.word;
       if (
         namesNextSlot ||
-        (hasEssential && !/essential|optional/.test(node.type))
+        (hasEssential && !['essential', 'optional'].includes(node.type))
       ) {
         return matchOmissible(pattern, OMITTED_WORD_COST);
       }
