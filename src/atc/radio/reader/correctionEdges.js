@@ -63,6 +63,9 @@ export const addCorrectionEdges = (lattice, unexplainedTokens) => {
     ({ isRadioWord, word }) =>
       isRadioWord && word.length >= MIN_CONTENT_WORD_LENGTH,
   );
+  if (strayTokens.length === 0) {
+    return;
+  }
   const isUnresolved = ({ start, end }) =>
     end < lattice.tokens.length &&
     strayTokens.some(

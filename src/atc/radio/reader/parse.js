@@ -20,12 +20,16 @@ const createColumn = () => ({
   maxCost: Infinity,
 });
 
-const getArcsByWord = state => {
-  if (!state.arcsByWord) {
-    state.arcsByWord = new Map(state.arcs.map(arc => [arc.word, []]));
-    state.arcs.forEach(arc => state.arcsByWord.get(arc.word).push(arc));
+const groupArcsByWord = arcs => {
+  const arcsByWord = new Map();
+  for (const arc of arcs) {
+    if (arcsByWord.has(arc.word)) {
+      arcsByWord.get(arc.word).push(arc);
+    } else {
+      arcsByWord.set(arc.word, [arc]);
+    }
   }
-  return state.arcsByWord;
+  return arcsByWord;
 };
 
 /** Ignores the beam, so that a complete path always exists. */
@@ -84,16 +88,23 @@ const followArcs = ({ columns, isStrict }, hypothesis, arcs, edges) => {
 
 /** Extends `hypothesis` by each word of `edgesByWord` that leaves `state`. */
 const followWords = (search, hypothesis, state, edgesByWord) => {
-  const arcsByWord = getArcsByWord(state);
-  const smallerMap =
-    arcsByWord.size < edgesByWord.size ? arcsByWord : edgesByWord;
-  smallerMap.forEach((_, word) => {
-    const edges = edgesByWord.get(word);
-    const arcs = edges && arcsByWord.get(word);
-    if (arcs) {
-      followArcs(search, hypothesis, arcs, edges);
-    }
-  });
+  const arcsByWord = (state.arcsByWord ??= groupArcsByWord(state.arcs));
+  // Iterates over the smaller map, and looks each word up in the other.
+  if (arcsByWord.size < edgesByWord.size) {
+    arcsByWord.forEach((arcs, word) => {
+      const edges = edgesByWord.get(word);
+      if (edges) {
+        followArcs(search, hypothesis, arcs, edges);
+      }
+    });
+  } else {
+    edgesByWord.forEach((edges, word) => {
+      const arcs = arcsByWord.get(word);
+      if (arcs) {
+        followArcs(search, hypothesis, arcs, edges);
+      }
+    });
+  }
 };
 
 const followSkip = ({ columns }, boundary, hypotheses, edge) => {
