@@ -1,5 +1,4 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
-import { addCorrectionEdges } from './correctionEdges';
 import { addEdge } from './lattice';
 import { DELETION_COSTS } from './sound/phonemes';
 import { addSoundEdges, UNWRITTEN_WORD_PENALTY } from './soundEdges';
@@ -66,11 +65,9 @@ const addPartialSkips = (lattice, token) => {
 
 /**
  * Adds edges for the radio words that `unexplainedTokens` resemble in sound or
- * spelling, alone or joined with the tokens beside them, and for a correction
- * that may have cut them from their clause.
+ * spelling, alone or joined with the tokens beside them.
  */
 export const addNearMisses = (lattice, unexplainedTokens, grammar) => {
-  addCorrectionEdges(lattice, unexplainedTokens);
   const unexplained = new Set(unexplainedTokens);
   const garbledTokens = new Set(
     unexplainedTokens.filter(

@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { addCorrectionEdges } from './correctionEdges';
 import { markDoubtfulSteps } from './doubtfulSteps';
 import { createLattice } from './lattice';
 import { addNearMisses } from './nearMisses';
@@ -34,6 +35,7 @@ const findSegments = (lattice, grammar) => {
   if (unexplainedTokens.length === 0) {
     return segments;
   }
+  addCorrectionEdges(lattice, unexplainedTokens);
   addNearMisses(lattice, unexplainedTokens, grammar);
   const repairedSegments = parseLattice(lattice, grammar);
   markDoubtfulSteps(repairedSegments, lattice, grammar);
