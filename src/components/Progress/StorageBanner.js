@@ -33,13 +33,5 @@ export const StorageBanner = ({ style }) => {
     read_failed: retryAction,
     data_repaired: { label: 'Dismiss', onPress: records.dismissRepairNotice },
   };
-  const action = actions[error];
-  return (
-    <Banner
-      {...NOTICES[error]}
-      action={action}
-      compact={Boolean(action)}
-      style={style}
-    />
-  );
+  return <Banner {...NOTICES[error]} action={actions[error]} style={style} />;
 };

@@ -21,7 +21,7 @@ const BANNERS = {
   download_failed: {
     title: 'Download failed',
     message:
-      "Try again, or add English (US) in your phone's dictation settings.",
+      'Try again, or add English (US) in your phone’s dictation settings.',
   },
   downloading: {
     icon: Download,
@@ -55,9 +55,8 @@ export const MicrophoneBanner = () => {
       action: { label: 'Allow microphone', onPress: requestPermission },
       secondaryAction: settingsAction,
     },
-    permission_blocked: { action: settingsAction, compact: true },
+    permission_blocked: { action: settingsAction },
     download_required: {
-      compact: true,
       action: {
         label: 'Download',
         loading: downloadStatus === 'pending',

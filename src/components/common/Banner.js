@@ -9,8 +9,8 @@ import { Text } from './Text';
 import { useHasLargeText } from './useTextScale';
 
 /**
- * An inline notice. Each action is an optional { label, onPress }. `compact`
- * puts `action` beside the text and omits the icon, unless the text is large.
+ * An inline notice. Each action is an optional { label, onPress }. A single
+ * action sits beside the text, in place of the icon, unless the text is large.
  */
 export const Banner = ({
   title,
@@ -19,11 +19,10 @@ export const Banner = ({
   secondaryAction,
   icon = TriangleAlert,
   tone = 'warning',
-  compact = false,
   style,
 }) => {
   const hasLargeText = useHasLargeText();
-  const isInline = compact && !hasLargeText;
+  const isInline = Boolean(action) && !secondaryAction && !hasLargeText;
   const actionStyle = !hasLargeText && styles.sharedRowAction;
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { gradeCallsign } from '../../atc/drills/grading/gradeCallsign';
 import { spellCharacters } from '../../atc/radio/alphabet';
 import { getVocabularyHints } from '../../atc/radio/reader/hints';
@@ -22,7 +21,6 @@ const CALLSIGN = { type: null, characters: '479CP' };
 const SPOKEN_CALLSIGN = spellCharacters(`N${CALLSIGN.characters}`);
 
 const CLEAR_REPORT = {
-  icon: CircleCheck,
   tone: 'success',
   title: 'Loud and clear',
   message: 'Your phone hears you well.',
@@ -62,10 +60,7 @@ const RadioCheckScreen = ({ navigation }) => {
     notice: pushToTalk.notice,
     strictness,
   });
-  const doneProps = {
-    compact: true,
-    action: { label: 'Done', onPress: () => navigation.goBack() },
-  };
+  const doneAction = { label: 'Done', onPress: () => navigation.goBack() };
 
   return (
     <MaxFontScaleContext value={Metrics.fixedLayoutFontScale}>
@@ -91,7 +86,10 @@ const RadioCheckScreen = ({ navigation }) => {
           </Bubble>
         </Card>
         {report && (
-          <Banner {...report} {...(report === CLEAR_REPORT && doneProps)} />
+          <Banner
+            {...report}
+            action={report === CLEAR_REPORT ? doneAction : null}
+          />
         )}
       </Page>
     </MaxFontScaleContext>

@@ -27,7 +27,7 @@ test.each([
     Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
     render(
       <MaxFontScaleContext value={maxFontScale}>
-        <Banner compact {...NOTICE} />
+        <Banner {...NOTICE} />
       </MaxFontScaleContext>,
     );
 
