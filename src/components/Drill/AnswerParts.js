@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
+import { useHasLargeText } from '../common/useTextScale';
 
 /** The `parts` of a model answer, in spoken order, each under its label. */
 export const AnswerParts = ({ parts, isDense = false }) => {
-  // Parts that are single characters line up in three columns.
+  // Parts that are single characters line up in columns.
   const isGrid = parts.some(part => part.pronunciation);
+  const gridStyle = useHasLargeText() ? styles.twoPerRow : styles.threePerRow;
   return (
     <View style={[styles.parts, isDense && styles.denseParts]}>
       {parts.map(({ label, spoken, pronunciation }, index) => (
@@ -16,7 +18,7 @@ export const AnswerParts = ({ parts, isDense = false }) => {
           style={[
             styles.part,
             isDense && styles.densePart,
-            isGrid && styles.gridPart,
+            isGrid && gridStyle,
           ]}
         >
           <Text variant="tab" tone="accent">
@@ -47,7 +49,8 @@ const styles = StyleSheet.create({
     borderRadius: Metrics.radius.inset,
     backgroundColor: Palette.surface.page,
   },
-  gridPart: { flexBasis: '30%', maxWidth: '33%', paddingRight: 0 },
+  twoPerRow: { minWidth: '45%' },
+  threePerRow: { flexBasis: '30%', maxWidth: '33%', paddingRight: 0 },
   densePart: {
     paddingHorizontal: 8,
     paddingVertical: 3,

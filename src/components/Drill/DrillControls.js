@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useMicrophone } from '../../context/MicrophoneContext';
 import { NOTHING_HEARD_NOTICE } from '../../hooks/usePushToTalk';
 import { Metrics } from '../../theme/Metrics';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { ListenButton } from '../Radio/ListenButton';
+import { SwitchToLearnButton } from '../Radio/SwitchToLearnButton';
 import { TalkButton } from '../Radio/TalkButton';
+import { useIsVeryShortScreen } from './useIsVeryShortScreen';
 
 const MAX_PARTIAL_WORD_COUNT = 12;
 
@@ -34,18 +35,11 @@ const PartialTranscript = ({ text }) => {
   );
 };
 
-const DrillActions = ({ drill, onSwitchToLearn }) => {
-  const isMicrophoneReady = useMicrophone().status === 'ready';
+const DrillActions = ({ drill, isMicrophoneReady, onSwitchToLearn }) => {
   const { showsAnswer } = drill;
   if (!showsAnswer && !isMicrophoneReady) {
     return (
-      <Button
-        variant="outline"
-        icon={GraduationCap}
-        label="Use Learn instead"
-        onPress={onSwitchToLearn}
-        style={styles.cell}
-      />
+      <SwitchToLearnButton onPress={onSwitchToLearn} style={styles.cell} />
     );
   }
   return (
@@ -81,18 +75,27 @@ const DrillActions = ({ drill, onSwitchToLearn }) => {
 /** The footer of a drill. `drill` is the value of useDrill. */
 export const DrillControls = ({ drill, onSwitchToLearn }) => {
   const { pushToTalk, isTalking } = drill;
+  const isMicrophoneReady = useMicrophone().status === 'ready';
+  // The microphone's banner needs the height of the disabled button.
+  const omitsTalkButton = useIsVeryShortScreen() && !isMicrophoneReady;
   return (
     <>
       {/* Hidden, not unmounted: mounting it again would delay the verdict. */}
       <View style={[styles.row, isTalking && styles.hidden]}>
-        <DrillActions drill={drill} onSwitchToLearn={onSwitchToLearn} />
+        <DrillActions
+          drill={drill}
+          isMicrophoneReady={isMicrophoneReady}
+          onSwitchToLearn={onSwitchToLearn}
+        />
       </View>
       {isTalking && (
         <View style={styles.row}>
           <PartialTranscript text={pushToTalk.partialText} />
         </View>
       )}
-      <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(drill)} />
+      {!omitsTalkButton && (
+        <TalkButton pushToTalk={pushToTalk} notice={getTalkNotice(drill)} />
+      )}
     </>
   );
 };
@@ -105,5 +108,5 @@ const styles = StyleSheet.create({
     minHeight: Metrics.touchTarget,
   },
   hidden: { display: 'none' },
-  cell: { flex: 1 },
+  cell: { flex: 1, paddingHorizontal: 4 },
 });

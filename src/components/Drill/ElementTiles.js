@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
+import { useIsVeryShortScreen } from './useIsVeryShortScreen';
 
 const getTone = ({ correct }) => (correct ? 'success' : 'danger');
 
@@ -68,23 +69,33 @@ export const ValueTiles = ({ elements }) => (
   />
 );
 
-/** Each element's label alone, for a layout with little height. */
-export const LabelTiles = ({ elements }) => (
-  <TileList
-    elements={elements}
-    tileStyle={styles.label}
-    renderContent={element => (
-      <>
-        <ElementMark element={element} variant="badge" />
-        <Text variant="badge">
-          {element.correct || element.heard
-            ? element.label
-            : `${element.label}: missing`}
-        </Text>
-      </>
-    )}
-  />
-);
+const formatLabel = ({ label, heard, correct }) =>
+  correct || heard ? label : `${label}: missing`;
+
+/** Each element's label alone. A very short screen lists only the errors. */
+export const LabelTiles = ({ elements }) => {
+  const listsErrorsOnly = useIsVeryShortScreen();
+  const listedElements = listsErrorsOnly
+    ? elements.filter(element => !element.correct)
+    : elements;
+  if (listedElements.length === 0) {
+    return null;
+  }
+  return (
+    <TileList
+      elements={listedElements}
+      tileStyle={styles.label}
+      renderContent={element => (
+        <>
+          <ElementMark element={element} variant="badge" />
+          <Text variant="badge">
+            {listsErrorsOnly ? element.label : formatLabel(element)}
+          </Text>
+        </>
+      )}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },

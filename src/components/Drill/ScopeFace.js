@@ -20,6 +20,8 @@ export const LABEL_RING_WIDTH = 19;
 const COMPASS_LABELS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const RING_RADII_NM = [1, 2, 3, 4, 5, 6];
 const LABELED_RADII_NM = [2, 4, 6];
+// Below this scale, in pixels per NM, the ring labels would hide the target.
+const MIN_LABELED_SCALE = 10;
 const ANSWER_COLOR = Palette.radar.aircraft.traffic;
 const TICK_LENGTH = 7;
 const LABEL_OFFSET = 11;
@@ -109,6 +111,7 @@ const CompassRose = ({ projection, ownHeading, answerHeading, offsetPixels }) =>
 export const ScopeFace = memo(
   ({ projection, ownHeading, answerHour, answerHeading, showsNumerals }) => {
     const center = projection.projectPoint(ORIGIN);
+    const hasRingLabels = projection.pixelsPerNm >= MIN_LABELED_SCALE;
     return (
       <SvgLayer projection={projection}>
         <Circle
@@ -120,7 +123,7 @@ export const ScopeFace = memo(
         <RangeRings
           projection={projection}
           radiiNm={RING_RADII_NM}
-          labeledRadiiNm={LABELED_RADII_NM}
+          labeledRadiiNm={hasRingLabels ? LABELED_RADII_NM : []}
         />
         {answerHour && (
           <G>

@@ -35,6 +35,6 @@ export const TrafficPrompt = ({ item, initialItem, showsAnswer }) => {
 };
 
 const styles = StyleSheet.create({
-  scope: { flex: 1, minHeight: 170 },
+  scope: { flex: 1, minHeight: 124 },
   instruction: { gap: 2, paddingBottom: 4 },
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { MaxFontScaleContext, Text } from '../common/Text';
 import { ListenButton } from '../Radio/ListenButton';
 import { AnswerParts } from './AnswerParts';
 import { TrafficScope } from './TrafficScope';
@@ -25,7 +25,10 @@ export const WorkedExample = memo(({ mode }) => {
         </Text>
       </View>
       {trafficItem && (
-        <TrafficScope item={trafficItem} showsAnswer style={styles.scope} />
+        // Larger text in the scope's corners would cover its compass.
+        <MaxFontScaleContext value={1}>
+          <TrafficScope item={trafficItem} showsAnswer style={styles.scope} />
+        </MaxFontScaleContext>
       )}
       <AnswerParts parts={parts} />
       <ListenButton spoken={parts.map(part => part.spoken).join(', ')} />

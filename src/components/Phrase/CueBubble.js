@@ -19,6 +19,7 @@ export const CueBubble = ({
   prefersSummary,
   repeatCount,
   isTalking,
+  showsButtonLabel,
   textVariant,
 }) => {
   const { isEnabled, speak, stop } = usePilotVoice();
@@ -63,10 +64,12 @@ export const CueBubble = ({
           onPress={() => setPressCount(pressCount + 1)}
           style={styles.repeatButton}
         >
-          <Icon icon={Repeat} size={16} tone="accent" />
-          <Text variant="tab" tone="accent">
-            Say again
-          </Text>
+          <Icon icon={Repeat} size={showsButtonLabel ? 16 : 22} tone="accent" />
+          {showsButtonLabel && (
+            <Text variant="tab" tone="accent">
+              Say again
+            </Text>
+          )}
         </Touchable>
       )}
     </Bubble>

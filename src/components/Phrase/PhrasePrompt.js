@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCallsign } from '../../atc/radio/callsigns';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
+import { useIsVeryShortScreen } from '../Drill/useIsVeryShortScreen';
 import { CueBubble } from './CueBubble';
 import { MiniMap } from './MiniMap';
 
@@ -25,7 +26,8 @@ export const PhrasePrompt = ({
   // A result leaves room for the cue alone on a short screen, or if it is long.
   const showsCueOnly =
     hasResult && cue !== null && (isDense || 'summary' in cue);
-  const textVariant = isCompact ? 'bodySmall' : 'body';
+  const isVeryShortScreen = useIsVeryShortScreen();
+  const textVariant = isCompact || isVeryShortScreen ? 'bodySmall' : 'body';
   const [mapHeight, setMapHeight] = useState(0);
   const showsMap = mapHeight >= MIN_MAP_HEIGHT;
   // A transform centers the text without changing the measured map height.
@@ -67,6 +69,7 @@ export const PhrasePrompt = ({
             prefersSummary={isDense && showsAnswer}
             repeatCount={repeatCount}
             isTalking={isTalking}
+            showsButtonLabel={!isVeryShortScreen}
             textVariant={textVariant}
           />
         )}

@@ -40,7 +40,7 @@ export const Header = ({ title, leading, children, ...handlers }) => {
         {leading}
         <View style={styles.title}>
           {title && (
-            <Text role="heading" variant="title" numberOfLines={1}>
+            <Text role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
           )}

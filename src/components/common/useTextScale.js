@@ -4,7 +4,7 @@ import { Metrics } from '../../theme/Metrics';
 import { MaxFontScaleContext } from './Text';
 
 /** Returns the font scale that a Text has at this position in the tree. */
-const useTextScale = () =>
+export const useTextScale = () =>
   Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
 
 /** True if text is too large to share a row with other content. */

@@ -26,7 +26,7 @@ const DrillScreen = ({ navigation, route }) => {
   const isConfirmingExit = useExitConfirmation({
     title: 'Leave this session?',
     message:
-      'Your answers so far are saved, but the session will count for no best or daily streak.',
+      'Your answers so far are saved, but the session will not count towards a best or your daily streak.',
   });
   const drill = useDrill({
     mode,
