@@ -4,6 +4,7 @@ export const Metrics = {
   gutter: 16,
   maxContentWidth: 640,
   touchTarget: 44,
+  talkButtonHeight: { regular: 72, short: 56 },
   iconStroke: 2.2,
   // Maximum font scale in a layout that cannot scroll.
   fixedLayoutFontScale: 1.3,

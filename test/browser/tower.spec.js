@@ -43,7 +43,9 @@ test('a lesson shows its goal and is passed', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('six aircraft and the next call fit a small screen', async ({ page }) => {
+test('six aircraft, two log entries and the next call fit a small screen', async ({
+  page,
+}) => {
   await startShift(page, ['Learn', 'Full tower', /^Rush/]);
   const sixthStrip = getButton(page, /^N\d/).nth(5);
 
@@ -59,7 +61,7 @@ test('six aircraft and the next call fit a small screen', async ({ page }) => {
   }
   const twoLineEntryHeight = 36;
   const logBox = await page.getByRole('log').boundingBox();
-  expect(logBox.height).toBeGreaterThanOrEqual(twoLineEntryHeight);
+  expect(logBox.height).toBeGreaterThanOrEqual(2 * twoLineEntryHeight);
 });
 
 test('the debrief replays a late clearance, and the retry prevents it', async ({

@@ -48,7 +48,7 @@ const createHoldGesture = ({ isEnabled, press, release }) =>
     .onFinalize(release);
 
 /** `pushToTalk` is the value of usePushToTalk; `notice` is the screen's own. */
-export const TalkButton = memo(({ pushToTalk, notice }) => {
+export const TalkButton = memo(({ pushToTalk, notice, style }) => {
   const { status, isEnabled, press, release } = pushToTalk;
   const isListening = status === 'listening';
   const isHeld = isListening || status === 'opening';
@@ -82,7 +82,11 @@ export const TalkButton = memo(({ pushToTalk, notice }) => {
           accessibilityHint="Double-tap to start talking, and again to stop."
           onAccessibilityTap={handleToggle}
           onClick={handleClick}
-          style={[styles.button, isEnabled ? styles[status] : styles.disabled]}
+          style={[
+            styles.button,
+            isEnabled ? styles[status] : styles.disabled,
+            style,
+          ]}
         >
           <View style={styles.row}>
             <Icon icon={icon} size={22} tone={tone} />
@@ -110,7 +114,7 @@ const styles = StyleSheet.create({
   button: {
     // The icon is replaced during a hold, so it must not be the touch target.
     pointerEvents: 'box-only',
-    minHeight: 72,
+    minHeight: Metrics.talkButtonHeight.regular,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

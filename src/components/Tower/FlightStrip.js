@@ -6,6 +6,20 @@ import { Palette } from '../../theme/Palette';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useTextScale } from '../common/useTextScale';
+
+// The callsign's line has more spare width than the status line.
+const CALLSIGN_SCALE_FACTOR = 1.15;
+
+const Callsign = ({ callsign, status }) => (
+  <Text
+    variant="mono"
+    maxFontSizeMultiplier={useTextScale() * CALLSIGN_SCALE_FACTOR}
+    style={[styles.callsign, { color: Palette.radar.aircraft[status] }]}
+  >
+    {callsign}
+  </Text>
+);
 
 export const FlightStrip = memo(
   ({
@@ -34,12 +48,7 @@ export const FlightStrip = memo(
       style={[styles.strip, warning && styles.warning]}
     >
       <View style={styles.row}>
-        <Text
-          variant="mono"
-          style={[styles.callsign, { color: Palette.radar.aircraft[status] }]}
-        >
-          {callsign}
-        </Text>
+        <Callsign callsign={callsign} status={status} />
         <Text
           variant="monoSmall"
           tone={warning ? 'danger' : 'secondary'}

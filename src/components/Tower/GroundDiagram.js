@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   diagram: {
     flexGrow: 1,
     flexShrink: 0.4,
-    flexBasis: 74,
+    flexBasis: 68,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: Palette.line.border,
   },

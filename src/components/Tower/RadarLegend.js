@@ -46,7 +46,7 @@ export const RadarLegend = () => (
 );
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
+  card: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   cell: { width: CELL_SIZE, height: CELL_SIZE },
   meaning: { flex: 1 },

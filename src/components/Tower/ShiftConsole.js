@@ -1,15 +1,16 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { clampValue } from '../../atc/geometry';
+import { StyleSheet, View } from 'react-native';
 import { getScenario } from '../../atc/tower/scenarios';
 import { Metrics } from '../../theme/Metrics';
+import { useTextScale } from '../common/useTextScale';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { LessonGoal } from './LessonGoal';
 import { RadioLog } from './RadioLog';
-import { StripList } from './StripList';
+import { StripList, useStripSize } from './StripList';
 
-// Three rows of strips and two log entries, at a text scale of 1.
-const BASE_HEIGHT = 222;
-const NEXT_CALL_HEIGHT = 60;
+const MAX_STRIP_ROW_COUNT = 3;
+// Two log entries of two lines and a call of three, at a text scale of 1.
+const LOG_HEIGHT = 78;
+const NEXT_CALL_HEIGHT = 86;
 
 /** Everything below the scopes. `nextCall` is Learn's NextCall element. */
 export const ShiftConsole = ({
@@ -20,19 +21,17 @@ export const ShiftConsole = ({
   onSelect,
 }) => {
   const { goal } = getScenario(shift);
-  const { fontScale } = useWindowDimensions();
-  const textScale = clampValue(fontScale, 1, Metrics.fixedLayoutFontScale);
+  const textScale = useTextScale();
+  const { rowHeight } = useStripSize();
   // Independent of the content, so the radar keeps its size as strips change.
-  const flexBasis =
-    (BASE_HEIGHT + (nextCall ? NEXT_CALL_HEIGHT : 0)) * textScale;
+  const minHeight =
+    MAX_STRIP_ROW_COUNT * rowHeight +
+    (nextCall ? NEXT_CALL_HEIGHT * textScale : 0);
+  const flexBasis = minHeight + LOG_HEIGHT * textScale;
   return (
-    <View style={[styles.console, { flexBasis }]}>
+    <View style={[styles.console, { minHeight, flexBasis }]}>
       {goal && <LessonGoal goal={goal} />}
-      <StripList
-        aircraftViews={aircraftViews}
-        textScale={textScale}
-        onSelect={onSelect}
-      />
+      <StripList aircraftViews={aircraftViews} onSelect={onSelect} />
       <StorageBanner style={styles.banner} />
       <RadioLog
         log={shift.log}
@@ -45,6 +44,6 @@ export const ShiftConsole = ({
 };
 
 const styles = StyleSheet.create({
-  console: { flexGrow: 6, flexShrink: 0.2 },
+  console: { flexGrow: 6, flexShrink: 0.5 },
   banner: { marginTop: 4, marginHorizontal: Metrics.gutter },
 });

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Play from 'lucide-react-native/icons/play';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Metrics } from '../../theme/Metrics';
 import { Button } from '../common/Button';
 import { MicrophoneBanner } from '../Radio/MicrophoneBanner';
+import { SwitchToLearnButton } from '../Radio/SwitchToLearnButton';
 import { TalkButton } from '../Radio/TalkButton';
 
 /** The talk button, or in its place whatever stops the trainee from talking. */
@@ -14,6 +15,7 @@ export const ShiftFooter = ({
   onResume,
   onSwitchToLearn,
 }) => {
+  const heightStyle = useIsShortScreen() ? styles.short : styles.regular;
   if (isPaused) {
     return (
       <Button
@@ -21,27 +23,22 @@ export const ShiftFooter = ({
         icon={Play}
         label="Resume"
         onPress={onResume}
-        style={styles.resume}
+        style={[styles.resume, heightStyle]}
       />
     );
   }
   return isMicrophoneBlocked ? (
     <>
       <MicrophoneBanner />
-      {onSwitchToLearn && (
-        <Button
-          variant="outline"
-          icon={GraduationCap}
-          label="Use Learn instead"
-          onPress={onSwitchToLearn}
-        />
-      )}
+      {onSwitchToLearn && <SwitchToLearnButton onPress={onSwitchToLearn} />}
     </>
   ) : (
-    <TalkButton pushToTalk={pushToTalk} />
+    <TalkButton pushToTalk={pushToTalk} style={heightStyle} />
   );
 };
 
 const styles = StyleSheet.create({
-  resume: { minHeight: 72, borderRadius: Metrics.radius.hero },
+  regular: { minHeight: Metrics.talkButtonHeight.regular },
+  short: { minHeight: Metrics.talkButtonHeight.short },
+  resume: { borderRadius: Metrics.radius.hero },
 });

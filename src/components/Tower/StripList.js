@@ -1,19 +1,29 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useStableValue } from '../../hooks/useStableValue';
 import { Metrics } from '../../theme/Metrics';
 import { TypeScale } from '../../theme/TypeScale';
-import { Text } from '../common/Text';
+import { MaxFontScaleContext, Text } from '../common/Text';
+import { useTextScale } from '../common/useTextScale';
 import { FlightStrip } from './FlightStrip';
 
 const COLUMN_COUNT = 2;
 const CELL_PADDING = 2;
 const TEXT_HEIGHT = TypeScale.mono.lineHeight + TypeScale.caption.lineHeight;
+// The longest status fits a strip from this window width, at a text scale of 1.
+const MIN_WINDOW_WIDTH = 360;
 
-const StripGrid = memo(({ strips, textScale, onSelect }) => {
-  const textGrowth = Math.ceil((textScale - 1) * TEXT_HEIGHT);
+/** Returns the largest text scale that truncates nothing, and its row height. */
+export const useStripSize = () => {
+  const maxTextScale = useWindowDimensions().width / MIN_WINDOW_WIDTH;
+  const textScale = Math.max(1, Math.min(useTextScale(), maxTextScale));
+  const textGrowth = Math.floor((textScale - 1) * TEXT_HEIGHT);
   const rowHeight = Metrics.touchTarget + textGrowth + 2 * CELL_PADDING;
+  return { textScale, rowHeight };
+};
+
+const StripGrid = memo(({ strips, rowHeight, onSelect }) => {
   const rowCount = Math.max(1, Math.ceil(strips.length / COLUMN_COUNT));
   return (
     <View style={[styles.grid, { height: rowCount * rowHeight }]}>
@@ -54,9 +64,15 @@ const getStrip = view => ({
 });
 
 /** One strip for each of `aircraftViews`. Movement alone renders nothing. */
-export const StripList = ({ aircraftViews, ...props }) => (
-  <StripGrid strips={useStableValue(aircraftViews.map(getStrip))} {...props} />
-);
+export const StripList = ({ aircraftViews, onSelect }) => {
+  const strips = useStableValue(aircraftViews.map(getStrip));
+  const { textScale, rowHeight } = useStripSize();
+  return (
+    <MaxFontScaleContext value={textScale}>
+      <StripGrid strips={strips} rowHeight={rowHeight} onSelect={onSelect} />
+    </MaxFontScaleContext>
+  );
+};
 
 const styles = StyleSheet.create({
   grid: { marginTop: 4, marginHorizontal: Metrics.gutter - CELL_PADDING },

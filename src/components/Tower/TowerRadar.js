@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ORIGIN, getBearing, getDistance } from '../../atc/geometry';
 import { getDirection } from '../../atc/radio/trafficPosition';
 import { MAP_BOUNDS } from '../../atc/tower/airport';
+import { Metrics } from '../../theme/Metrics';
 import { formatCount, padNumber } from '../../utils/format';
 import { AirportLayer, getRunwaysBox } from '../Radar/AirportLayer';
 import { RangeRings } from '../Radar/RangeRings';
@@ -16,6 +17,7 @@ import { getStatusLightBox } from './StatusLight';
 // A short screen keeps its scale and crops the map's north and south edges.
 const BOUNDS = { ...MAP_BOUNDS, minY: -1.75, maxY: 1.75 };
 const RING_RADII_NM = [2, 4, 6];
+const TABLET_SIZES = { symbolSize: 22, fontSize: 13 };
 
 const RangeLayer = memo(({ projection }) => (
   <SvgLayer projection={projection}>
@@ -69,6 +71,7 @@ export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
               getRunwaysBox(projection),
               getStatusLightBox(projection),
             ]}
+            {...(projection.width >= Metrics.maxContentWidth && TABLET_SIZES)}
           />
         </>
       )}
@@ -77,5 +80,5 @@ export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
 };
 
 const styles = StyleSheet.create({
-  radar: { flexGrow: 7, flexShrink: 1, flexBasis: 138 },
+  radar: { flexGrow: 7, flexShrink: 1, flexBasis: 134 },
 });
