@@ -6,7 +6,7 @@ import {
 } from './advice/runwayOccupancy';
 import { isOnGround, needsCrossing } from './aircraft';
 import { INNER_RUNWAY } from './airport';
-import { isClearancePhrase } from './commands/instructions';
+import { HOLD_SHORT, isClearancePhrase } from './commands/instructions';
 import { recordEvent } from './debrief';
 import {
   canFormatInstruction,
@@ -14,7 +14,6 @@ import {
   hasSimilarCallsign,
 } from './formatting';
 import { logHint } from './log';
-import { HOLD_SHORT } from './separation';
 import { getDistanceToGo } from './sequence';
 
 export const OMITTED_CALLSIGN_MESSAGE =

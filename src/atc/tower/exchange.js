@@ -1,5 +1,6 @@
 import { getAdvice } from './advice/suggestedCall';
 import { executeInstructions } from './commands';
+import { findTaxiwayHold } from './commands/instructions';
 import { describeAircraft } from './display';
 import { canFormatInstruction, formatControllerCall } from './formatting';
 
@@ -41,10 +42,13 @@ export const createExchange = (shift, aircraft, call, heard) => {
     aircraft,
     getInstructions(aircraft, call),
   );
-  const { accepted, failure } = execution;
+  const { accepted } = execution;
+  const failure =
+    execution.failure ?? findTaxiwayHold(call.instructions, heard);
   const isUnderstood = accepted.length > 0 || call.isAcknowledgment;
   return {
     ...execution,
+    failure,
     shift,
     aircraft,
     call,

@@ -7,6 +7,7 @@ import {
 import { getClockPosition } from '../radio/trafficPosition';
 import { getPatternRunway, isOnGround, isOnRunway } from './aircraft';
 import { INNER_RUNWAY, RUNWAYS, RUNWAY_HEADING, THRESHOLD_X } from './airport';
+import { HOLD_SHORT } from './commands/instructions';
 
 export const LANDING_SEPARATION_NM = 1;
 
@@ -72,10 +73,6 @@ export const isAboutToOverfly = (other, runway, x) =>
   other.x > x;
 
 const GO_AROUND = { phrase: 'go_around', slots: {} };
-export const HOLD_SHORT = {
-  phrase: 'hold_short',
-  slots: { runway: INNER_RUNWAY },
-};
 
 const getSpacingRemedy = aircraft =>
   aircraft.obeyedPhrases.includes('enter_base')

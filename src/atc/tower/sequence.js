@@ -149,8 +149,12 @@ export const planSequence = (traffic, runway) =>
       getCommittedArrivals(traffic, runway),
     );
 
+/** Returns the index of an aircraft in a result of planSequence, or -1. */
+export const findSequenceIndex = (sequence, { callsign }) =>
+  sequence.findIndex(({ aircraft }) => aircraft.callsign === callsign);
+
 /** Returns the aircraft for which a downwind `aircraft` must delay its base. */
-export const findLeader = (traffic, aircraft) =>
-  planSequence(traffic, aircraft.runway).find(
-    estimate => estimate.aircraft.callsign === aircraft.callsign,
-  )?.leader;
+export const findLeader = (traffic, aircraft) => {
+  const sequence = planSequence(traffic, aircraft.runway);
+  return sequence[findSequenceIndex(sequence, aircraft)]?.leader;
+};

@@ -12,6 +12,7 @@ import { LANDING_SEPARATION_NM } from '../separation';
 import {
   FINAL_LENGTH_NM,
   estimateArrival,
+  findSequenceIndex,
   getCommittedArrivals,
   getDistanceToGo,
   getEarliestBaseX,
@@ -99,9 +100,7 @@ const adviseClearance = (shift, aircraft) => {
 
 const adviseDownwind = (shift, aircraft) => {
   const sequence = planSequence(shift.aircraft, aircraft.runway);
-  const index = sequence.findIndex(
-    estimate => estimate.aircraft.callsign === aircraft.callsign,
-  );
+  const index = findSequenceIndex(sequence, aircraft);
   const { leader } = sequence[index];
   if (aircraft.isExtended) {
     return !leader && getEarliestBaseX(aircraft) > BASE_X

@@ -58,7 +58,6 @@ const answerTrafficAlert = (aircraft, slots, shift) => {
   return turn.reply === 'readback' ? turn : { ...answer, hint: turn.hint };
 };
 
-// These rows have no `states`: any aircraft on frequency accepts them.
 export const GENERAL_COMMANDS = {
   traffic_advisory: { execute: answerTrafficCall },
   parallel_traffic: { execute: answerTrafficCall },
@@ -72,7 +71,6 @@ export const ACKNOWLEDGED_PHRASES = [
   'wind',
   'altimeter',
   'not_in_sight',
-  'landing_sequence',
   'traffic_no_factor',
   'squawk',
   'squawk_vfr',

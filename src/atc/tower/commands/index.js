@@ -11,6 +11,7 @@ import {
 import { LANDING_COMMANDS } from './landing';
 import { PATTERN_COMMANDS } from './pattern';
 import { acceptCommand, refuseCommand } from './results';
+import { SEQUENCING_COMMANDS } from './sequencing';
 
 /**
  * The commands, by phrase id. A row has:
@@ -20,11 +21,14 @@ import { acceptCommand, refuseCommand } from './results';
  *   hint             why any other state refuses it; `stateHints` overrides it
  *   arrivalsHint     why `fullTowerStates` refuse it outside Full tower
  *   execute          (aircraft, slots, shift) => a result of results.js
+ *
+ * A row with neither list of states is accepted in every state.
  */
 const COMMANDS = {
   ...LANDING_COMMANDS,
   ...GROUND_COMMANDS,
   ...PATTERN_COMMANDS,
+  ...SEQUENCING_COMMANDS,
   ...DEPARTURE_COMMANDS,
   ...GENERAL_COMMANDS,
 };

@@ -1,11 +1,19 @@
 import { INNER_RUNWAY } from '../airport';
-import { queryCommand } from './results';
+import { queryCommand, refuseCommand } from './results';
 
 const RUNWAY_ENTRY_PHRASES = [
   'cross_runway',
   'line_up_and_wait',
   'cleared_for_takeoff',
 ];
+
+const TAXIWAY_HOLD_PATTERN =
+  /hold short (of )?(taxiway|alfa|alpha|bravo|charlie|delta|echo)/i;
+
+export const HOLD_SHORT = {
+  phrase: 'hold_short',
+  slots: { runway: INNER_RUNWAY },
+};
 
 const URGENT_RANK = -3;
 
@@ -17,6 +25,7 @@ const EXECUTION_RANKS = {
   change_runway: -1,
   cross_runway: -1,
   contact_ground: 1,
+  landing_sequence: 1,
 };
 
 const getRank = ({ phrase }) => EXECUTION_RANKS[phrase] ?? 0;
@@ -55,12 +64,15 @@ export const normalizeInstructions = (aircraft, instructions) =>
     .map(instruction => resolveSynonym(aircraft, instruction))
     .sort((first, second) => getRank(first) - getRank(second));
 
+const hasRunwayHold = instructions =>
+  instructions.some(({ phrase }) => phrase === 'hold_short');
+
 /** Returns a query if `instructions` both forbid and allow entering the runway. */
 export const findContradiction = instructions => {
   const entry = instructions.find(({ phrase }) =>
     RUNWAY_ENTRY_PHRASES.includes(phrase),
   );
-  if (!entry || !instructions.some(({ phrase }) => phrase === 'hold_short')) {
+  if (!entry || !hasRunwayHold(instructions)) {
     return null;
   }
   const query = queryCommand(
@@ -69,4 +81,18 @@ export const findContradiction = instructions => {
     'That call both holds it short and sends it onto the runway.',
   );
   return { ...query, instruction: entry };
+};
+
+/**
+ * Returns a refusal if `heard` has a hold short of a taxiway. The reader gives
+ * no instruction for it, and a pilot must not ignore a hold in silence.
+ */
+export const findTaxiwayHold = (instructions, heard) => {
+  if (!TAXIWAY_HOLD_PATTERN.test(heard) || hasRunwayHold(instructions)) {
+    return null;
+  }
+  const refusal = refuseCommand(
+    'Here, pilots hold short of runways only, though the FAA allows a taxiway. Say “hold position” to stop one.',
+  );
+  return { ...refusal, instruction: HOLD_SHORT };
 };

@@ -1,7 +1,5 @@
 import { getPatternRunway } from '../aircraft';
 import { BASE_X, RUNWAYS, RUNWAY_IDS, SHORT_APPROACH_BASE_X } from '../airport';
-import { getPosition, matchesPosition } from '../positions';
-import { planSequence } from '../sequence';
 import { makeCircle } from './circle';
 import {
   acceptCommand,
@@ -9,7 +7,6 @@ import {
   queryAssignedRunway,
   queryCommand,
   queryUnknownRunway,
-  reportNegativeContact,
 } from './results';
 import {
   APPROACH_STATES,
@@ -107,40 +104,6 @@ const definePatternSide = side => ({
       : approveClosedTraffic(aircraft, { runway, side }),
 });
 
-const followTraffic = (aircraft, slots, shift) => {
-  const sequence = planSequence(shift.aircraft, aircraft.runway).map(
-    estimate => estimate.aircraft,
-  );
-  const ownIndex = sequence.findIndex(
-    other => other.callsign === aircraft.callsign,
-  );
-  const others = sequence.filter((other, index) => index !== ownIndex);
-  // A downwind aircraft can wait for anyone who is not behind it on the downwind.
-  const leader = others.findLast(
-    (other, index) =>
-      other.type === (slots.type ?? other.type) &&
-      matchesPosition(other, slots.position) &&
-      (ownIndex < 0 ||
-        index < ownIndex ||
-        (aircraft.leg === 'downwind' && other.leg !== 'downwind')),
-  );
-  if (!leader) {
-    return reportNegativeContact(
-      `No such aircraft is ahead of it for ${aircraft.runway}.`,
-    );
-  }
-  return acceptCommand(
-    { leaderCallsign: leader.callsign, isExtended: false },
-    {
-      slots: {
-        sequence: slots.sequence ?? String(others.indexOf(leader) + 2),
-        type: leader.type,
-        position: slots.position ?? getPosition(leader),
-      },
-    },
-  );
-};
-
 export const PATTERN_COMMANDS = {
   extend_downwind: {
     states: ['pattern_downwind'],
@@ -157,11 +120,6 @@ export const PATTERN_COMMANDS = {
   make_straight_in: defineEntry('final', ['inbound_ils', ...FINAL_STATES]),
   make_right_traffic: definePatternSide('right'),
   make_left_traffic: definePatternSide('left'),
-  follow_traffic: {
-    states: APPROACH_STATES,
-    hint: 'Only an aircraft on its way in to land can follow another.',
-    execute: followTraffic,
-  },
   make_short_approach: {
     fullTowerStates: ['pattern_downwind'],
     hint: 'A short approach starts from the downwind.',

@@ -76,7 +76,7 @@ test.each([
   ['turn left heading two seven', 'query', DEPARTURE],
   ['fly heading four zero zero', 'query', DEPARTURE],
   ['negative, runway two seven left', 'say again', FINAL],
-  ['hold short of Echo', 'say again', { state: 'landed', runway: '27R' }],
+  ['hold short of Echo', 'unable', { state: 'landed', runway: '27R' }],
   ['runway two seven left, cleared to find', 'say again', FINAL],
   ['cleared to dance', 'say again', FINAL],
   ['hard to land', 'say again', FINAL],
@@ -106,6 +106,28 @@ test('a go-around is obeyed although the rest of the call is wrong', () => {
   ).toMatchObject({
     reply: 'unable',
     moved: { state: 'go_around' },
+  });
+});
+
+describe('a hold short of a taxiway', () => {
+  const LANDED = { state: 'landed', runway: '27R' };
+
+  test.each([
+    ['taxi to parking via Bravo, hold short of Echo', LANDED],
+    [
+      'cross runway two seven left, hold short of taxiway Echo',
+      { ...LANDED, state: 'holding_short' },
+    ],
+  ])('is refused aloud in "%s"', (words, fields) => {
+    expect(getLogLines(transmitToCessna(fields, words).shift, 'pilot')).toEqual(
+      [expect.stringContaining('Unable the rest')],
+    );
+  });
+
+  test('is not refused once it is corrected to the runway', () => {
+    const words =
+      'hold short of Echo, correction, hold short of runway two seven left';
+    expect(transmitToCessna(LANDED, words).outcome.reply).toBe('readback');
   });
 });
 
