@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { NO_ENTITLEMENT } from '../src/atc/progress/access';
 import { STORE_TIMEOUT_MS } from '../src/services/billing';
+import { SYSTEM_CLOCK } from '../src/services/clock';
 
 const PURCHASE_KEY = '@local_store_purchase';
 const SLOW_RESPONSE_MS = STORE_TIMEOUT_MS + 5000;
@@ -39,10 +40,7 @@ const createStoreError = code =>
  * A Billing implementation that charges nothing and keeps its purchase in
  * `storage`. An outcome applies to every request until another is set.
  */
-export const createLocalStore = ({
-  storage,
-  clock = { getNow: () => new Date() },
-}) => {
+export const createLocalStore = ({ storage, clock = SYSTEM_CLOCK }) => {
   let outcome = 'succeed';
 
   const simulateNetwork = async () => {

@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { setHours } from 'date-fns/setHours';
 import { MODE_ORDER } from '../src/atc/progress/sessions';
 import { createRandom } from '../src/atc/random';
+import { SYSTEM_CLOCK } from '../src/services/clock';
 import { createRecordsService } from '../src/services/records/recordsService';
 import { createAttemptPools } from './sampleAttempts';
 
@@ -18,7 +19,7 @@ const INITIAL_ACCURACY = 0.85;
 const ACCURACY_GAIN = 0.14;
 const ACCURACY_LOSS_PER_MODE = 0.05;
 
-/** The last session is on the day before `now`, so the streak is alive. */
+/** The last session is on the day before `now`, so the streak has not lapsed. */
 const getStartTime = (now, remainingSessionCount) => {
   const practiceDays = Math.floor(remainingSessionCount / SESSIONS_PER_DAY);
   const daysAgo = 1 + practiceDays + Math.floor(practiceDays / STREAK_LENGTH);
@@ -66,7 +67,7 @@ const createShiftDetails = random => {
  */
 export const loadSampleHistory = async ({
   storage,
-  clock = { getNow: () => new Date() },
+  clock = SYSTEM_CLOCK,
   attemptCount = ATTEMPTS_PER_MONTH,
 }) => {
   const now = clock.getNow();

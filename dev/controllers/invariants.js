@@ -11,9 +11,11 @@ import { createRandomController } from './random';
 import { runShift } from './runShift';
 import { CONTROLLERS } from '.';
 
+// Just above the highest speed, descent rate and steering rate of any aircraft.
 const MAX_STEP_NM = getTravelDistance(106, STEP_SECONDS);
 const MAX_STEP_FT = 25 * STEP_SECONDS;
 const MAX_STEP_DEGREES = 46 * STEP_SECONDS;
+
 const RECOVERY_MINUTES = 25;
 
 const hasJumped = (before, after) =>
@@ -23,6 +25,7 @@ const hasJumped = (before, after) =>
     Math.abs(getTurnAngle(before.heading, after.heading)) <= MAX_STEP_DEGREES
   );
 
+// A call that names the tower is a question or a report, not a readback.
 const CLEARANCE_PATTERN = /^(?!.*tower).*(cleared|cross runway|line up)/i;
 const WITHDRAWAL_PATTERN = /going around|hold short|^holding position/i;
 

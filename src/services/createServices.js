@@ -1,5 +1,6 @@
 import { createAppStateService } from './appState';
 import { createBillingService } from './billing';
+import { SYSTEM_CLOCK } from './clock';
 import { createContentService } from './content';
 import { createHapticsService } from './haptics';
 import { createKeepAwakeService } from './keepAwake';
@@ -8,8 +9,6 @@ import { createPilotVoiceService } from './pilotVoice/pilotVoice';
 import { createRecordsService } from './records/recordsService';
 import { createSpeechService } from './speech/speech';
 import { createTimerService } from './timer';
-
-const SYSTEM_CLOCK = { getNow: () => new Date() };
 
 /**
  * Builds the `services` prop of App. `libraries` has the shape of

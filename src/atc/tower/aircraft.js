@@ -54,6 +54,12 @@ export const createAircraft = fields => ({
 
 export const isOnGround = aircraft => aircraft.altitudeFt === 0;
 
+// An altitude of zero means on the ground, which only touchdown may set.
+export const MIN_AIRBORNE_ALTITUDE_FT = 1;
+
+export const isInDepartureQueue = ({ leg }) =>
+  leg === 'outbound' || leg === 'to_runway';
+
 export const isHandedOff = ({ state }) =>
   state === 'handed_ground' || state === 'handed_departure';
 
@@ -69,15 +75,15 @@ export const needsCrossing = aircraft =>
   isOnGround(aircraft) &&
   aircraft.y - RUNWAYS[INNER_RUNWAY].y >= RUNWAY_HALF_WIDTH_NM;
 
-/** True for a pilot who is cleared to go again, but not to stay in the pattern. */
+export const isClosedTrafficRefused = ({ obeyedPhrases }) =>
+  obeyedPhrases.includes('unable_closed_traffic');
+
+/** True if a pilot who will climb out again has no answer on closed traffic. */
 export const needsClosedTraffic = aircraft =>
   aircraft.state === 'cleared_land' &&
   aircraft.clearance !== 'full_stop' &&
   !aircraft.isClosedTraffic &&
   !isClosedTrafficRefused(aircraft);
-
-export const isClosedTrafficRefused = ({ obeyedPhrases }) =>
-  obeyedPhrases.includes('unable_closed_traffic');
 
 /** Returns the runway on whose side of the field the aircraft is flying. */
 export const getPatternRunway = ({ y }) => RUNWAYS[y > 0 ? '27R' : '27L'];

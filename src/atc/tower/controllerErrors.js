@@ -8,13 +8,10 @@ import { isOnGround, needsCrossing } from './aircraft';
 import { INNER_RUNWAY } from './airport';
 import { HOLD_SHORT, isClearancePhrase } from './commands/instructions';
 import { recordEvent } from './debrief';
-import {
-  canFormatInstruction,
-  formatControllerCall,
-  hasSimilarCallsign,
-} from './formatting';
+import { canFormatInstruction, formatControllerCall } from './formatting';
 import { logHint } from './log';
 import { getDistanceToGo } from './sequence';
+import { hasSimilarCallsign } from './similarCallsigns';
 
 export const OMITTED_CALLSIGN_MESSAGE =
   'Start with the callsign, so the right pilot answers.';

@@ -1,22 +1,9 @@
 import { capitalizeFirst } from '../../utils/format';
-import { ABBREVIATED_LENGTH, formatCallsign } from '../radio/callsigns';
+import { formatCallsign } from '../radio/callsigns';
 import { formatCall, formatTemplate } from '../radio/formatCall';
 import { PHRASES } from '../radio/phrases';
 import { parseTemplate } from '../radio/template';
-
-/** True if the abbreviations of two callsigns differ in at most one character. */
-export const areCallsignsSimilar = (first, second) =>
-  [...first.slice(-ABBREVIATED_LENGTH)].filter(
-    (character, index) =>
-      character !== second.slice(-ABBREVIATED_LENGTH)[index],
-  ).length <= 1;
-
-export const hasSimilarCallsign = (shift, { callsign }) =>
-  shift.aircraft.some(
-    other =>
-      other.callsign !== callsign &&
-      areCallsignsSimilar(callsign, other.callsign),
-  );
+import { hasSimilarCallsign } from './similarCallsigns';
 
 // JO 7110.65 2-4-15: similar callsigns are never abbreviated.
 const getCallsignForm = (shift, aircraft, mayAbbreviate) =>

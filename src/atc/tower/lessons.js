@@ -12,7 +12,8 @@ const DEPARTING_PIPER = {
 
 /**
  * A lesson is passed when each aircraft has reached the states in its
- * `objectives`, with no conflict, missed readback or other go-around.
+ * `objectives`, with no conflict, missed readback or other go-around. An
+ * aircraft that skips one of its states fails it with `skippedMessage`.
  */
 export const LESSONS = [
   {

@@ -52,7 +52,7 @@ export const createShift = ({
     nextEntry: null,
     encounters: [],
     frequencyFreeSeconds: FIRST_CALL_SECONDS,
-    nextMisreadSeconds: 0,
+    nextReadbackErrorSeconds: 0,
     log: [],
     events: [],
     transmissions: [],
@@ -86,7 +86,8 @@ const moveTraffic = shift => {
     );
 };
 
-const STAGES_PER_SECOND = [
+// These run in order, once in each whole second.
+const PERIODIC_STAGES = [
   removeDepartedAircraft,
   generateTraffic,
   actOnReadbackErrors,
@@ -103,6 +104,6 @@ export const stepShift = shift => {
   }
   const moved = moveTraffic(shift);
   return Number.isInteger(moved.elapsedSeconds)
-    ? STAGES_PER_SECOND.reduce((result, runStage) => runStage(result), moved)
+    ? PERIODIC_STAGES.reduce((result, runStage) => runStage(result), moved)
     : moved;
 };

@@ -21,7 +21,7 @@ const createTestShift = (scenarioId, traffic) => ({
     openingTraffic: traffic.map(aircraft => ({ runway: '27L', ...aircraft })),
   }),
   nextEntry: null,
-  nextMisreadSeconds: Infinity,
+  nextReadbackErrorSeconds: Infinity,
 });
 
 export const createArrivals = (...traffic) =>

@@ -64,6 +64,7 @@ const adviseDeparture = (shift, aircraft) => {
     occupants.length === 0 &&
     !occupancy.isDepartureClose &&
     occupancy.arrivalSeconds > gapSeconds;
+  // The line-up lesson is failed by a takeoff clearance from the hold line.
   const isLineUpLesson = shift.lesson?.remaining[0].state === 'line_up';
   if (isFree && !isLineUpLesson) {
     return createAdvice(

@@ -5,11 +5,6 @@ import { PRIORITIES } from './advice';
 import { getAirborneAdvice } from './airborneAdvice';
 import { getGroundAdvice } from './groundAdvice';
 
-const CORRECTION_REASONS = {
-  wrong_runway: 'It read back the wrong runway',
-  omitted_hold: 'It did not read back “hold short”',
-};
-
 /** Returns { priority, reason, instructions }, or null if no call is needed. */
 export const getAdvice = (shift, aircraft) => {
   const { readbackError } = aircraft;
@@ -19,7 +14,7 @@ export const getAdvice = (shift, aircraft) => {
   if (readbackError && !isTooLate) {
     return {
       priority: PRIORITIES.readback,
-      reason: CORRECTION_REASONS[readbackError.kind],
+      reason: `It ${readbackError.title}`,
       instructions: readbackError.correction,
     };
   }

@@ -5,7 +5,7 @@ import {
   movePoint,
   normalizeDegrees,
 } from '../../geometry';
-import { isOnGround } from '../aircraft';
+import { MIN_AIRBORNE_ALTITUDE_FT, isOnGround } from '../aircraft';
 import { PATTERN_ALTITUDE_FT } from '../airport';
 import {
   PERFORMANCE,
@@ -22,9 +22,6 @@ const CLIMB_FEET_PER_SECOND = 13;
 const DESCENT_FEET_PER_SECOND = 20;
 const GLIDE_PATH_FEET_PER_NM = 318;
 const LEG_ALTITUDES_FT = { entry: 1500, departure: 2500 };
-
-// An altitude of zero means on the ground, which only touchdown may set.
-const MIN_AIRBORNE_ALTITUDE_FT = 1;
 
 const TRAIL_DISTANCE_NM = 1.5;
 const TRAIL_SLOWDOWN_KT = 5;

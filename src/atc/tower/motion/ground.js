@@ -5,7 +5,11 @@ import {
   movePoint,
   normalizeDegrees,
 } from '../../geometry';
-import { isOnGround } from '../aircraft';
+import {
+  MIN_AIRBORNE_ALTITUDE_FT,
+  isInDepartureQueue,
+  isOnGround,
+} from '../aircraft';
 import { RUNWAY_HEADING } from '../airport';
 import {
   LIFTOFF_SPEED_KT,
@@ -27,7 +31,6 @@ const STEERING_DEGREES_PER_SECOND = 45;
 const QUEUE_GAP_NM = 0.04;
 const DEPARTURE_QUEUE_GAP_NM = 0.07;
 const QUEUE_BEARING_DEGREES = 30;
-const LIFTOFF_ALTITUDE_FT = 1;
 
 /** Returns the highest speed that can slow to `endSpeedKt` in `distanceNm`. */
 export const getBrakingSpeed = (distanceNm, endSpeedKt) =>
@@ -38,9 +41,7 @@ export const getBrakingSpeed = (distanceNm, endSpeedKt) =>
 
 // Departures have the whole parallel taxiway to queue on; an exit is short.
 const getQueueGap = leader =>
-  leader.leg === 'outbound' || leader.leg === 'to_runway'
-    ? DEPARTURE_QUEUE_GAP_NM
-    : QUEUE_GAP_NM;
+  isInDepartureQueue(leader) ? DEPARTURE_QUEUE_GAP_NM : QUEUE_GAP_NM;
 
 const getClearDistance = (aircraft, bearing, traffic) => {
   let distanceNm = Infinity;
@@ -139,7 +140,7 @@ const rollForTakeoff = aircraft => {
     ? {
         ...moved,
         ...getClimbOutChanges(moved),
-        altitudeFt: LIFTOFF_ALTITUDE_FT,
+        altitudeFt: MIN_AIRBORNE_ALTITUDE_FT,
       }
     : moved;
 };

@@ -38,7 +38,8 @@ const getIntersection = ({ taxiway, runway }, offsetX = 0, offsetY = 0) => ({
 
 /**
  * The taxi legs, each a straight line to `getTarget`. `getChanges` returns the
- * aircraft's changes at the target, or false where it must stop there.
+ * aircraft's changes at the target, or false where it must stop there; it then
+ * enters `stoppedState`, if the leg has one.
  */
 export const GROUND_LEGS = {
   rollout: {

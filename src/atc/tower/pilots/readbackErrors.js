@@ -19,7 +19,9 @@ const CORRECTION_WINDOW_SECONDS = 20;
 // Leaves room to change runway after the correction window.
 const MIN_WRONG_RUNWAY_DISTANCE_NM = 1.4;
 
-const findWrongRunway = (aircraft, instructions) => {
+// Each error has the wrong `readback` and the controller's `correction`. It is
+// null if `instructions` give no occasion for it.
+const createWrongRunwayError = (aircraft, instructions) => {
   const clearance = instructions.find(({ phrase }) =>
     isClearancePhrase(phrase),
   );
@@ -33,6 +35,7 @@ const findWrongRunway = (aircraft, instructions) => {
   const runway = getParallelRunway(aircraft.runway);
   return {
     kind: 'wrong_runway',
+    title: 'read back the wrong runway',
     correction: [
       { ...clearance, slots: { runway: aircraft.runway }, isCorrection: true },
     ],
@@ -43,13 +46,14 @@ const findWrongRunway = (aircraft, instructions) => {
   };
 };
 
-const findOmittedHold = (aircraft, instructions) => {
+const createOmittedHoldError = (aircraft, instructions) => {
   const readback = instructions.filter(({ phrase }) => phrase !== 'hold_short');
   if (readback.length === instructions.length) {
     return null;
   }
   return {
     kind: 'omitted_hold',
+    title: 'did not read back “hold short”',
     correction: [{ phrase: 'read_back_hold_instructions', slots: {} }],
     readback,
   };
@@ -61,21 +65,21 @@ const findOmittedHold = (aircraft, instructions) => {
  */
 export const drawReadback = (shift, aircraft, instructions) => {
   const error =
-    shift.elapsedSeconds >= shift.nextMisreadSeconds &&
-    (findWrongRunway(aircraft, instructions) ??
-      findOmittedHold(aircraft, instructions));
+    shift.elapsedSeconds >= shift.nextReadbackErrorSeconds &&
+    (createWrongRunwayError(aircraft, instructions) ??
+      createOmittedHoldError(aircraft, instructions));
   if (!error) {
     return { shift, readback: instructions };
   }
   const random = restoreRandom(shift.randomState);
-  const isMisread = random.drawBoolean(getScenario(shift).readbackErrorRate);
+  const isWrong = random.drawBoolean(getScenario(shift).readbackErrorRate);
   const drawn = { ...shift, randomState: random.getState() };
-  if (!isMisread) {
+  if (!isWrong) {
     return { shift: drawn, readback: instructions };
   }
+  const { readback, ...errorFields } = error;
   const readbackError = {
-    kind: error.kind,
-    correction: error.correction,
+    ...errorFields,
     assignedRunway: aircraft.runway,
     said: findLastLogEntry(shift, 'controller', aircraft.callsign).written,
     atSeconds: shift.elapsedSeconds,
@@ -84,9 +88,10 @@ export const drawReadback = (shift, aircraft, instructions) => {
   return {
     shift: {
       ...updateAircraft(drawn, aircraft.callsign, { readbackError }),
-      nextMisreadSeconds: shift.elapsedSeconds + MIN_ERROR_INTERVAL_SECONDS,
+      nextReadbackErrorSeconds:
+        shift.elapsedSeconds + MIN_ERROR_INTERVAL_SECONDS,
     },
-    readback: error.readback,
+    readback,
   };
 };
 
@@ -97,11 +102,6 @@ const getErrorChanges = ({ readbackError, runway, intent }) => {
   return intent === 'departure'
     ? { state: 'line_up' }
     : { isCrossingCleared: true };
-};
-
-const ERROR_TITLES = {
-  wrong_runway: 'read back the wrong runway',
-  omitted_hold: 'did not read back “hold short”',
 };
 
 const describeError = (shift, aircraft, title) => ({
@@ -118,7 +118,7 @@ const describeError = (shift, aircraft, title) => ({
 
 const actOnError = (shift, aircraft) => {
   const { callsign, readbackError } = aircraft;
-  const { kind, atSeconds, isActedOn } = readbackError;
+  const { kind, title, atSeconds, isActedOn } = readbackError;
   const runway = kind === 'wrong_runway' ? aircraft.runway : INNER_RUNWAY;
   if (isActedOn && isOnRunway(aircraft, runway)) {
     return raiseConflict(
@@ -141,7 +141,7 @@ const actOnError = (shift, aircraft) => {
     }),
     {
       kind: 'missed_readback',
-      ...describeError(shift, aircraft, ERROR_TITLES[kind]),
+      ...describeError(shift, aircraft, title),
     },
     atSeconds,
   );

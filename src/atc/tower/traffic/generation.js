@@ -1,9 +1,10 @@
 import { AIRCRAFT_TYPE_CODES } from '../../radio/aircraftTypes';
 import { generateCallsign } from '../../radio/callsigns';
 import { restoreRandom } from '../../random';
+import { isInDepartureQueue } from '../aircraft';
 import { INNER_RUNWAY, RUNWAY_IDS, getParallelRunway } from '../airport';
-import { areCallsignsSimilar } from '../formatting';
 import { getScenario } from '../scenarios';
+import { areCallsignsSimilar } from '../similarCallsigns';
 import { selectArrival, selectDeparture } from './entries';
 import { spawnAircraft } from './spawn';
 
@@ -78,12 +79,10 @@ export const addOpeningTraffic = (shift, openingTraffic) => {
 };
 
 // Leaves gaps on the inner runway while a departure needs one.
-const getArrivalRunways = shift => {
-  const isDepartureWaiting = shift.aircraft.some(
-    ({ leg }) => leg === 'outbound' || leg === 'to_runway',
-  );
-  return isDepartureWaiting ? [getParallelRunway(INNER_RUNWAY)] : RUNWAY_IDS;
-};
+const getArrivalRunways = shift =>
+  shift.aircraft.some(isInDepartureQueue)
+    ? [getParallelRunway(INNER_RUNWAY)]
+    : RUNWAY_IDS;
 
 /** Adds the next aircraft once it is due and there is room for it. */
 export const generateTraffic = shift => {

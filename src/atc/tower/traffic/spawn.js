@@ -56,10 +56,7 @@ const spawnAtLegEnd = fields => {
 };
 
 const spawnDeparture = fields => {
-  const departure = {
-    taxiway: DEPARTURE_TAXIWAY,
-    ...fields,
-  };
+  const departure = { taxiway: DEPARTURE_TAXIWAY, ...fields };
   return fields.state === 'taxi_out'
     ? createAircraft({ ...departure, ...DEPARTURE_START, leg: 'outbound' })
     : spawnAtLegEnd({ ...departure, leg: 'to_runway', heading: 0 });
