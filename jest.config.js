@@ -8,7 +8,6 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'react-error-boundary',
-  'double-metaphone',
   'd3-[^/]+',
   'internmap',
   'uuid',
@@ -25,6 +24,9 @@ module.exports = {
   testTimeout: 60000,
   // The default leaves one of two cores idle.
   maxWorkers: 2,
+  // Unbounded, a worker's heap reaches 1 GB, and freeing it takes longer than
+  // the 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedConfig,
@@ -37,7 +39,7 @@ module.exports = {
       displayName: 'react-native',
       preset: 'react-native',
       testMatch: [
-        '<rootDir>/test/{app,components,context,hooks,screens,utils}/**/*.test.js',
+        '<rootDir>/test/{app,components,context,hooks,screens}/**/*.test.js',
       ],
       setupFiles: [
         '<rootDir>/test/setup/propertyTests.js',
