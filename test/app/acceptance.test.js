@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createShift } from '../../src/atc/tower/shift';
 import { speakLine } from '../fakes/talkButton';
+import { startShift } from '../screens/startShift';
 import {
   launchApp,
   pressButton,
@@ -24,16 +24,7 @@ const startDrill = async (title, item, options) => {
   return app;
 };
 
-const startTower = async openingTraffic => {
-  const app = await renderApp({
-    content: {
-      createShift: config =>
-        createShift({ ...config, seed: 1, openingTraffic }),
-    },
-  });
-  await startMode('Tower simulator');
-  return app;
-};
+const startTower = openingTraffic => startShift({ config: { openingTraffic } });
 
 const createCessna = (callsign, state, runway) => ({
   callsign,
@@ -113,11 +104,9 @@ test.each([
 );
 
 test('an aircraft on final accepts and reads back a landing clearance', async () => {
-  const { dependencies } = await startTower([
-    createCessna('N472CP', 'final', '27R'),
-  ]);
+  const { voice } = await startTower([createCessna('N472CP', 'final', '27R')]);
   await speakLine(
-    dependencies.voice,
+    voice,
     'Cessna four seven two Charlie Papa runway two seven right cleared to land',
   );
 
@@ -130,10 +119,8 @@ test('an aircraft on final accepts and reads back a landing clearance', async ()
 });
 
 test('a landed aircraft answers "unable" to a crossing', async () => {
-  const { dependencies } = await startTower([
-    createCessna('N472CP', 'landed', '27R'),
-  ]);
-  await speakLine(dependencies.voice, 'cross runway 27L');
+  const { voice } = await startTower([createCessna('N472CP', 'landed', '27R')]);
+  await speakLine(voice, 'cross runway 27L');
 
   expect(screen.getByText(/^Unable/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^N472CP/ })).not.toHaveTextContent(
@@ -142,11 +129,11 @@ test('a landed aircraft answers "unable" to a crossing', async () => {
 });
 
 test('an ambiguous callsign gets "say again callsign"', async () => {
-  const { dependencies } = await startTower([
+  const { voice } = await startTower([
     createCessna('N12AB', 'final', '27R'),
     createCessna('N12AP', 'final', '27L'),
   ]);
-  await speakLine(dependencies.voice, 'November one two alpha go around');
+  await speakLine(voice, 'November one two alpha go around');
 
   expect(screen.getByText(/^Say again callsign/)).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { createShift } from '../../src/atc/tower/shift';
 import {
   advanceTime,
   pressTalkButton,
   releaseTalkButton,
   speakLine,
 } from '../fakes/talkButton';
+import { LANDING_CLEARANCE, startShift } from '../screens/startShift';
 import { pressButton, renderApp, startMode } from './renderApp';
 
 // Most of these script a fault that users of a speech library have reported.
@@ -15,8 +15,11 @@ jest.useFakeTimers();
 const ALPHABET = 'Phonetic alphabet';
 
 /** `getOutcomes` returns the correctness of each attempt stored so far. */
-const startSession = async (title, options, choices) => {
-  const { dependencies, services } = await renderApp(options);
+const startDrill = async (title, item, options, choices) => {
+  const { dependencies, services } = await renderApp({
+    content: { createDrillItem: () => item },
+    ...options,
+  });
   await startMode(title, choices);
   const getOutcomes = async () => {
     await act(() => services.records.syncRecords());
@@ -25,13 +28,6 @@ const startSession = async (title, options, choices) => {
   };
   return { ...dependencies, getOutcomes };
 };
-
-const startDrill = (title, item, options, choices) =>
-  startSession(
-    title,
-    { content: { createDrillItem: () => item }, ...options },
-    choices,
-  );
 
 const startLetterQ = (platformName, options, choices) =>
   startDrill(ALPHABET, { letter: 'Q' }, { platformName, ...options }, choices);
@@ -165,18 +161,10 @@ test.each([
   ],
   ['rejects', () => Promise.reject(new Error('not_ready'))],
 ])('a call over a pilot is read back when tts.stop %s', async (_, stop) => {
-  const openingTraffic = [
-    { callsign: 'N472CP', type: 'C172', state: 'final', runway: '27R' },
-  ];
-  const { tts, voice } = await startSession('Tower simulator', {
-    content: {
-      createShift: config =>
-        createShift({ ...config, seed: 1, openingTraffic }),
-    },
-  });
+  const { tts, voice } = await startShift();
   tts.finishesImmediately = false;
   tts.stop.mockImplementation(stop);
-  await speakLine(voice, 'Cessna 472CP runway 27R cleared to land');
+  await speakLine(voice, LANDING_CLEARANCE);
   await advanceTime(500);
   await speakLine(voice, 'Cessna 472CP go around');
   expect(tts.stop).toHaveBeenCalled();

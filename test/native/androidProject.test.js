@@ -12,13 +12,13 @@ const buildScript = readSource('android/app/build.gradle');
 const manifest = readSource(`${MAIN_DIRECTORY}/AndroidManifest.xml`);
 
 describe('the Android project', () => {
-  it('starts the component that JavaScript registers', () => {
+  test('starts the component that JavaScript registers', () => {
     expect(readSource(`${KOTLIN_DIRECTORY}/MainActivity.kt`)).toContain(
       `getMainComponentName(): String = "${appName}"`,
     );
   });
 
-  it('loads dev/phone.js in debug builds', () => {
+  test('loads dev/phone.js in debug builds', () => {
     const source = readSource(`${KOTLIN_DIRECTORY}/MainApplication.kt`);
     const [, mainModule] = source.match(/jsMainModulePath = "(.+)"/);
     expect(resolvePath(`${mainModule}.js`)).toBe(
@@ -26,11 +26,11 @@ describe('the Android project', () => {
     );
   });
 
-  it('has the version of package.json', () => {
+  test('has the version of package.json', () => {
     expect(buildScript).toContain(`versionName "${version}"`);
   });
 
-  it.each(Object.values(Fonts))('packages the font %s', family => {
+  test.each(Object.values(Fonts))('packages the font %s', family => {
     const [, assetDirectory] = buildScript.match(
       /assets\.srcDirs \+= \["(.+)"]/,
     );
@@ -38,13 +38,13 @@ describe('the Android project', () => {
     expect(fs.readdirSync(fontDirectory)).toContain(`${family}.ttf`);
   });
 
-  it('launches on the page color', () => {
+  test('launches on the page color', () => {
     expect(readSource(`${MAIN_DIRECTORY}/res/values/colors.xml`)).toContain(
       `"page_background">${Palette.surface.page}<`,
     );
   });
 
-  it('queries the recognition and speech synthesis services', () => {
+  test('queries the recognition and speech synthesis services', () => {
     const [queries] = manifest.match(/<queries>.*<\/queries>/s);
     expect(findCaptures(queries, /android:name="(.+)"/g)).toEqual([
       'android.speech.RecognitionService',
@@ -52,17 +52,17 @@ describe('the Android project', () => {
     ]);
   });
 
-  it('disables cloud backup', () => {
+  test('disables cloud backup', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
-  it('removes the INTERNET permission from release builds', () => {
+  test('removes the INTERNET permission from release builds', () => {
     expect(readSource('android/app/src/release/AndroidManifest.xml')).toMatch(
       /permission\.INTERNET"\s+tools:node="remove"/,
     );
   });
 
-  it('never signs a release with the debug key', () => {
+  test('never signs a release with the debug key', () => {
     expect(findCaptures(buildScript, /signingConfigs\.(\w+)/g)).toEqual([
       'release',
     ]);

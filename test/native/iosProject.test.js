@@ -23,29 +23,29 @@ const readIconWidth = fileName =>
     .readUInt32BE(PNG_WIDTH_OFFSET);
 
 describe('the iOS project', () => {
-  it('starts the component that JavaScript registers', () => {
+  test('starts the component that JavaScript registers', () => {
     expect(appDelegate).toContain(`withModuleName: "${appName}"`);
   });
 
-  it('loads dev/phone.js in debug builds', () => {
+  test('loads dev/phone.js in debug builds', () => {
     const [, mainModule] = appDelegate.match(/forBundleRoot: "(.+)"/);
     expect(resolvePath(`${mainModule}.js`)).toBe(
       require.resolve('../../dev/phone'),
     );
   });
 
-  it('has the version of package.json in both configurations', () => {
+  test('has the version of package.json in both configurations', () => {
     expect(findCaptures(xcodeProject, /MARKETING_VERSION = (.+);/g)).toEqual([
       version,
       version,
     ]);
   });
 
-  it('writes a source map, which keeps debug data out of the bytecode', () => {
+  test('writes a source map, which keeps debug data out of the bytecode', () => {
     expect(xcodeProject).toContain('SOURCEMAP_FILE = ');
   });
 
-  it('references exactly the files in src/assets/fonts', () => {
+  test('references exactly the files in src/assets/fonts', () => {
     const fileNames = findCaptures(xcodeProject, /path = "(.+\.(?:ttf|txt))"/g);
     expect(new Set(fileNames)).toEqual(
       new Set(
@@ -56,13 +56,13 @@ describe('the iOS project', () => {
     );
   });
 
-  it('registers the fonts of the theme', () => {
+  test('registers the fonts of the theme', () => {
     expect(new Set(findCaptures(infoPlist, /<string>(.+)\.ttf</g))).toEqual(
       new Set(Object.values(Fonts)),
     );
   });
 
-  it('launches on the page color', () => {
+  test('launches on the page color', () => {
     const [{ color }] = readAsset('PageBackground.colorset').colors;
     const { red, green, blue } = color.components;
     expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(
@@ -70,7 +70,7 @@ describe('the iOS project', () => {
     );
   });
 
-  it('has an icon of the declared size in every slot', () => {
+  test('has an icon of the declared size in every slot', () => {
     const { images } = readAsset('AppIcon.appiconset');
     expect(images.map(image => readIconWidth(image.filename))).toEqual(
       images.map(image => parseFloat(image.size) * parseFloat(image.scale)),
@@ -80,19 +80,19 @@ describe('the iOS project', () => {
   describe.each(['Microphone', 'SpeechRecognition'])(
     'the %s permission',
     name => {
-      it('has a handler in the Podfile', () => {
+      test('has a handler in the Podfile', () => {
         const [setupCall] =
           readSource('ios/Podfile').match(/^setup_permissions.+/m);
         expect(setupCall).toContain(`'${name}'`);
       });
 
-      it('has a usage description', () => {
+      test('has a usage description', () => {
         expect(infoPlist).toContain(`<key>NS${name}UsageDescription</key>`);
       });
     },
   );
 
-  it('declares no collected data', () => {
+  test('declares no collected data', () => {
     expect(readSource('ios/Niner/PrivacyInfo.xcprivacy')).toMatch(
       /NSPrivacyCollectedDataTypes<\/key>\s+<array\/>/,
     );

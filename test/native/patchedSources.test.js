@@ -35,23 +35,23 @@ describe('the voice native module', () => {
   const moduleNames = findCaptures(javaScript, /NativeModules\.(\w+)/g);
   const calledMethods = findCaptures(javaScript, /\bVoice\.(\w+)\(/g);
 
-  it('has the same name in Java as in JavaScript', () => {
+  test('has the same name in Java as in JavaScript', () => {
     const [, javaName] = java.match(/getName\(\) {\s+return "(\w+)"/);
     expect(moduleNames).toEqual([javaName]);
   });
 
-  it('has the same name in Objective-C as in JavaScript', () => {
+  test('has the same name in Objective-C as in JavaScript', () => {
     const [, className] = objectiveC.match(/@implementation (\w+)/);
     expect(moduleNames).toEqual([className]);
   });
 
-  it('exports from Java every method that JavaScript calls', () => {
+  test('exports from Java every method that JavaScript calls', () => {
     expect(new Set(findJavaExports(java))).toEqual(
       new Set([...calledMethods, 'addListener', 'removeListeners']),
     );
   });
 
-  it('exports from Objective-C all but the Android-only methods', () => {
+  test('exports from Objective-C all but the Android-only methods', () => {
     const exported = findCaptures(objectiveC, /RCT_EXPORT_METHOD\((\w+)/g);
     expect(calledMethods.filter(name => !exported.includes(name))).toEqual([
       'downloadOnDeviceModel',
@@ -59,26 +59,26 @@ describe('the voice native module', () => {
     ]);
   });
 
-  it('handles in Java every intent extra that JavaScript sends', () => {
+  test('handles in Java every intent extra that JavaScript sends', () => {
     expect(findCaptures(java, /case "(EXTRA_\w+)"/g)).toEqual(
       expect.arrayContaining(javaScript.match(/EXTRA_\w+/g)),
     );
   });
 
-  it('creates only the on-device recognizer on Android', () => {
+  test('creates only the on-device recognizer on Android', () => {
     expect(findCaptures(java, /SpeechRecognizer\.(create\w+)/g)).toEqual([
       'createOnDeviceSpeechRecognizer',
     ]);
   });
 
-  it('requires on-device recognition on iOS', () => {
+  test('requires on-device recognition on iOS', () => {
     expect(
       findCaptures(objectiveC, /requiresOnDeviceRecognition = (.+);/g),
     ).toEqual(['YES']);
   });
 });
 
-it.each(Object.keys(SOURCES))(
+test.each(Object.keys(SOURCES))(
   'the %s Java module exports the methods that NativeEventEmitter calls',
   library => {
     expect(findJavaExports(SOURCES[library].java)).toEqual(
@@ -87,11 +87,11 @@ it.each(Object.keys(SOURCES))(
   },
 );
 
-it('the tts iOS module has no BOOL pointer, which React Native cannot pass', () => {
+test('the tts iOS module has no BOOL pointer, which React Native cannot pass', () => {
   expect(SOURCES.tts.objectiveC).not.toMatch(/BOOL\s*\*/);
 });
 
-it('no dependency calls jcenter(), which Gradle 9 lacks', () => {
+test('no dependency calls jcenter(), which Gradle 9 lacks', () => {
   const pathsWithJcenter = Object.keys(dependencies)
     .map(name => `node_modules/${name}/android/build.gradle`)
     .filter(gradlePath => fs.existsSync(resolvePath(gradlePath)))

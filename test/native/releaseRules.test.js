@@ -15,11 +15,11 @@ const VALID_RELEASE = {
 };
 
 describe('findViolations', () => {
-  it('accepts a valid release at the size limit', () => {
+  test('accepts a valid release at the size limit', () => {
     expect(findViolations(VALID_RELEASE)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [
       'Bytecode is 4600001 bytes; the limit is 4600000',
       { bytecodeBytes: 4_600_001 },

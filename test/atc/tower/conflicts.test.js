@@ -3,6 +3,8 @@ import {
   CESSNA,
   CIRRUS,
   DEPARTURE,
+  LINE_UP,
+  TAKEOFF,
   createArrivals,
   createFullTower,
   getAircraft,
@@ -11,9 +13,6 @@ import {
   stepUntil,
   stepUntilState,
 } from './shiftHelpers';
-
-const TAKEOFF = 'runway two seven left, cleared for takeoff';
-const LINE_UP = 'runway two seven left, line up and wait';
 
 const getConflictTitles = (shift, seconds) =>
   stepSeconds(shift, seconds)

@@ -2,13 +2,12 @@ import {
   CESSNA,
   CIRRUS,
   DEPARTURE,
+  LANDING,
+  LINE_UP,
   createFullTower,
   instructAircraft,
   stepSeconds,
 } from './shiftHelpers';
-
-const LINE_UP = 'runway two seven left, line up and wait';
-const LANDING = 'runway two seven left, cleared to land';
 
 const createPair = arrival =>
   createFullTower({ ...CESSNA, ...DEPARTURE }, { ...CIRRUS, ...arrival });

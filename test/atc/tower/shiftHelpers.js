@@ -12,6 +12,10 @@ export const PIPER = { callsign: 'N935TL', type: 'PA28' };
 
 export const DEPARTURE = { intent: 'departure', state: 'holding_short' };
 
+export const LANDING = 'runway two seven left, cleared to land';
+export const LINE_UP = 'runway two seven left, line up and wait';
+export const TAKEOFF = 'runway two seven left, cleared for takeoff';
+
 /** Creates a shift with only `traffic`, on 27L by default, and true readbacks. */
 const createTestShift = (scenarioId, traffic) => ({
   ...createShift({

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   CESSNA,
   CIRRUS,
+  LANDING,
   createArrivals,
   createFullTower,
   getLogLines,
@@ -10,8 +11,6 @@ import {
   transmitText,
   transmitTo,
 } from './shiftHelpers';
-
-const CLEARANCE = 'runway two seven left, cleared to land';
 
 const createTwoFinals = () =>
   createArrivals(
@@ -60,7 +59,7 @@ describe('the addressee', () => {
 describe('the attempt', () => {
   test('is correct with a callsign and a readback', () => {
     expect(
-      transmitTo(createTwoFinals(), CESSNA, CLEARANCE).outcome.attempt,
+      transmitTo(createTwoFinals(), CESSNA, LANDING).outcome.attempt,
     ).toMatchObject({
       expected: 'Cessna 472CP, Niner Tower, runway 27L, cleared to land',
       correct: true,
@@ -71,7 +70,7 @@ describe('the attempt', () => {
     const { outcome } = transmitTo(
       createTwoFinals(),
       CESSNA,
-      `${CLEARANCE}, contact ground`,
+      `${LANDING}, contact ground`,
     );
     expect(outcome.attempt.elementScores).toEqual({
       callsign: true,
@@ -84,7 +83,7 @@ describe('the attempt', () => {
   test('is wrong without a callsign, although the pilot obeys', () => {
     const { outcome } = transmitText(
       createTwoFinals(),
-      CLEARANCE,
+      LANDING,
       CESSNA.callsign,
     );
     expect(outcome).toMatchObject({
@@ -93,7 +92,7 @@ describe('the attempt', () => {
     });
   });
 
-  test.each([CLEARANCE, 'continue', 'go around', 'stand by'])(
+  test.each([LANDING, 'continue', 'go around', 'stand by'])(
     'is absent for a repeat of "%s"',
     words => {
       const shift = instructAircraft(createTwoFinals(), CESSNA, words);
@@ -120,7 +119,7 @@ describe('the attempt', () => {
 
 describe('the log', () => {
   test('has a correct call in its written form', () => {
-    const shift = instructAircraft(createTwoFinals(), CESSNA, CLEARANCE);
+    const shift = instructAircraft(createTwoFinals(), CESSNA, LANDING);
     expect(getLogLines(shift, 'controller')).toEqual([
       'Cessna 472CP, runway 27L, cleared to land',
     ]);
@@ -130,7 +129,7 @@ describe('the log', () => {
     const shift = instructAircraft(
       createTwoFinals(),
       CESSNA,
-      `negative, ${CLEARANCE}`,
+      `negative, ${LANDING}`,
     );
     expect(getLogLines(shift, 'controller')).toEqual([
       'Cessna 472CP, negative, runway 27L, cleared to land',
@@ -138,7 +137,7 @@ describe('the log', () => {
   });
 
   test.each([
-    `${CLEARANCE}, caution deer on the runway`,
+    `${LANDING}, caution deer on the runway`,
     'approved as requested',
   ])('keeps every word of "%s"', words => {
     const shift = instructAircraft(createTwoFinals(), CESSNA, words);

@@ -3,6 +3,7 @@ import {
   CESSNA,
   CIRRUS,
   DEPARTURE,
+  TAKEOFF,
   createFullTower,
   getAircraft,
   getLogLines,
@@ -20,8 +21,6 @@ const getCessnaAfter = (shift, seconds) =>
   getAircraft(stepSeconds(shift, seconds), CESSNA);
 
 describe('a departure', () => {
-  const TAKEOFF = 'runway two seven left, cleared for takeoff';
-
   test('waits on the centerline after "line up and wait"', () => {
     const shift = instructCessna(
       DEPARTURE,
