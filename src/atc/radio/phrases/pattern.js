@@ -55,7 +55,7 @@ export const PATTERN_PHRASES = {
     usage:
       'Gives a pilot their turn in the landing order, and the aircraft to stay behind: what it is, then where it is.',
     controller:
-      'number {sequence}, follow [(the|a)] ({type}|traffic) (on|) [a] {position}',
+      'number {sequence}, (follow|following) [(the|a)] ({type}|traffic) (on|) [a] {position}',
     requiredSlots: ['type'],
     pilot: '[number {sequence},] (traffic|{type}) in sight',
     reference: 'JO 7110.65 3-8-1',

@@ -43,3 +43,13 @@ test('a wrong number has no penalty', () => {
     outcome: { attempt: { correct: true } },
   });
 });
+
+test.each(['follow', 'following'])(
+  '"%s" names the aircraft to stay behind',
+  verb => {
+    const { shift } = transmitToNumberTwo(
+      `number two, ${verb} a Cirrus on two mile final`,
+    );
+    expect(shift.aircraft[0].leaderCallsign).toBe(CIRRUS.callsign);
+  },
+);
