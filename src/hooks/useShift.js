@@ -8,7 +8,6 @@ import {
 import { getVocabularyHints } from '../atc/radio/reader/hints';
 import { prepareReader } from '../atc/radio/reader/prepareReader';
 import { getRecording, getShiftAt } from '../atc/tower/replay';
-import { getDebriefEvents } from '../atc/tower/debrief';
 import { getShiftResult } from '../atc/tower/result';
 import { SCENARIOS } from '../atc/tower/scenarios';
 import { applyTransmission } from '../atc/tower/shift';
@@ -109,7 +108,7 @@ export const useShift = ({
       shiftResult,
       debrief: {
         recording: getRecording(shift),
-        events: getDebriefEvents(shift),
+        events: shift.events,
       },
     });
   });

@@ -23,8 +23,6 @@ export const recordEvent = (
   ],
 });
 
-export const getDebriefEvents = shift => shift.events;
-
 /** `kind` is 'conflict', 'missed_readback', 'late_clearance' or 'wording'. */
 export const countEvents = (shift, kind) =>
   shift.events.filter(event => event.kind === kind).length;
