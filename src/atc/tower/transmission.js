@@ -1,11 +1,13 @@
 import { readTowerCall } from '../radio/reader/readTowerCall';
 import { findAircraft, isHandedOff, updateAircraft } from './aircraft';
+import { createAttempt } from './attempt';
 import {
   OMITTED_CALLSIGN_MESSAGE,
   recordControllerErrors,
 } from './controllerErrors';
-import { createAttempt, createExchange, formatLoggedCall } from './exchange';
+import { createExchange } from './exchange';
 import { appendLogEntry, logHint, logPilotCall } from './log';
+import { formatLoggedCall } from './loggedCall';
 import { replyToController } from './pilots/replies';
 import { recordStateChange } from './stateChanges';
 

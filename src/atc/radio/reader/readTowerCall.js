@@ -1,5 +1,6 @@
 import { findAddressee } from './addressee/findAddressee';
 import { createAircraftClause } from './grammar/callsignClauses';
+import { TAXIWAY_HOLD_TEMPLATE } from './grammar/fixedTexts';
 import { extendGrammar, getGrammar } from './grammar/grammars';
 import { assembleInstructions } from './instructions';
 import { memoizeLast } from './memoize';
@@ -24,11 +25,21 @@ const findCorrectedRunway = ({ segments, hasNegation }) => {
   return segment && !hasNegation ? decodeSlot(segment, 'runway') ?? null : null;
 };
 
+/** Tells whether the last hold short of a reading names a taxiway. */
+const hasTaxiwayHold = ({ segments }) => {
+  const lastHold = segments.findLast(
+    ({ clause }) =>
+      clause.id === TAXIWAY_HOLD_TEMPLATE || clause.phrase === 'hold_short',
+  );
+  return Boolean(lastHold && decodeSlot(lastHold, 'taxiway'));
+};
+
 const interpretReading = (reading, aircraft, strictness) => ({
   status: reading.status,
   addressee: findAddressee(reading, aircraft, strictness),
   instructions: assembleInstructions(reading),
   isAcknowledgment: isAcknowledgment(reading),
+  hasTaxiwayHold: hasTaxiwayHold(reading),
   correctedRunway: findCorrectedRunway(reading),
   wordingErrors: findWordingErrors(reading).map(
     ({ id, heard, correction, message, reference }) => ({
@@ -65,8 +76,8 @@ const getReadOptions = memoizeLast((roster, strictness) => ({
 /**
  * Reads a controller's transmission to one of `aircraft` ([{ callsign, type
  * }]). Returns { status, addressee, instructions, isAcknowledgment,
- * correctedRunway, wordingErrors }. The recognizer's alternatives can repair a
- * garbled word, and nothing else.
+ * hasTaxiwayHold, correctedRunway, wordingErrors }. The recognizer's
+ * alternatives can repair a garbled word, and nothing else.
  */
 export const readTowerCall = (transcript, { aircraft, strictness }) => {
   const roster = aircraft.map(({ callsign, type }) => ({ callsign, type }));

@@ -7,9 +7,6 @@ const RUNWAY_ENTRY_PHRASES = [
   'cleared_for_takeoff',
 ];
 
-const TAXIWAY_HOLD_PATTERN =
-  /hold short (of )?(taxiway|alfa|alpha|bravo|charlie|delta|echo)/i;
-
 export const HOLD_SHORT = {
   phrase: 'hold_short',
   slots: { runway: INNER_RUNWAY },
@@ -83,16 +80,10 @@ export const findContradiction = instructions => {
   return { ...query, instruction: entry };
 };
 
-/**
- * Returns a refusal if `heard` has a hold short of a taxiway. The reader gives
- * no instruction for it, and a pilot must not ignore a hold in silence.
- */
-export const findTaxiwayHold = (instructions, heard) => {
-  if (!TAXIWAY_HOLD_PATTERN.test(heard) || hasRunwayHold(instructions)) {
-    return null;
-  }
-  const refusal = refuseCommand(
+// No command holds short of a taxiway, and a pilot must not ignore it in silence.
+export const TAXIWAY_HOLD_REFUSAL = {
+  ...refuseCommand(
     'Here, pilots hold short of runways only, though the FAA allows a taxiway. Say “hold position” to stop one.',
-  );
-  return { ...refusal, instruction: HOLD_SHORT };
+  ),
+  instruction: HOLD_SHORT,
 };

@@ -114,6 +114,7 @@ describe('a hold short of a taxiway', () => {
 
   test.each([
     ['taxi to parking via Bravo, hold short of Echo', LANDED],
+    ['taxi to parking via Bravo, hold short of Ecko', LANDED],
     [
       'cross runway two seven left, hold short of taxiway Echo',
       { ...LANDED, state: 'holding_short' },

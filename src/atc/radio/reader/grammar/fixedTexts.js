@@ -54,11 +54,13 @@ export const UNGRADED_TEXTS = [
   'traffic crossing',
 ];
 
+export const TAXIWAY_HOLD_TEMPLATE = 'hold short of [taxiway] {taxiway}';
+
 /** These resemble a phrase of the table, but must not be read as it. */
 export const UNGRADED_TEMPLATES = [
   'wind {heading}',
   '(no traffic|nothing) in sight',
-  'hold short of [taxiway] {taxiway}',
+  TAXIWAY_HOLD_TEMPLATE,
 ];
 
 // JO 7110.65 2-1-21: valid in an advisory, and not graded.
