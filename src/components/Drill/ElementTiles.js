@@ -120,6 +120,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: 3,
+    // At most four a row, so that the sixth of a full call is not alone.
+    minWidth: '20%',
     padding: 4,
     borderRadius: Metrics.radius.button,
   },

@@ -15,7 +15,9 @@ const CallsignDetail = props => (
 );
 
 const TrafficDetail = props => {
-  const Tiles = props.isDense ? LabelTiles : ValueTiles;
+  // The six values of a full call would leave the scope too little height.
+  const showsValues = !props.isDense && props.item.callForm === 'short';
+  const Tiles = showsValues ? ValueTiles : LabelTiles;
   return (
     <>
       <Tiles elements={props.grade.elements} />
