@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -15,6 +16,7 @@ import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { usePushToTalk } from './usePushToTalk';
 import { useShiftAudio } from './useShiftAudio';
+import { useShiftClock } from './useShiftClock';
 import { useShiftSimulation } from './useShiftSimulation';
 import { useStableValue } from './useStableValue';
 import { useStoredSession } from './useStoredSession';
@@ -72,13 +74,12 @@ export const useShift = ({
   const [isEndRequested, setIsEndRequested] = useState(false);
   const isRunning = !isPaused && !isSuspended && !isEndRequested;
 
-  const { shift, sendTransmission, renderShift } = useShiftSimulation({
-    isRunning,
-    createInitialShift: () =>
+  const { shift, advanceShift, sendTransmission, renderShift } =
+    useShiftSimulation(() =>
       resume
         ? getShiftAt(resume.recording, resume.atSeconds)
         : content.createShift({ scenarioId, minutes: length, strictness }),
-  });
+    );
   const { selectedCallsign, toggleSelection } = useSelection(shift.aircraft);
 
   const pushToTalk = usePushToTalk({
@@ -94,6 +95,19 @@ export const useShift = ({
       }
     },
   });
+
+  useShiftClock({
+    isRunning: isRunning && !shift.isComplete,
+    onStep: () => {
+      advanceShift();
+      // A render would delay the verdict that is due. Otherwise it is a
+      // transition, so that frames and speech events can interrupt it.
+      if (pushToTalk.status !== 'finishing') {
+        startTransition(renderShift);
+      }
+    },
+  });
+
   const isTalking = pushToTalk.status !== 'idle';
   useShiftAudio({ shift, isEnabled: isRunning && !isTalking });
 

@@ -1,46 +1,28 @@
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { STEP_SECONDS, applyTransmission, stepShift } from '../atc/tower/shift';
-import { useServices } from '../context/ServicesContext';
+import { useMemo, useRef, useState } from 'react';
+import { applyTransmission, stepShift } from '../atc/tower/shift';
 
 /**
- * Steps a shift in real time, with the screen awake, while `isRunning`. `shift`
- * includes a transmission after the next step or the next call of renderShift.
+ * The state of a shift. advanceShift and sendTransmission change it at once, and
+ * `shift` includes their changes after the next call of renderShift.
  */
-export const useShiftSimulation = ({ createInitialShift, isRunning }) => {
-  const { keepAwake, timer } = useServices();
+export const useShiftSimulation = createInitialShift => {
   const [shift, setShift] = useState(createInitialShift);
-  // A step or a transmission can arrive before the previous one has rendered.
   const latestShift = useRef(shift);
 
-  const renderShift = useCallback(() => setShift(latestShift.current), []);
-
-  const isStepping = isRunning && !shift.isComplete;
-  useEffect(() => {
-    if (isStepping) {
-      keepAwake.activate();
-      const stopInterval = timer.startInterval(() => {
+  const actions = useMemo(
+    () => ({
+      advanceShift: () => {
         latestShift.current = stepShift(latestShift.current);
-        // A transition is rendered in slices, so frames and speech can interrupt it.
-        startTransition(renderShift);
-      }, STEP_SECONDS * 1000);
-      return () => {
-        stopInterval();
-        keepAwake.deactivate();
-      };
-    }
-  }, [isStepping, keepAwake, timer, renderShift]);
+      },
+      sendTransmission: transmission => {
+        const result = applyTransmission(latestShift.current, transmission);
+        latestShift.current = result.shift;
+        return { log: result.shift.log, attempt: result.outcome.attempt };
+      },
+      renderShift: () => setShift(latestShift.current),
+    }),
+    [],
+  );
 
-  const sendTransmission = useCallback(transmission => {
-    const result = applyTransmission(latestShift.current, transmission);
-    latestShift.current = result.shift;
-    return { log: result.shift.log, attempt: result.outcome.attempt };
-  }, []);
-
-  return { shift, sendTransmission, renderShift };
+  return { shift, ...actions };
 };

@@ -53,6 +53,17 @@ describe('the radio', () => {
     expect(getReadbacks()).toHaveLength(1);
   });
 
+  test('the shift loses no time while a verdict is awaited', async () => {
+    const { voice } = await startShift();
+    await speakPartialLine(voice, LANDING_CLEARANCE);
+    await advanceTime(1000);
+
+    await act(async () => voice.emitFinal(LANDING_CLEARANCE));
+    await advanceFrame();
+
+    expect(getRemainingTime()).toBe('09:59');
+  });
+
   test('speaks the readback without repeating an interrupted call', async () => {
     const { voice, tts } = await startShift();
     tts.finishesImmediately = false;

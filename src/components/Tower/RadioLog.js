@@ -29,18 +29,21 @@ const LogList = memo(({ log, openingHint }) => (
   />
 ));
 
-const createPartialEntries = text =>
-  text ? [{ isPartial: true, speaker: 'controller', written: `${text}…` }] : [];
-
-// A list update takes several layout passes, so a call and its reply are first
-// drawn below the list, at the positions that they will have in it.
-const CurrentExchange = ({ pushToTalk, listedCount }) => {
-  const verdict = usePendingVerdict(pushToTalk.verdictSource);
-  const entries = verdict
-    ? verdict.log.slice(listedCount)
-    : createPartialEntries(pushToTalk.partialText);
-  // Keyed by index, so that the call reuses the views of its partial text.
-  return entries.map((entry, index) => <LogLine key={index} {...entry} />);
+// A list update takes several layout passes, so a reply is first drawn over the
+// log, at the position that it will have in the list.
+const PendingReply = ({ verdictSource, listedCount }) => {
+  const verdict = usePendingVerdict(verdictSource);
+  const newEntries = verdict?.log.slice(listedCount) ?? [];
+  const callIndex = newEntries.findLastIndex(
+    ({ speaker }) => speaker === 'controller',
+  );
+  return (
+    <View style={styles.overlay}>
+      {newEntries.slice(callIndex + 1).map(entry => (
+        <LogLine key={entry.id} {...entry} />
+      ))}
+    </View>
+  );
 };
 
 /** `openingHint`, the log so far and, with `pushToTalk`, the call in progress. */
@@ -49,8 +52,18 @@ export const RadioLog = memo(({ log, openingHint, pushToTalk }) => (
     <View style={styles.list}>
       <LogList log={log} openingHint={openingHint} />
     </View>
+    {pushToTalk?.partialText ? (
+      <LogLine
+        isPartial
+        speaker="controller"
+        written={`${pushToTalk.partialText}…`}
+      />
+    ) : null}
     {pushToTalk && (
-      <CurrentExchange pushToTalk={pushToTalk} listedCount={log.length} />
+      <PendingReply
+        verdictSource={pushToTalk.verdictSource}
+        listedCount={log.length}
+      />
     )}
     <View style={styles.topFade} />
   </View>
@@ -65,6 +78,13 @@ const styles = StyleSheet.create({
   },
   // The partial text pushes the list up; resizing it would render it again.
   list: { height: '100%' },
+  overlay: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: Palette.surface.page,
+  },
   topFade: {
     position: 'absolute',
     top: -1,
