@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
-import { useHasLargeText } from '../common/useTextScale';
 
 /** The `parts` of a model answer, in spoken order, each under its label. */
 export const AnswerParts = ({ parts, isDense = false }) => {

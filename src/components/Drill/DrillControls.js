@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import { useMicrophone } from '../../context/MicrophoneContext';
+import { useIsVeryShortScreen } from '../../hooks/useIsShortScreen';
 import { NOTHING_HEARD_NOTICE } from '../../hooks/usePushToTalk';
 import { Metrics } from '../../theme/Metrics';
 import { Button } from '../common/Button';
@@ -9,7 +10,6 @@ import { Text } from '../common/Text';
 import { ListenButton } from '../Radio/ListenButton';
 import { SwitchToLearnButton } from '../Radio/SwitchToLearnButton';
 import { TalkButton } from '../Radio/TalkButton';
-import { useIsVeryShortScreen } from './useIsVeryShortScreen';
 
 const MAX_PARTIAL_WORD_COUNT = 12;
 

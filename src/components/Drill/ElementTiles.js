@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsVeryShortScreen } from '../../hooks/useIsShortScreen';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Text } from '../common/Text';
-import { useIsVeryShortScreen } from './useIsVeryShortScreen';
 
 const getTone = ({ correct }) => (correct ? 'success' : 'danger');
 

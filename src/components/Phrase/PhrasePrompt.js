@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCallsign } from '../../atc/radio/callsigns';
+import { useIsVeryShortScreen } from '../../hooks/useIsShortScreen';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { useIsVeryShortScreen } from '../Drill/useIsVeryShortScreen';
 import { CueBubble } from './CueBubble';
 import { MiniMap } from './MiniMap';
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { getStatAccuracy } from '../../atc/progress/statistics';
 import { LETTERS } from '../../atc/radio/alphabet';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { Palette, Tones } from '../../theme/Palette';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { useHasLargeText } from '../common/useTextScale';
 import {
   ACCURACY_LEVELS,
   formatAccuracy,

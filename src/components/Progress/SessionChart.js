@@ -4,10 +4,10 @@ import {
   getOverallAccuracy,
   getSessionAccuracy,
 } from '../../atc/progress/sessions';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { formatCount, formatPercent } from '../../utils/format';
 import { AccuracyChart, AXIS_WIDTH } from '../Charts/AccuracyChart';
 import { Text } from '../common/Text';
-import { useHasLargeText } from '../common/useTextScale';
 
 const formatSessionDate = session => format(session.endedAt, 'd MMM');
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { Palette } from '../../theme/Palette';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { useTextScale } from '../common/useTextScale';
 
 // The callsign's line has more spare width than the status line.
 const CALLSIGN_SCALE_FACTOR = 1.15;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getScenario } from '../../atc/tower/scenarios';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
-import { useTextScale } from '../common/useTextScale';
 import { StorageBanner } from '../Progress/StorageBanner';
 import { LessonGoal } from './LessonGoal';
 import { RadioLog } from './RadioLog';

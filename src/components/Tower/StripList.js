@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useStableValue } from '../../hooks/useStableValue';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { TypeScale } from '../../theme/TypeScale';
 import { MaxFontScaleContext, Text } from '../common/Text';
-import { useTextScale } from '../common/useTextScale';
 import { FlightStrip } from './FlightStrip';
 
 const COLUMN_COUNT = 2;

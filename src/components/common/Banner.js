@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { Tones } from '../../theme/Palette';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useHasLargeText } from './useTextScale';
 
 /**
  * An inline notice. Each action is an optional { label, onPress }. A single

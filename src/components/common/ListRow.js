@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { Icon } from './Icon';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './useTextScale';
 
 /**
  * With `onPress` the row is a button and `trailing` defaults to a chevron.

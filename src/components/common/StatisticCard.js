@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { Metrics } from '../../theme/Metrics';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { MaxFontScaleContext, Text } from './Text';
-import { useHasLargeText } from './useTextScale';
 
 const Statistic = ({ label, value, tone, icon, iconTone }) => (
   <View

@@ -9,7 +9,6 @@ import { Headline } from '../../components/common/Headline';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { Tip } from '../../components/common/Tip';
-import { useHasLargeText } from '../../components/common/useTextScale';
 import { ModeTile } from '../../components/Home/ModeTile';
 import { NextStepCard } from '../../components/Home/NextStepCard';
 import { RadioCheckOffer } from '../../components/Home/RadioCheckOffer';
@@ -21,6 +20,7 @@ import { useMicrophone } from '../../context/MicrophoneContext';
 import { useProgress } from '../../context/ProgressContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useModeNavigation } from '../../hooks/useModeNavigation';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { formatCount } from '../../utils/format';
 
 const getGreeting = hour => {

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Metrics } from '../../theme/Metrics';
-import { MaxFontScaleContext } from './Text';
+import { MaxFontScaleContext } from '../components/common/Text';
+import { Metrics } from '../theme/Metrics';
 
 /** Returns the font scale that a Text has at this position in the tree. */
 export const useTextScale = () =>
