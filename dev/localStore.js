@@ -91,7 +91,7 @@ export const createLocalStore = ({ storage, clock = SYSTEM_CLOCK }) => {
     purchase,
     restore: getEntitlement,
     getEntitlement,
-    setNextOutcome: nextOutcome => {
+    setOutcome: nextOutcome => {
       outcome = nextOutcome;
     },
   };

@@ -1,3 +1,5 @@
+import { createValueStore } from '../../src/utils/valueStore';
+
 const STORAGE_NAME = 'niner_test_panel';
 
 const DEFAULT_SETTINGS = {
@@ -13,22 +15,18 @@ const DEFAULT_SETTINGS = {
 
 /** The test panel's values. Like a phone's settings, they survive a relaunch. */
 export const createPanelSettings = () => {
-  const listeners = new Set();
-  let values = {
+  const { getValue, setValue, subscribe } = createValueStore({
     ...DEFAULT_SETTINGS,
     ...JSON.parse(localStorage.getItem(STORAGE_NAME)),
-  };
+  });
 
   return {
-    getValues: () => values,
+    getValues: getValue,
     updateValues: changes => {
-      values = { ...values, ...changes };
+      const values = { ...getValue(), ...changes };
       localStorage.setItem(STORAGE_NAME, JSON.stringify(values));
-      listeners.forEach(listener => listener());
+      setValue(values);
     },
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 };

@@ -143,7 +143,7 @@ test('a callsign drill works while the store is unreachable', async () => {
     content: { createDrillItem: () => ({ type: null, characters: '472CP' }) },
   });
   screen.unmount();
-  dependencies.billing.setNextOutcome('unreachable');
+  dependencies.billing.setOutcome('unreachable');
   await launchApp(dependencies);
 
   await startMode('Callsigns');

@@ -37,7 +37,7 @@ test.each(['unreachable', 'slow'])(
   'a purchase survives a launch with the store %s',
   async outcome => {
     await renderWithPurchase('niner_lifetime');
-    dependencies.billing.setNextOutcome(outcome);
+    dependencies.billing.setOutcome(outcome);
     const access = await renderAccess();
     await advanceTime(60000);
 
@@ -58,7 +58,7 @@ test('access ends three days after expiry while the app is open', async () => {
 
 test('a return to the foreground checks the store', async () => {
   const access = await renderWithPurchase('niner_monthly');
-  dependencies.billing.setNextOutcome('expire');
+  dependencies.billing.setOutcome('expire');
   await act(async () => dependencies.appState.emit('change', 'active'));
 
   expect(access.current.hasAccess).toBe(false);
@@ -73,7 +73,7 @@ test('restore grants a purchase that was made on another device', async () => {
 });
 
 test('restore fails when the subscription has lapsed', async () => {
-  dependencies.billing.setNextOutcome('expire');
+  dependencies.billing.setOutcome('expire');
   const access = await renderWithPurchase('niner_monthly');
 
   expect((await act(access.current.restorePurchase)).error).toBe(

@@ -20,7 +20,7 @@ test.each([
   'the store outcome "%s" is explained and grants nothing',
   async (outcome, expectedText) => {
     const billing = await openPaywall();
-    billing.setNextOutcome(outcome);
+    billing.setOutcome(outcome);
     await pressButton('Buy lifetime access');
     await advanceTime(STORE_TIMEOUT_MS);
 

@@ -29,7 +29,7 @@ test.each(METHODS)('%s fails when there is no store', async method => {
 
 test.each(METHODS)('%s times out when the store is slow', async method => {
   const { store, billing } = createBilling();
-  store.setNextOutcome('slow');
+  store.setOutcome('slow');
   const request = billing[method]();
   await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);
 
@@ -44,7 +44,7 @@ test.each([
   'a purchase with outcome %s fails with %s and grants nothing',
   async (outcome, expectedError) => {
     const { store, billing, listener } = createBilling();
-    store.setNextOutcome(outcome);
+    store.setOutcome(outcome);
 
     expect((await billing.purchase('niner_lifetime')).error).toBe(
       expectedError,

@@ -12,7 +12,7 @@ export const DataSection = ({ localStore, services, storage }) => {
   const [isBusy, setIsBusy] = useState(false);
 
   const handleOutcomeChange = outcome => {
-    localStore.setNextOutcome(outcome);
+    localStore.setOutcome(outcome);
     services.billing.getEntitlement();
   };
 
