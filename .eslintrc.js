@@ -44,6 +44,13 @@ const MISSING_IN_HERMES = [
   },
 ];
 
+// A browser draws such a string, so the journeys would not fail on it.
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+  message: 'React Native renders a string only inside a Text.',
+};
+
 const IMPURE_EXPRESSIONS = [
   "MemberExpression[object.name='Math'][property.name='random']",
   "MemberExpression[object.name='Date'][property.name='now']",
@@ -98,7 +105,11 @@ module.exports = {
           'error',
           { paths: [...DEVICE_LIBRARIES, ...BARREL_MODULES] },
         ],
-        'no-restricted-syntax': ['error', ...MISSING_IN_HERMES],
+        'no-restricted-syntax': [
+          'error',
+          ...MISSING_IN_HERMES,
+          STRING_OUTSIDE_TEXT,
+        ],
       },
     },
     {
