@@ -62,6 +62,19 @@ describe('the verdict', () => {
     expect(screen.getByText(/^Heard/)).toBeOnTheScreen();
   });
 
+  test('is drawn after the model answer, which it overlays in Learn', async () => {
+    const { voice } = await startDrill('Callsigns', CALLSIGN_ITEM, {
+      choices: ['Learn'],
+    });
+    await speakPartialLine(voice, 'November 472');
+
+    await act(async () => voice.emitFinal('November 472 Charlie Papa'));
+
+    const [answerPart, verdict] = screen.getAllByText(/^(Papa|Correct)$/);
+    expect(answerPart).toHaveTextContent('Papa');
+    expect(verdict).toHaveTextContent('Correct');
+  });
+
   test('grades the final transcript, not the text that was read ahead', async () => {
     const { voice, getLetterStat } = await startAlphabet();
     await speakPartialLine(voice, 'Quebec');

@@ -42,10 +42,10 @@ export const DrillContent = ({ drill, mode, options }) => {
           isDense={isDense}
           showsAnswer={showsAnswer}
         />
-        <DrillResult drill={drill} Detail={Detail} isDense={isDense} />
         {!result && showsAnswer && Answer && (
           <Answer modelAnswer={modelAnswer} isDense={isDense} />
         )}
+        <DrillResult drill={drill} Detail={Detail} isDense={isDense} />
       </ScrollView>
     </View>
   );
