@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { scaleLinear } from 'd3-scale';
 import { HOLD_LINE_OFFSET_NM, RUNWAYS } from '../../atc/tower/airport';
@@ -37,7 +38,7 @@ const describePosition = ({ callsign, warning, description }) =>
   [callsign, warning, description].filter(Boolean).join(', ');
 
 /** The aircraft on the ground among `aircraftViews` (aircraftView.js). */
-export const GroundDiagram = ({ aircraftViews }) => {
+export const GroundDiagram = memo(({ aircraftViews }) => {
   const views = aircraftViews.filter(view => view.isOnGround);
   const positions = views.map(describePosition).join('. ');
   return (
@@ -60,7 +61,7 @@ export const GroundDiagram = ({ aircraftViews }) => {
       )}
     </Scope>
   );
-};
+});
 
 const styles = StyleSheet.create({
   diagram: {

@@ -64,7 +64,7 @@ const getStrip = view => ({
 });
 
 /** One strip for each of `aircraftViews`. Movement alone renders nothing. */
-export const StripList = ({ aircraftViews, onSelect }) => {
+export const StripList = memo(({ aircraftViews, onSelect }) => {
   const strips = useStableValue(aircraftViews.map(getStrip));
   const { textScale, rowHeight } = useStripSize();
   return (
@@ -72,7 +72,7 @@ export const StripList = ({ aircraftViews, onSelect }) => {
       <StripGrid strips={strips} rowHeight={rowHeight} onSelect={onSelect} />
     </MaxFontScaleContext>
   );
-};
+});
 
 const styles = StyleSheet.create({
   grid: { marginTop: 4, marginHorizontal: Metrics.gutter - CELL_PADDING },

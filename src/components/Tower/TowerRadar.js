@@ -48,7 +48,7 @@ const describePosition = view => {
 };
 
 /** The airborne aircraft among `aircraftViews` (aircraftView.js). */
-export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
+export const TowerRadar = memo(({ aircraftViews, isSweeping = false }) => {
   const views = aircraftViews.filter(view => !view.isOnGround);
   const positions = views.map(describePosition).join('. ');
   return (
@@ -77,7 +77,7 @@ export const TowerRadar = ({ aircraftViews, isSweeping = false }) => {
       )}
     </Scope>
   );
-};
+});
 
 const styles = StyleSheet.create({
   radar: { flexGrow: 7, flexShrink: 1, flexBasis: 134 },

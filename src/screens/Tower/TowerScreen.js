@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { SCENARIOS } from '../../atc/tower/scenarios';
 import { Page } from '../../components/common/Page';
@@ -48,7 +48,10 @@ const TowerScreen = ({ navigation, route }) => {
         options,
       }),
   });
-  const aircraftViews = getAircraftViews(shift, controls.selectedCallsign);
+  const aircraftViews = useMemo(
+    () => getAircraftViews(shift, controls.selectedCallsign),
+    [shift, controls.selectedCallsign],
+  );
   useAnnouncement(controls.isTalking ? null : describeWarnings(aircraftViews));
 
   const handleOpenGuide = useCallback(
