@@ -6,20 +6,23 @@ const runAfterPaint = callback =>
   requestAnimationFrame(() => setTimeout(callback, 0));
 
 /**
- * `publishVerdict(verdict, onPainted)` renders only the component that passes
- * `verdictSource` to usePendingVerdict, and calls `onPainted` after that frame.
+ * `publishVerdict(computeVerdict, onPainted)` renders only the component that
+ * passes `verdictSource` to usePendingVerdict, and calls `onPainted(verdict)`
+ * after that frame.
  */
 export const useVerdictPublisher = () => {
   const [store] = useState(() => createValueStore(null));
   const [paintedVerdict, setPaintedVerdict] = useState(null);
 
   const publishVerdict = useCallback(
-    (verdict, onPainted) => {
-      store.setValue(verdict);
+    (computeVerdict, onPainted) => {
+      // Requested first, so that a frame due during the computation is not skipped.
       runAfterPaint(() => {
         setPaintedVerdict(verdict);
-        onPainted();
+        onPainted(verdict);
       });
+      const verdict = computeVerdict();
+      store.setValue(verdict);
     },
     [store],
   );

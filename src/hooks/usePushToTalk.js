@@ -45,11 +45,13 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
 
     const handleTranscript = transcript => {
       const { onTranscript, onVerdictPainted } = latest.current;
-      const verdict = onTranscript(transcript);
-      publishVerdict(verdict, () => {
-        setState(machineState);
-        onVerdictPainted?.(verdict);
-      });
+      publishVerdict(
+        () => onTranscript(transcript),
+        verdict => {
+          setState(machineState);
+          onVerdictPainted?.(verdict);
+        },
+      );
     };
 
     const handleError = error => {
