@@ -29,21 +29,16 @@ const LogList = memo(({ log, openingHint }) => (
   />
 ));
 
-// A list update takes several layout passes, so a reply is first drawn over the
-// log, at the position that it will have in the list.
+// A list update takes several layout passes, so the reply to a call is first
+// drawn alone, over the end of the log.
 const PendingReply = ({ verdictSource, listedCount }) => {
   const verdict = usePendingVerdict(verdictSource);
   const newEntries = verdict?.log.slice(listedCount) ?? [];
   const callIndex = newEntries.findLastIndex(
     ({ speaker }) => speaker === 'controller',
   );
-  return (
-    <View style={styles.overlay}>
-      {newEntries.slice(callIndex + 1).map(entry => (
-        <LogLine key={entry.id} {...entry} />
-      ))}
-    </View>
-  );
+  const reply = newEntries[callIndex + 1];
+  return <View style={styles.overlay}>{reply && <LogLine {...reply} />}</View>;
 };
 
 /** `openingHint`, the log so far and, with `pushToTalk`, the call in progress. */
