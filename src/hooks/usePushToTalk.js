@@ -54,7 +54,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
       );
     };
 
-    const handleError = error => {
+    const handleCaptureError = error => {
       setState(machineState);
       setNotice(NOTICES[error] ?? null);
       reportCaptureError(error);
@@ -80,7 +80,7 @@ export const usePushToTalk = ({ enabled = true, resetKey, ...options }) => {
       onReadAhead: text =>
         latest.current.onReadAhead?.({ text, alternatives: [] }),
       onResult: ({ success, data, error }) =>
-        success ? handleTranscript(data) : handleError(error),
+        success ? handleTranscript(data) : handleCaptureError(error),
       onClose: pilotVoice.resume,
     });
     return {
