@@ -5,6 +5,7 @@ import {
   getPrefixWords,
 } from '../../radio/reader/grammar/callsignClauses';
 import { extendGrammar, getGrammar } from '../../radio/reader/grammar/grammars';
+import { memoizeLast } from '../../radio/reader/memoize';
 import {
   isNearMiss,
   isSubstitute,
@@ -136,15 +137,20 @@ const checkTokens = (reading, prefix, characters) => {
     : { checks, tips: [] };
 };
 
+const getReadOptions = memoizeLast((prefixWord, characters, strictness) => ({
+  grammar: extendGrammar(getGrammar('callsign'), [
+    createKnownCallsignClause([prefixWord], characters),
+  ]),
+  strictness,
+  knownCallsigns: [characters],
+}));
+
 /** `type` is an aircraft type code, or null for the prefix "November". */
 export const gradeCallsign = ({ type, characters }, transcript, strictness) => {
   const prefix = describePrefix(type);
-  const grammar = extendGrammar(getGrammar('callsign'), [
-    createKnownCallsignClause(prefix.words.slice(0, 1), characters),
-  ]);
   return gradeTranscript(
     transcript,
-    { grammar, strictness, knownCallsigns: [characters] },
+    getReadOptions(prefix.words[0], characters, strictness),
     reading =>
       checkTokens(reading, prefix, characters.split('').map(describeCharacter)),
   );
