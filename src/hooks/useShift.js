@@ -133,7 +133,11 @@ export const useShift = ({
     }
   }, [isFinished]);
 
-  const endShift = useCallback(() => setIsEndRequested(true), []);
+  const endShift = useCallback(() => {
+    // The result must include the steps that have not been rendered.
+    renderShift();
+    setIsEndRequested(true);
+  }, [renderShift]);
 
   // The trainee did not say this text, so it is no attempt.
   const sendText = useCallback(

@@ -230,6 +230,18 @@ describe('completion', () => {
     ]);
   });
 
+  test('End counts the time for which a verdict was awaited', async () => {
+    const { voice, records } = await startShift();
+    await speakPartialLine(voice, LANDING_CLEARANCE);
+    await advanceTime(700);
+
+    await pressButton('End');
+
+    expect(records.getProgress().recentSessions.tower).toMatchObject([
+      { shift: { durationSeconds: 1 } },
+    ]);
+  });
+
   test('the summary opens when the time is up', async () => {
     await startShift({ config: { minutes: 0.1 } });
 
