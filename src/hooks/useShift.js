@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { getVocabularyHints } from '../atc/radio/reader/hints';
 import { prepareReader } from '../atc/radio/reader/prepareReader';
+import { readTowerCall } from '../atc/radio/reader/readTowerCall';
 import { getRecording, getShiftAt } from '../atc/tower/replay';
 import { getShiftResult } from '../atc/tower/result';
 import { SCENARIOS } from '../atc/tower/scenarios';
-import { applyTransmission } from '../atc/tower/shift';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { usePushToTalk } from './usePushToTalk';
@@ -85,7 +85,11 @@ export const useShift = ({
   const pushToTalk = usePushToTalk({
     hints: useTowerHints(shift.aircraft),
     enabled: isRunning,
-    onReadAhead: transcript => applyTransmission(shift, { transcript }),
+    onReadAhead: transcript =>
+      readTowerCall(transcript, {
+        aircraft: shift.aircraft,
+        strictness: shift.config.strictness,
+      }),
     onTranscript: transcript =>
       sendTransmission({ transcript, selectedCallsign }),
     onVerdictPainted: ({ attempt }) => {

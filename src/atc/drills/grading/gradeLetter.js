@@ -6,6 +6,7 @@ import {
   getGrammar,
 } from '../../radio/reader/grammar/grammars';
 import { favorPattern, matchWord } from '../../radio/reader/grammar/patterns';
+import { memoizeLast } from '../../radio/reader/memoize';
 import {
   isNearMiss,
   isSubstitute,
@@ -41,15 +42,18 @@ const checkLetter = (reading, letter) => {
   };
 };
 
-export const gradeLetter = ({ letter }, transcript, strictness) => {
-  const grammar = extendGrammar(getGrammar('alphabet'), [
+const getReadOptions = memoizeLast((letter, strictness) => ({
+  grammar: extendGrammar(getGrammar('alphabet'), [
     createCharacterClause(
       CLAUSE_COSTS.favored,
       favorPattern(matchWord(getCharacterWord(letter))),
     ),
-  ]);
-  return gradeTranscript(transcript, { grammar, strictness }, reading => ({
+  ]),
+  strictness,
+}));
+
+export const gradeLetter = ({ letter }, transcript, strictness) =>
+  gradeTranscript(transcript, getReadOptions(letter, strictness), reading => ({
     checks: [checkLetter(reading, letter)],
     tips: [],
   }));
-};
