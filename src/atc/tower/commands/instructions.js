@@ -61,15 +61,12 @@ export const normalizeInstructions = (aircraft, instructions) =>
     .map(instruction => resolveSynonym(aircraft, instruction))
     .sort((first, second) => getRank(first) - getRank(second));
 
-const hasRunwayHold = instructions =>
-  instructions.some(({ phrase }) => phrase === 'hold_short');
-
 /** Returns a query if `instructions` both forbid and allow entering the runway. */
 export const findContradiction = instructions => {
   const entry = instructions.find(({ phrase }) =>
     RUNWAY_ENTRY_PHRASES.includes(phrase),
   );
-  if (!entry || !hasRunwayHold(instructions)) {
+  if (!entry || !instructions.some(({ phrase }) => phrase === 'hold_short')) {
     return null;
   }
   const query = queryCommand(
