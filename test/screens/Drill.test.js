@@ -1,4 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import {
+  act,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressButton, renderApp, startMode } from '../app/renderApp';
 import {
@@ -50,6 +54,31 @@ const startAlphabet = options =>
   startDrill('Phonetic alphabet', { letter: 'Q' }, options);
 
 describe('the verdict', () => {
+  test('has a card that is hidden until the transcript arrives', async () => {
+    const { voice } = await startAlphabet();
+    const card = screen.getByTestId('result-card', {
+      includeHiddenElements: true,
+    });
+    await speakPartialLine(voice, 'Quebec');
+    expect(card).toHaveStyle({ opacity: 0, pointerEvents: 'none' });
+    expect(isHiddenFromAccessibility(card)).toBe(true);
+
+    await act(async () => voice.emitFinal('Quebec'));
+    expect(card).toBeVisible();
+  });
+
+  test.each([
+    ['Quebec', 'correct-icon', 'wrong-icon'],
+    ['Kilo', 'wrong-icon', 'correct-icon'],
+  ])('on "%s" shows %s and hides %s', async (text, visibleId, hiddenId) => {
+    const { sayLine } = await startAlphabet();
+
+    await sayLine(text);
+
+    expect(screen.getByTestId(visibleId)).toBeVisible();
+    expect(screen.getByTestId(hiddenId)).not.toBeVisible();
+  });
+
   test('is rendered a frame before its detail', async () => {
     const { voice } = await startAlphabet();
     await speakPartialLine(voice, 'Quebec');

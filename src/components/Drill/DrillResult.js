@@ -3,25 +3,22 @@ import { usePendingVerdict } from '../../hooks/usePendingVerdict';
 import { ResultCard } from './ResultCard';
 
 /**
- * The result card, if the item has one. A new card's first frame holds only the
- * verdict, and overlays the prompt, since its detail and the resized prompt cost
- * more to draw. `drill` is the value of useDrill.
+ * The result card. A result's first frame holds only the verdict, and overlays
+ * the prompt, since its detail and the resized prompt cost more to draw. `drill`
+ * is the value of useDrill.
  */
 export const DrillResult = ({ drill, Detail, isDense }) => {
   const pendingResult = usePendingVerdict(drill.pushToTalk.verdictSource);
   const result =
     pendingResult?.grade.status === 'graded' ? pendingResult : drill.result;
-  if (!result) {
-    return null;
-  }
-  const isFirstFrame = drill.result === null;
+  const showsDetail = drill.result !== null;
   return (
     <ResultCard
       result={result}
       isDense={isDense}
-      style={isFirstFrame && styles.overlay}
+      style={!showsDetail && styles.overlay}
     >
-      {!isFirstFrame && (
+      {showsDetail && (
         <Detail
           item={drill.item}
           grade={result.grade}
