@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { getVocabularyHints } from '../atc/radio/reader/hints';
 import { prepareReader } from '../atc/radio/reader/prepareReader';
-import { readTowerCall } from '../atc/radio/reader/readTowerCall';
 import { getRecording, getShiftAt } from '../atc/tower/replay';
 import { getShiftResult } from '../atc/tower/result';
 import { SCENARIOS } from '../atc/tower/scenarios';
+import { applyTransmission } from '../atc/tower/shift';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { usePushToTalk } from './usePushToTalk';
@@ -85,11 +85,10 @@ export const useShift = ({
   const pushToTalk = usePushToTalk({
     hints: useTowerHints(shift.aircraft),
     enabled: isRunning,
+    // A dry run, whose result is discarded. Reading alone would leave the code
+    // of the reply to be initialized during the first verdict.
     onReadAhead: transcript =>
-      readTowerCall(transcript, {
-        aircraft: shift.aircraft,
-        strictness: shift.config.strictness,
-      }),
+      applyTransmission(shift, { transcript, selectedCallsign }),
     onTranscript: transcript =>
       sendTransmission({ transcript, selectedCallsign }),
     onVerdictPainted: ({ attempt }) => {

@@ -53,6 +53,17 @@ describe('the radio', () => {
     expect(getReadbacks()).toHaveLength(1);
   });
 
+  test('a call that was only read ahead gives no clearance', async () => {
+    const { voice } = await startShift();
+    await speakPartialLine(voice, LANDING_CLEARANCE);
+    await advanceFrame();
+
+    await act(async () => voice.emitFinal(`${LANDING_CLEARANCE} disregard`));
+    await advanceFrame();
+
+    expect(getStrip('N472CP')).toHaveAccessibleName(/needs clearance/);
+  });
+
   test('the shift loses no time while a verdict is awaited', async () => {
     const { voice } = await startShift();
     await speakPartialLine(voice, LANDING_CLEARANCE);

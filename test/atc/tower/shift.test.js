@@ -1,7 +1,12 @@
 import { CONTROLLERS } from '../../../dev/controllers';
+import { createRandomController } from '../../../dev/controllers/random';
 import { runShift } from '../../../dev/controllers/runShift';
 import { AIRCRAFT_TYPE_CODES } from '../../../src/atc/radio/aircraftTypes';
-import { createShift, stepShift } from '../../../src/atc/tower/shift';
+import {
+  applyTransmission,
+  createShift,
+  stepShift,
+} from '../../../src/atc/tower/shift';
 import {
   CESSNA,
   CIRRUS,
@@ -41,6 +46,21 @@ describe('a new shift', () => {
       createShift({ seed: 2 }).aircraft,
     );
   });
+});
+
+test('a dry run of applyTransmission has no effect on the shift', () => {
+  const runRandomShift = onCall => {
+    const getCall = createRandomController(1);
+    const controller = shift => {
+      const text = getCall(shift) ?? '';
+      onCall?.(shift, { transcript: { text, alternatives: [] } });
+      return text;
+    };
+    const shift = createShift({ seed: 1, scenarioId: 'busy' });
+    return runShift(shift, controller, { untilSeconds: 200 });
+  };
+
+  expect(runRandomShift(applyTransmission)).toEqual(runRandomShift());
 });
 
 describe('stepShift', () => {
