@@ -1,6 +1,7 @@
 import { parseTemplate } from '../../template';
 import { memoize } from '../memoize';
 import { createSoundIndex } from '../sound/soundSearch';
+import { ZERO_MINUTES } from '../text/numbers';
 import { WORDINGS } from '../wordings';
 import { listAdvisoryClauses } from './advisoryClauses';
 import { createCallsignClause } from './callsignClauses';
@@ -145,8 +146,10 @@ const CLAUSE_FACTORIES = {
   ],
 };
 
-// A wording error or a negation counts only when the text proves it.
-const isSearched = ({ context: { clause, isOptional } }) =>
+// A wording error or a negation counts only when the text proves it. So does
+// ZERO_MINUTES, or a spoken "o'clock" would be read as the digits 00.
+const isSearched = ({ word, context: { clause, isOptional } }) =>
+  word !== ZERO_MINUTES &&
   !isOptional &&
   !clause.wording &&
   !['negation', 'ungraded'].includes(clause.kind);
