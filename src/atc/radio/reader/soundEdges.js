@@ -15,6 +15,8 @@ export const UNFAVORED_WORD_LIMIT = 0.3;
 export const UNWRITTEN_WORD_PENALTY = 2;
 const SPLIT_TOKEN_PENALTY = 1;
 
+const SIDE_WORDS = ['left', 'right'];
+
 // An offset with no phoneme, which no match can span.
 const SEPARATOR = -1;
 
@@ -63,6 +65,15 @@ const isSameSound = (lattice, { word, weight, cost, start, end }) =>
 const containsToken = ({ word, start, end }, token) =>
   start <= token.start && token.end <= end && isSpellingOf(token.word, word);
 
+/**
+ * Many words contain a distant match for a side ("at", "without"), so the token
+ * must start with the side's L or R.
+ */
+const isImplausibleSide = (lattice, { word, weight, cost, start }) =>
+  SIDE_WORDS.includes(word) &&
+  cost > weight * UNFAVORED_WORD_LIMIT &&
+  lattice.tokenByOffset[start].phonemes[0] !== pronounceRadioWord(word)[0];
+
 const addMatch = (lattice, match, garbledTokens) => {
   const { word, weight, cost, start, end } = match;
   const firstToken = lattice.tokenByOffset[start];
@@ -71,6 +82,7 @@ const addMatch = (lattice, match, garbledTokens) => {
   // A clear word may be a part of another ("nine air"), but never all of it.
   const isAllowed =
     tokens.some(token => garbledTokens.has(token)) &&
+    !isImplausibleSide(lattice, match) &&
     (cost <= weight * PROTECTED_PART_LIMIT ||
       !tokens.some(token => token.isProtected));
   if (isAllowed) {

@@ -48,6 +48,10 @@ export const UNGRADED_TEXTS = [
   'when able',
   'for spacing',
   'for traffic',
+  'without delay',
+  'no delay',
+  'full length',
+  'copy that',
   // These describe another aircraft's clearance.
   'traffic is cleared to land',
   'traffic will cross',
@@ -74,4 +78,16 @@ export const ADVISORY_TEXTS = [
   'crossing right to left',
   'converging',
   'closing',
+  'climbing',
+  'descending',
+  'no factor',
+  'in the pattern',
+  // Listed so that they are not read as a garbled type.
+  'aircraft',
+  'airplane',
+  'helicopter',
+  'Airbus',
+  'Boeing',
+  'Gulfstream',
+  'Seneca',
 ];

@@ -5,7 +5,7 @@
  * ending that lengthens the preceding vowel, as in "time" or "timing".
  */
 export const SPELLING_RULES = {
-  a: 'air|are$=EH RR, a[iy]=EY, augh|a[uw](?!a)|al(?=k)=AO, a(?=ll)=AO, (?<=VC+)ar(?=s?$)=AH RR, ar(?![aeiouyr])=AA RR, a(?=E|tion)=EY, ah?(?=s?$)(?<=V.*ah?)|^a(?=CV)=AH, ah=AA, a=AE',
+  a: 'air|are$=EH RR, a[iy]=EY, (?<=^l)augh=AE F, augh|a[uw](?!a)|al(?=k)=AO, a(?=ll)=AO, (?<=VC+)ar(?=s?$)=AH RR, ar(?![aeiouyr])=AA RR, a(?=E|tion)=EY, ah?(?=s?$)(?<=V.*ah?)|^a(?=CV)=AH, ah=AA, a=AE',
   b: '(?<=m)b$=, b+=B',
   c: 'ch(?=r)|ck=K, ch=CH, ci(?=[ao])=SH, c(?=[eiy])=S, cc(?![eiy])|c=K',
   d: 'dge?=JH, d+=D',
