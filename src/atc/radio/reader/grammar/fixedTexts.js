@@ -28,6 +28,7 @@ export const UNGRADED_TEXTS = [
   'good afternoon',
   'good evening',
   'good night',
+  'good luck',
   'have a good',
   'have a good day',
   'have a good one',
@@ -67,8 +68,9 @@ export const UNGRADED_TEMPLATES = [
   TAXIWAY_HOLD_TEMPLATE,
 ];
 
-// JO 7110.65 2-1-21: valid in an advisory, and not graded.
+/** These may accompany a traffic advisory, and are not graded. */
 export const ADVISORY_TEXTS = [
+  // JO 7110.65 2-1-21.
   'altitude indicates',
   'altitude unknown',
   'type unknown',
@@ -78,11 +80,11 @@ export const ADVISORY_TEXTS = [
   'crossing right to left',
   'converging',
   'closing',
+  // Otherwise these would be read as a near miss of an omitted element.
   'climbing',
   'descending',
   'no factor',
   'in the pattern',
-  // Listed so that they are not read as a garbled type.
   'aircraft',
   'airplane',
   'helicopter',
