@@ -1,3 +1,4 @@
+import { SLOTS } from '../slots';
 import { addEdge } from './lattice';
 import { selectConsonants } from './sound/phonemes';
 import { pronounceRadioWord } from './sound/pronounce';
@@ -14,8 +15,6 @@ export const UNFAVORED_WORD_LIMIT = 0.3;
 /** Added to every match that is not written, so that a written word wins. */
 export const UNWRITTEN_WORD_PENALTY = 2;
 const SPLIT_TOKEN_PENALTY = 1;
-
-const SIDE_WORDS = ['left', 'right'];
 
 // An offset with no phoneme, which no match can span.
 const SEPARATOR = -1;
@@ -70,7 +69,7 @@ const containsToken = ({ word, start, end }, token) =>
  * must start with the side's L or R.
  */
 const isImplausibleSide = (lattice, { word, weight, cost, start }) =>
-  SIDE_WORDS.includes(word) &&
+  SLOTS.side.values.includes(word) &&
   cost > weight * UNFAVORED_WORD_LIMIT &&
   lattice.tokenByOffset[start].phonemes[0] !== pronounceRadioWord(word)[0];
 

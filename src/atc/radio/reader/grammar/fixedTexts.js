@@ -1,3 +1,4 @@
+import { SLOTS } from '../../slots';
 import { NEGATION_WORDS } from '../text/words';
 
 // What speakers say besides the phrases of the phrase table.
@@ -88,8 +89,6 @@ export const ADVISORY_TEXTS = [
   'aircraft',
   'airplane',
   'helicopter',
-  'Airbus',
-  'Boeing',
-  'Gulfstream',
   'Seneca',
+  ...SLOTS.jet.values,
 ];
